@@ -1,0 +1,84 @@
+// Plain arithmetic instead of moment: these functions run in per-day loops.
+
+/** A calendar date as YYYY-MM-DD. String order is chronological order. */
+export type IsoDate = string;
+
+/** A calendar month as YYYY-MM. */
+export type IsoMonth = string;
+
+/** Both bounds are inclusive. */
+export interface DateRange {
+  from: IsoDate;
+  to: IsoDate;
+}
+
+export const MS_PER_MINUTE = 60_000;
+export const MS_PER_HOUR = 60 * MS_PER_MINUTE;
+export const MS_PER_DAY = 24 * MS_PER_HOUR;
+
+/** Returns the number of days since 1970-01-01. */
+export const toEpochDay = (date: IsoDate): number =>
+  Date.parse(date) / MS_PER_DAY;
+
+export const fromEpochDay = (epochDay: number): IsoDate =>
+  new Date(epochDay * MS_PER_DAY).toISOString().slice(0, 10);
+
+export const addDays = (date: IsoDate, dayCount: number): IsoDate =>
+  fromEpochDay(toEpochDay(date) + dayCount);
+
+/** Returns `end` minus `start` in days. */
+export const countDaysBetween = (start: IsoDate, end: IsoDate): number =>
+  toEpochDay(end) - toEpochDay(start);
+
+export const listDates = ({ from, to }: DateRange): IsoDate[] => {
+  const firstEpochDay = toEpochDay(from);
+  return Array.from({ length: countDaysBetween(from, to) + 1 }, (_, index) =>
+    fromEpochDay(firstEpochDay + index),
+  );
+};
+
+export const getYear = (date: IsoDate): number => Number(date.slice(0, 4));
+
+export const getMonth = (date: IsoDate): IsoMonth => date.slice(0, 7);
+
+/** Returns 0 for January and 11 for December. Also accepts an IsoMonth. */
+export const getMonthIndex = (date: IsoDate): number =>
+  Number(date.slice(5, 7)) - 1;
+
+export const addMonths = (month: IsoMonth, monthCount: number): IsoMonth =>
+  new Date(Date.UTC(getYear(month), getMonthIndex(month) + monthCount))
+    .toISOString()
+    .slice(0, 7);
+
+export const getMonthRange = (month: IsoMonth): DateRange => ({
+  from: `${month}-01`,
+  to: addDays(`${addMonths(month, 1)}-01`, -1),
+});
+
+export const getYearRange = (year: number): DateRange => ({
+  from: `${year}-01-01`,
+  to: `${year}-12-31`,
+});
+
+/** Lists every month that `range` overlaps. */
+export const listMonths = ({ from, to }: DateRange): IsoMonth[] => {
+  const months: IsoMonth[] = [];
+  for (
+    let month = getMonth(from);
+    month <= getMonth(to);
+    month = addMonths(month, 1)
+  ) {
+    months.push(month);
+  }
+  return months;
+};
+
+/** Lists every year that `range` overlaps. */
+export const listYears = ({ from, to }: DateRange): number[] =>
+  Array.from(
+    { length: getYear(to) - getYear(from) + 1 },
+    (_, index) => getYear(from) + index,
+  );
+
+export const isInRange = (date: IsoDate, { from, to }: DateRange): boolean =>
+  from <= date && date <= to;

@@ -1,0 +1,2 @@
+export * from './faceDay';
+export * from './systemDay';

@@ -1,0 +1,41 @@
+import { z } from 'zod';
+
+export const MAX_SYSTEM_COUNT = 20;
+export const MAX_FACE_COUNT = 12;
+export const MAX_SYSTEM_KWP = 1000;
+
+const roofFaceSchema = z.object({
+  id: z.string(),
+  tiltDeg: z.number().min(0).max(90),
+  /** Clockwise from true north: 180 is south. */
+  azimuthDeg: z.number().min(0).lt(360),
+  /** In kWp. The shares of a system's faces add up to its `kwp`. */
+  kwpShare: z.number().positive(),
+  detected: z.boolean(),
+  /** First day of production, for a face that was added later. */
+  startDate: z.iso.date().optional(),
+});
+
+export type RoofFace = z.infer<typeof roofFaceSchema>;
+
+export type FaceOrientation = Pick<RoofFace, 'tiltDeg' | 'azimuthDeg'>;
+
+export const pvSystemSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  address: z.string(),
+  lat: z.number(),
+  lon: z.number(),
+  kwp: z.number().positive().max(MAX_SYSTEM_KWP),
+  faces: z.array(roofFaceSchema).min(1).max(MAX_FACE_COUNT),
+  /** First day of production. Unset means no bound. */
+  startDate: z.iso.date().optional(),
+  /** AC limit from the inverter's size or a feed-in cap. */
+  powerLimitKw: z.number().positive().optional(),
+  source: z.enum(['inverter', 'manual']),
+  /** Overrides the electricity price in the settings. */
+  priceEurPerKwh: z.number().nonnegative().optional(),
+  createdAtMs: z.number(),
+});
+
+export type PvSystem = z.infer<typeof pvSystemSchema>;

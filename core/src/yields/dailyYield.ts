@@ -1,0 +1,25 @@
+import type { DateRange, IsoDate } from '../calendar';
+
+/**
+ * How a day's energy is known, which decides what it may be used for.
+ *
+ * - `measured`: counted for this very day. Usable for everything.
+ * - `estimated`: share of a counter gap of up to 7 days. No records.
+ * - `spread`: share of a longer span. Feeds monthly verdicts, but no alerts.
+ * - `provisional`: a part day, or a share of a span that still lacks weather.
+ *   Counts for totals only.
+ */
+export type YieldQuality = 'measured' | 'estimated' | 'spread' | 'provisional';
+
+export interface DailyYield {
+  kwh: number;
+  quality: YieldQuality;
+}
+
+/** A date without an entry is unknown, never zero. */
+export type DailyYields = ReadonlyMap<IsoDate, DailyYield>;
+
+/** Energy that is known only as a total over whole days. */
+export interface YieldSpan extends DateRange {
+  kwh: number;
+}

@@ -1,0 +1,110 @@
+import js from '@eslint/js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import reactHooks from 'eslint-plugin-react-hooks';
+import simpleImportSort from 'eslint-plugin-simple-import-sort';
+import tseslint from 'typescript-eslint';
+
+const forbidWorkspace = name => ({
+  regex: `^(@sonnensoll/${name}(/|$)|(\\.\\./)+${name}/${name === 'app' ? '|@/' : ''})`,
+  message: `This workspace may not import from ${name}/.`,
+});
+
+const forbidNodeBuiltins = {
+  regex: '^node:',
+  message: 'This code runs on Hermes, which has no Node built-ins.',
+};
+
+const forbidParentImports = {
+  regex: '^\\.\\./',
+  message: 'Import from other directories through "@/".',
+};
+
+const restrictImports = (workspace, patterns) => ({
+  files: [`${workspace}/**`],
+  ignores: ['**/*.test.{ts,tsx}'],
+  rules: { 'no-restricted-imports': ['error', { patterns }] },
+});
+
+export default defineConfig(
+  globalIgnores(['**/dist', '**/.expo', '**/test-results', '**/expo-env.d.ts']),
+  js.configs.recommended,
+  tseslint.configs.strictTypeChecked,
+  tseslint.configs.stylistic,
+  {
+    languageOptions: {
+      parserOptions: {
+        project: './tsconfig.json',
+        tsconfigRootDir: import.meta.dirname,
+      },
+    },
+    plugins: { 'simple-import-sort': simpleImportSort },
+    rules: {
+      curly: 'error',
+      eqeqeq: 'error',
+      'no-nested-ternary': 'error',
+      'simple-import-sort/exports': 'error',
+      'simple-import-sort/imports': [
+        'error',
+        {
+          groups: [
+            ['^\\u0000'],
+            ['^node:'],
+            ['^react'],
+            ['^@?\\w'],
+            ['^@sonnensoll/'],
+            ['^@/'],
+            ['^\\.'],
+          ],
+        },
+      ],
+      '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/explicit-function-return-type': [
+        'error',
+        { allowExpressions: true },
+      ],
+      '@typescript-eslint/no-confusing-void-expression': [
+        'error',
+        { ignoreArrowShorthand: true },
+      ],
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { ignoreRestSiblings: true },
+      ],
+      '@typescript-eslint/restrict-template-expressions': [
+        'error',
+        { allowNumber: true },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'ImportSpecifier[importKind="type"]',
+          message: 'Use a separate "import type" statement.',
+        },
+      ],
+    },
+  },
+  { files: ['{app,dev}/**'], ...reactHooks.configs.flat.recommended },
+  restrictImports('core', [
+    ...['app', 'server', 'dev', 'test'].map(forbidWorkspace),
+    forbidNodeBuiltins,
+  ]),
+  restrictImports('app', [
+    ...['server', 'dev', 'test'].map(forbidWorkspace),
+    forbidNodeBuiltins,
+    forbidParentImports,
+  ]),
+  restrictImports('server', ['app', 'dev', 'test'].map(forbidWorkspace)),
+  restrictImports('dev', [forbidWorkspace('test')]),
+  {
+    files: ['**/*.{test,spec}.{ts,tsx}', '**/*.{js,cjs}'],
+    extends: [tseslint.configs.disableTypeChecked],
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': 'off',
+      '@typescript-eslint/no-non-null-assertion': 'off',
+    },
+  },
+  {
+    files: ['**/*.cjs'],
+    languageOptions: { sourceType: 'commonjs', globals: { __dirname: false } },
+  },
+);

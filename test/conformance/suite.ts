@@ -1,0 +1,11 @@
+export interface ConformanceContext {
+  samplesDirectory: string;
+  /** Runs `assertion` and records whether it threw. */
+  runCheck: (
+    title: string,
+    assertion: () => void | Promise<void>,
+  ) => Promise<void>;
+}
+
+/** The default export of each module in `suites/`. */
+export type ConformanceSuite = (context: ConformanceContext) => Promise<void>;

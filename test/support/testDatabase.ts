@@ -1,0 +1,36 @@
+import { randomBytes } from 'node:crypto';
+
+import { pino } from 'pino';
+
+import {
+  dropDatabase,
+  ensureDatabase,
+  getDatabaseUrl,
+} from '@sonnensoll/dev/server/postgres';
+import type { DatabaseConnection } from '@sonnensoll/server/database/database';
+import { connectDatabase } from '@sonnensoll/server/database/database';
+import { migrateDatabase } from '@sonnensoll/server/database/migrateDatabase';
+
+export interface TestDatabase extends DatabaseConnection {
+  databaseUrl: string;
+  drop: () => Promise<void>;
+}
+
+export const silentLogger = pino({ level: 'silent' });
+
+/** Creates an empty, migrated database with a random name. */
+export const createTestDatabase = async (): Promise<TestDatabase> => {
+  const databaseName = `sonnensoll_test_${randomBytes(6).toString('hex')}`;
+  await ensureDatabase(databaseName);
+  const databaseUrl = getDatabaseUrl(databaseName);
+  const connection = connectDatabase(databaseUrl, silentLogger);
+  await migrateDatabase(connection.database);
+  return {
+    ...connection,
+    databaseUrl,
+    drop: async () => {
+      await connection.database.destroy();
+      await dropDatabase(databaseName);
+    },
+  };
+};
