@@ -1,0 +1,6 @@
+export * from './clearSky';
+export * from './diffuseSplit';
+export * from './direction';
+export * from './horizon';
+export * from './planeIrradiance';
+export * from './sunPosition';
