@@ -56,6 +56,8 @@ const expectationDaySchema = z.object({
   /** The DWD product that contributed most, such as "duett". */
   source: z.string().optional(),
   distanceKm: z.number().nonnegative().optional(),
+  /** Scales the day to its month's 1 km grid total. Absent without a grid. */
+  gridFactor: z.number().positive().optional(),
   hours: expectationHoursSchema.optional(),
 });
 

@@ -18,6 +18,8 @@ export interface FaceDay {
   isSunny: boolean;
   /** Distance to the measurement; 0 when the backend names none. */
   distanceKm: number;
+  /** Scales the day to its month's 1 km grid total. Absent without a grid. */
+  gridFactor?: number;
   hours?: FaceHours;
 }
 
@@ -45,5 +47,6 @@ export const toFaceDay = (day: ExpectationDay): FaceDay => ({
     SUNNY_CLEAR_SKY_SHARE,
   ),
   distanceKm: day.distanceKm ?? 0,
+  gridFactor: day.gridFactor,
   hours: day.hours && toFaceHours(day.hours),
 });

@@ -20,9 +20,12 @@ export interface SystemDay {
   irradiationKwhM2: number;
   isSunny: boolean;
   distanceKm: number;
+  gridFactor?: number;
   /** One value per hour from local midnight, if every face has hours. */
   hours?: { expectedKwh: number[]; clearSkyIndex: (number | null)[] };
 }
+
+export type GetSystemDay = (date: IsoDate) => SystemDay | undefined;
 
 interface ActiveFace {
   kwpShare: number;
@@ -86,6 +89,7 @@ export const computeSystemDay = (
     irradiationKwhM2: weather.irradiationKwhM2,
     isSunny: weather.isSunny,
     distanceKm: weather.distanceKm,
+    gridFactor: weather.gridFactor,
     hours: clearSkyIndex && {
       expectedKwh: hourlyKwh.map(kwh => Math.min(kwh, hourLimitKwh)),
       clearSkyIndex,

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { tariffsSchema } from '../prices';
+
 export const MAX_SYSTEM_COUNT = 20;
 export const MAX_FACE_COUNT = 12;
 export const MAX_SYSTEM_KWP = 1000;
@@ -33,8 +35,8 @@ export const pvSystemSchema = z.object({
   /** AC limit from the inverter's size or a feed-in cap. */
   powerLimitKw: z.number().positive().optional(),
   source: z.enum(['inverter', 'manual']),
-  /** Overrides the electricity price in the settings. */
-  priceEurPerKwh: z.number().nonnegative().optional(),
+  /** Each schedule that is set overrides the one in the settings. */
+  tariffs: tariffsSchema.partial().optional(),
   createdAtMs: z.number(),
 });
 

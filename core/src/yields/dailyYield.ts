@@ -14,6 +14,8 @@ export type YieldQuality = 'measured' | 'estimated' | 'spread' | 'provisional';
 export interface DailyYield {
   kwh: number;
   quality: YieldQuality;
+  /** Set on a day that got its energy from a `YieldSpan`. */
+  isSpanShare?: true;
 }
 
 /** A date without an entry is unknown, never zero. */
@@ -23,3 +25,5 @@ export type DailyYields = ReadonlyMap<IsoDate, DailyYield>;
 export interface YieldSpan extends DateRange {
   kwh: number;
 }
+
+export type GetDailyYield = (date: IsoDate) => DailyYield | undefined;

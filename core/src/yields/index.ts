@@ -1,1 +1,4 @@
 export * from './dailyYield';
+export * from './seasonalYield';
+export * from './spanWeights';
+export * from './yieldLedger';

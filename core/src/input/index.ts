@@ -1,0 +1,2 @@
+export * from './parseDecimal';
+export * from './parseTypedDate';

@@ -1,0 +1,2 @@
+export * from './meterReading';
+export * from './validateMeterReading';

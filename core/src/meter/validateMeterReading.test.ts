@@ -1,0 +1,72 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { addDays } from '../calendar';
+import type { MeterReading } from './meterReading';
+import { validateMeterReading } from './validateMeterReading';
+
+const context = {
+  otherReadings: [
+    { date: '2025-03-01', counterKwh: 10_000 },
+    { date: '2025-05-01', counterKwh: 11_000 },
+  ],
+  kwp: 6,
+  today: '2026-06-01',
+};
+
+test.each([
+  ['2025-06-01', 11_700, undefined],
+  ['2025-06-01', 11_000, undefined],
+  ['2025-04-01', 10_400, undefined],
+  ['2025-06-01', 10_999.9, 'belowPrevious'],
+  ['2025-04-01', 9_999, 'belowPrevious'],
+  ['2025-04-01', 12_500, 'aboveNext'],
+  ['2026-05-01', 71_001, 'impossible'],
+  ['2026-05-01', 71_000, 'implausible'],
+  ['2025-02-01', 1_000, 'impossible'],
+  ['2025-06-01', 13_000, 'implausible'],
+  ['2025-05-01', 11_000, 'duplicateDate'],
+  ['2026-06-02', 17_000, 'futureDate'],
+])('a reading on %s of %f kWh gives %s', (date, counterKwh, expected) => {
+  expect(validateMeterReading({ date, counterKwh }, context)?.type).toBe(
+    expected,
+  );
+});
+
+test('a new meter may start below the previous reading', () => {
+  const reading = {
+    date: '2025-06-01',
+    counterKwh: 0,
+    exchange: { oldCounterKwh: 11_700 },
+  };
+  expect(validateMeterReading(reading, context)).toBeUndefined();
+});
+
+test('accepted readings never decrease, in any order of entry', () => {
+  const arbitraryReading = fc.record({
+    date: fc.nat(400).map(offset => addDays('2025-01-01', offset)),
+    counterKwh: fc.nat(4000),
+  });
+  fc.assert(
+    fc.property(fc.array(arbitraryReading), candidates => {
+      const accepted: MeterReading[] = [];
+      for (const candidate of candidates) {
+        if (
+          !validateMeterReading(candidate, {
+            ...context,
+            otherReadings: accepted,
+          })
+        ) {
+          accepted.push(candidate);
+          accepted.sort((first, second) =>
+            first.date.localeCompare(second.date),
+          );
+        }
+      }
+      const counters = accepted.map(({ counterKwh }) => counterKwh);
+      expect(counters).toEqual(
+        [...counters].sort((first, second) => first - second),
+      );
+    }),
+  );
+});

@@ -1,0 +1,3 @@
+export * from './monthSummary';
+export * from './verdict';
+export * from './waterfall';

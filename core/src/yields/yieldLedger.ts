@@ -1,0 +1,118 @@
+import type { IsoDate } from '../calendar';
+import {
+  countDaysBetween,
+  getYear,
+  isInRange,
+  listDates,
+  listYears,
+} from '../calendar';
+import type { GetSystemDay } from '../expectation';
+import { sumValues } from '../math';
+import type {
+  DailyYield,
+  DailyYields,
+  GetDailyYield,
+  YieldSpan,
+} from './dailyYield';
+import { computeSpanWeights } from './spanWeights';
+
+export interface YieldSources {
+  /** Days from an inverter or an imported file. */
+  getRecordedDay: GetDailyYield;
+  spans: readonly YieldSpan[];
+  getSystemDay: GetSystemDay;
+  isActiveOn: (date: IsoDate) => boolean;
+}
+
+interface RankedSpan extends YieldSpan {
+  /** 0 for the shortest span, which says most about each of its days. */
+  rank: number;
+}
+
+const groupSpansByYear = (
+  spans: readonly YieldSpan[],
+): Map<number, RankedSpan[]> => {
+  const spansByYear = new Map<number, RankedSpan[]>();
+  spans
+    .map(span => ({ span, dayCount: countDaysBetween(span.from, span.to) }))
+    .sort((first, second) => first.dayCount - second.dayCount)
+    .forEach(({ span }, rank) => {
+      for (const year of listYears(span)) {
+        const yearSpans = spansByYear.get(year) ?? [];
+        yearSpans.push({ ...span, rank });
+        spansByYear.set(year, yearSpans);
+      }
+    });
+  return spansByYear;
+};
+
+/**
+ * Merges a system's sources so that overlapping energy counts once. Recorded
+ * days come first, then spans from the shortest to the longest: each spreads
+ * what the finer sources leave of its total over the days they leave open.
+ * Spans are spread on first use, so cost does not grow with the history.
+ */
+export const createYieldLedger = ({
+  getRecordedDay,
+  spans,
+  getSystemDay,
+  isActiveOn,
+}: YieldSources): GetDailyYield => {
+  const spansByYear = groupSpansByYear(spans);
+  const sharesByRank = new Map<number, DailyYields>();
+
+  const spreadSpan = (span: RankedSpan): DailyYields => {
+    let remainingKwh = span.kwh;
+    const openDates: IsoDate[] = [];
+    for (const date of listDates(span)) {
+      const finerDay = findDay(date, span.rank);
+      if (finerDay) {
+        remainingKwh -= finerDay.kwh;
+      } else {
+        openDates.push(date);
+      }
+    }
+    const activeDates = openDates.filter(isActiveOn);
+    const dates = activeDates.length > 0 ? activeDates : openDates;
+    const { weights, hasEnoughWeather } = computeSpanWeights(
+      dates,
+      getSystemDay,
+    );
+    const totalWeight = sumValues(weights);
+    const getShare = (index: number): number =>
+      totalWeight > 0 ? (weights[index] ?? 0) / totalWeight : 1 / dates.length;
+    return new Map(
+      dates.map((date, index) => [
+        date,
+        {
+          kwh: Math.max(0, remainingKwh) * getShare(index),
+          quality: hasEnoughWeather ? 'spread' : 'provisional',
+          isSpanShare: true,
+        },
+      ]),
+    );
+  };
+
+  const findDay = (
+    date: IsoDate,
+    rankLimit: number,
+  ): DailyYield | undefined => {
+    const recordedDay = getRecordedDay(date);
+    if (recordedDay && recordedDay.quality !== 'provisional') {
+      return recordedDay;
+    }
+    const span = spansByYear
+      .get(getYear(date))
+      ?.find(
+        candidate => candidate.rank < rankLimit && isInRange(date, candidate),
+      );
+    if (!span) {
+      return undefined;
+    }
+    const shares = sharesByRank.get(span.rank) ?? spreadSpan(span);
+    sharesByRank.set(span.rank, shares);
+    return shares.get(date);
+  };
+
+  return date => findDay(date, Infinity) ?? getRecordedDay(date);
+};
