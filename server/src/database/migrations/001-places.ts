@@ -6,6 +6,7 @@ const migration: Migration = {
       .createTable('places')
       .addColumn('postcode', 'text', column => column.notNull())
       .addColumn('town', 'text', column => column.notNull())
+      .addColumn('state', 'text', column => column.notNull())
       .addColumn('lat', 'float8', column => column.notNull())
       .addColumn('lon', 'float8', column => column.notNull())
       .addPrimaryKeyConstraint('places_pkey', ['postcode', 'town'])

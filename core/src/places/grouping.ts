@@ -1,0 +1,51 @@
+import type { Coordinates } from '../location';
+import { computeDistanceKm } from '../location';
+
+export const appendToGroup = <Key, Item>(
+  groups: Map<Key, Item[]>,
+  key: Key,
+  item: Item,
+): void => {
+  const group = groups.get(key);
+  if (group) {
+    group.push(item);
+  } else {
+    groups.set(key, [item]);
+  }
+};
+
+export const groupByKey = <Key, Item>(
+  items: readonly Item[],
+  getKey: (item: Item) => Key,
+): Map<Key, Item[]> => {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    appendToGroup(groups, getKey(item), item);
+  }
+  return groups;
+};
+
+/** Returns the connected components of the graph that `areLinked` defines. */
+export const groupConnected = <Item>(
+  items: readonly Item[],
+  areLinked: (first: Item, second: Item) => boolean,
+): [Item, ...Item[]][] => {
+  let groups: [Item, ...Item[]][] = [];
+  for (const item of items) {
+    const linkedGroups = groups.filter(group =>
+      group.some(member => areLinked(member, item)),
+    );
+    groups = groups.filter(group => !linkedGroups.includes(group));
+    groups.push([item, ...linkedGroups.flat()]);
+  }
+  return groups;
+};
+
+export const groupByDistance = <Item extends Coordinates>(
+  items: readonly Item[],
+  maxGapKm: number,
+): [Item, ...Item[]][] =>
+  groupConnected(
+    items,
+    (first, second) => computeDistanceKm(first, second) <= maxGapKm,
+  );
