@@ -11,6 +11,7 @@ import {
 import type { Coordinates } from '../location';
 import { toRadians } from '../location';
 import type { Direction } from './direction';
+import { computeApparentSinElevation } from './refraction';
 import {
   computeCrossingTimes,
   computeSunDirection,
@@ -35,8 +36,13 @@ export interface ClearSkyDay {
   extraterrestrialWM2: number;
 }
 
-const computeHaurwitzWM2 = (sinElevation: number): number =>
-  sinElevation > 0 ? 1098 * sinElevation * Math.exp(-0.059 / sinElevation) : 0;
+const computeHaurwitzWM2 = (sinElevation: number): number => {
+  if (sinElevation <= 0) {
+    return 0;
+  }
+  const apparentSin = computeApparentSinElevation(sinElevation);
+  return 1098 * apparentSin * Math.exp(-0.059 / apparentSin);
+};
 
 /** Returns the global horizontal irradiance under a cloudless sky. */
 export const computeClearSkyWM2 = (elevationDeg: number): number =>
