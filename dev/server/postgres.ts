@@ -7,6 +7,8 @@ const ADMIN_URL =
   process.env.DATABASE_URL ??
   `postgres://${encodeURIComponent(userInfo().username)}@127.0.0.1:5432/postgres`;
 
+const INSUFFICIENT_PRIVILEGE = '42501';
+
 export const getDatabaseUrl = (databaseName: string): string => {
   const url = new URL(ADMIN_URL);
   url.pathname = databaseName;
@@ -28,6 +30,14 @@ const runAdminQuery = async (
   }
   try {
     return await client.query(text, values);
+  } catch (error) {
+    throw error instanceof pg.DatabaseError &&
+      error.code === INSUFFICIENT_PRIVILEGE
+      ? new Error(
+          'The PostgreSQL role may not create databases: grant it CREATEDB, or set DATABASE_URL to one that may.',
+          { cause: error },
+        )
+      : error;
   } finally {
     await client.end();
   }

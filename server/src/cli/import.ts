@@ -2,6 +2,7 @@ import { pino } from 'pino';
 
 import { connectDatabase } from '../database/database';
 import { migrateDatabase } from '../database/migrateDatabase';
+import { getErrorMessage } from '../getErrorMessage';
 import type { Importer } from './importer';
 import { importDefault, listModuleNames } from './moduleDirectory';
 
@@ -21,7 +22,12 @@ if (!databaseUrl) {
 
 const importer = await importDefault<Importer>(IMPORTERS_URL, kind);
 const connection = connectDatabase(databaseUrl, pino());
-await migrateDatabase(connection.database);
+try {
+  await migrateDatabase(connection.database);
+} catch (error) {
+  console.error(getErrorMessage(error));
+  process.exit(1);
+}
 
 for (const path of importer.sortPaths?.(paths) ?? paths) {
   const reportProgress = (message: string): void =>
@@ -31,9 +37,7 @@ for (const path of importer.sortPaths?.(paths) ?? paths) {
       await importer.importFile(path, { ...connection, reportProgress }),
     );
   } catch (error) {
-    console.error(
-      `${path}: ${error instanceof Error ? error.message : String(error)}`,
-    );
+    console.error(`${path}: ${getErrorMessage(error)}`);
     process.exitCode = 1;
   }
 }

@@ -2,6 +2,7 @@ import type { Migration } from 'kysely';
 import { Migrator } from 'kysely';
 
 import { importDefault, listModuleNames } from '../cli/moduleDirectory';
+import { getErrorMessage } from '../getErrorMessage';
 import type { Database } from './database';
 
 const MIGRATIONS_URL = new URL('migrations/', import.meta.url);
@@ -19,6 +20,8 @@ export const migrateDatabase = async (database: Database): Promise<void> => {
   const migrator = new Migrator({ db: database, provider: { getMigrations } });
   const { error } = await migrator.migrateToLatest();
   if (error) {
-    throw new Error('database migration failed', { cause: error });
+    throw new Error(`database migration failed: ${getErrorMessage(error)}`, {
+      cause: error,
+    });
   }
 };
