@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { parse } from 'csv-parse/sync';
+import moment from 'moment-timezone';
 import { z } from 'zod';
 
 export const numberCellSchema = z
@@ -14,6 +15,15 @@ export const optionalNumberCellSchema = z
   .string()
   .transform(text => (text === '' ? undefined : Number(text)))
   .pipe(z.number().optional());
+
+/** Parses ISO 8601 to Unix milliseconds. Without an offset it is local time. */
+export const createTimestampCellSchema = (
+  timeZone: string,
+): z.ZodType<number, string> =>
+  z
+    .string()
+    .transform(text => moment.tz(text, moment.ISO_8601, timeZone).valueOf())
+    .pipe(z.number('must be an ISO 8601 timestamp'));
 
 /** Reads a CSV file with a header line and validates each row. */
 export const readCsvFile = <Row>(

@@ -11,7 +11,7 @@ import { computePlaneHoursKwhM2 } from './planeIrradiation';
 import type { FaceClimate, TypicalDay } from './typicalDays';
 import { createTypicalDayLookup } from './typicalDays';
 import type { WeatherDay } from './weatherDay';
-import { getMeasuredHoursKwhM2 } from './weatherDay';
+import { toHorizontalIrradiation } from './weatherDay';
 
 /** Resolves 0.1 Wh, which is 0.1 % of a dark December day. */
 const OUTPUT_DECIMAL_COUNT = 4;
@@ -61,12 +61,14 @@ export const computeExpectationDays = ({
     const { date, source, distanceKm } = weatherDay;
     const typical = getTypicalDay(date);
     const clearSky = computeClearSkyDay(date, coordinates, timeZone);
-    const measuredHours = getMeasuredHoursKwhM2(
-      weatherDay,
-      clearSky.hourlyKwhM2,
+    const measured = toHorizontalIrradiation(weatherDay, clearSky);
+    const planeHours = computePlaneHoursKwhM2(
+      measured.hourlyKwhM2,
+      clearSky,
+      face,
+      measured.dailyDiffuseFraction,
     );
-    const planeHours = computePlaneHoursKwhM2(measuredHours, clearSky, face);
-    const irradiationKwhM2 = sumValues(measuredHours);
+    const irradiationKwhM2 = sumValues(measured.hourlyKwhM2);
     const performanceRatio =
       typical.planeKwhM2 > 0 ? typical.kwhPerKwp / typical.planeKwhM2 : 0;
 
@@ -83,7 +85,7 @@ export const computeExpectationDays = ({
       distanceKm,
       hours: includeHours
         ? {
-            irradiationKwhM2: measuredHours.map(roundOutput),
+            irradiationKwhM2: measured.hourlyKwhM2.map(roundOutput),
             clearSkyKwhM2: clearSky.hourlyKwhM2.map(roundOutput),
             expectedKwhPerKwp: planeHours.map(kwhM2 =>
               roundOutput(kwhM2 * performanceRatio),

@@ -17,11 +17,15 @@ export interface FaceGeometry {
   isBehindHorizon: HorizonTest;
 }
 
-/** Transposes a day's hourly horizontal irradiation into a face's plane. */
+/**
+ * Transposes a day's hourly horizontal irradiation into a face's plane. Without
+ * `dailyDiffuseFraction`, each step's fraction follows from its own clearness.
+ */
 export const computePlaneHoursKwhM2 = (
   measuredHoursKwhM2: readonly number[],
   { steps, hourlyKwhM2, extraterrestrialWM2 }: ClearSkyDay,
   face: FaceGeometry,
+  dailyDiffuseFraction?: number,
 ): number[] => {
   const planeHoursKwhM2 = measuredHoursKwhM2.map((kwhM2, hourIndex) => {
     const limitKwhM2 = MAX_CLEAR_SKY_INDEX * (hourlyKwhM2[hourIndex] ?? 0);
@@ -36,13 +40,15 @@ export const computePlaneHoursKwhM2 = (
     const clearSkyIndex = (measuredHoursKwhM2[hourIndex] ?? 0) / clearSkyKwhM2;
     const globalWM2 =
       clearSkyWM2 * Math.min(clearSkyIndex, MAX_CLEAR_SKY_INDEX);
-    const clearnessIndex = globalWM2 / (extraterrestrialWM2 * sun.up);
+    const diffuseFraction =
+      dailyDiffuseFraction ??
+      computeDiffuseFraction(globalWM2 / (extraterrestrialWM2 * sun.up));
     const planeWM2 = computePlaneIrradianceWM2(
       {
         sun,
         isSunHidden: face.isBehindHorizon(sun),
         globalWM2,
-        diffuseWM2: globalWM2 * computeDiffuseFraction(clearnessIndex),
+        diffuseWM2: globalWM2 * diffuseFraction,
         extraterrestrialWM2,
       },
       face.normal,

@@ -1,5 +1,7 @@
 import type { IsoDate } from '../calendar';
-import { sumValues } from '../math';
+import { sumBy, sumValues } from '../math';
+import type { ClearSkyDay } from '../solar';
+import { computeDailyDiffuseFraction } from '../solar';
 
 /** Measured global irradiation on the horizontal, for one complete local day. */
 export type WeatherDay = {
@@ -14,23 +16,52 @@ export type WeatherDay = {
   | { totalKwhM2: number }
 );
 
-/** Returns the measured hours, or the total in proportion to the clear sky. */
-export const getMeasuredHoursKwhM2 = (
+export interface HorizontalIrradiation {
+  /** One value per hour from local midnight. */
+  hourlyKwhM2: number[];
+  /** Set where the hours are estimates, and too even to derive it from. */
+  dailyDiffuseFraction?: number;
+}
+
+/** Returns `totalKwhM2` ÷ the day's extraterrestrial irradiation. */
+export const computeDailyClearnessIndex = (
+  totalKwhM2: number,
+  { steps, extraterrestrialWM2 }: ClearSkyDay,
+): number =>
+  (1000 * totalKwhM2) /
+  sumBy(steps, step => extraterrestrialWM2 * step.sun.up * step.durationHours);
+
+const spreadDailyTotal = (
+  totalKwhM2: number,
+  clearSky: ClearSkyDay,
+): HorizontalIrradiation => {
+  const clearSkyIndex = totalKwhM2 / sumValues(clearSky.hourlyKwhM2);
+  return {
+    hourlyKwhM2: clearSky.hourlyKwhM2.map(kwhM2 => kwhM2 * clearSkyIndex),
+    dailyDiffuseFraction: computeDailyDiffuseFraction(
+      computeDailyClearnessIndex(totalKwhM2, clearSky),
+      sumBy(clearSky.steps, step => step.durationHours),
+    ),
+  };
+};
+
+export const toHorizontalIrradiation = (
   weatherDay: WeatherDay,
-  clearSkyHoursKwhM2: readonly number[],
-): number[] => {
+  clearSky: ClearSkyDay,
+): HorizontalIrradiation => {
   if ('totalKwhM2' in weatherDay) {
-    const clearSkyIndex = weatherDay.totalKwhM2 / sumValues(clearSkyHoursKwhM2);
-    return clearSkyHoursKwhM2.map(kwhM2 => kwhM2 * clearSkyIndex);
+    return spreadDailyTotal(weatherDay.totalKwhM2, clearSky);
   }
   const { date, hourlyKwhM2 } = weatherDay;
-  if (hourlyKwhM2.length !== clearSkyHoursKwhM2.length) {
+  if (hourlyKwhM2.length !== clearSky.hourlyKwhM2.length) {
     throw new RangeError(
-      `hourlyKwhM2 of ${date} has ${hourlyKwhM2.length} values, expected ${clearSkyHoursKwhM2.length}`,
+      `hourlyKwhM2 of ${date} has ${hourlyKwhM2.length} values, expected ${clearSky.hourlyKwhM2.length}`,
     );
   }
-  // A pyranometer's thermal offset can give small negative values at night.
-  return clearSkyHoursKwhM2.map((_, hourIndex) =>
-    Math.max(0, hourlyKwhM2[hourIndex] ?? 0),
-  );
+  return {
+    // A pyranometer's thermal offset can give small negative values at night.
+    hourlyKwhM2: clearSky.hourlyKwhM2.map((_, hourIndex) =>
+      Math.max(0, hourlyKwhM2[hourIndex] ?? 0),
+    ),
+  };
 };

@@ -21,10 +21,10 @@ const ANGLE_TOLERANCE_DEG = 0.1;
 const RELATIVE_TOLERANCE = 0.01;
 
 const FACES = [
-  { column: 'poa_haydavies_t30_a180', tiltDeg: 30, azimuthDeg: 180 },
-  { column: 'poa_haydavies_t30_a90', tiltDeg: 30, azimuthDeg: 90 },
-  { column: 'poa_haydavies_t30_a0', tiltDeg: 30, azimuthDeg: 0 },
-  { column: 'poa_haydavies_t90_a180', tiltDeg: 90, azimuthDeg: 180 },
+  { column: 'poa_perez_t30_a180', tiltDeg: 30, azimuthDeg: 180 },
+  { column: 'poa_perez_t30_a90', tiltDeg: 30, azimuthDeg: 90 },
+  { column: 'poa_perez_t30_a0', tiltDeg: 30, azimuthDeg: 0 },
+  { column: 'poa_perez_t90_a180', tiltDeg: 90, azimuthDeg: 180 },
 ] as const;
 
 const referenceRowSchema = z.object({
@@ -37,10 +37,10 @@ const referenceRowSchema = z.object({
   day_haurwitz_kwh_m2: numberCellSchema,
   ghi: numberCellSchema,
   dhi: numberCellSchema,
-  poa_haydavies_t30_a180: numberCellSchema,
-  poa_haydavies_t30_a90: numberCellSchema,
-  poa_haydavies_t30_a0: numberCellSchema,
-  poa_haydavies_t90_a180: numberCellSchema,
+  poa_perez_t30_a180: numberCellSchema,
+  poa_perez_t30_a90: numberCellSchema,
+  poa_perez_t30_a0: numberCellSchema,
+  poa_perez_t90_a180: numberCellSchema,
 });
 
 type ReferenceRow = z.infer<typeof referenceRowSchema>;
