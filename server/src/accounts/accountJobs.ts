@@ -1,0 +1,36 @@
+import type PgBoss from 'pg-boss';
+
+import type { AccountContext } from './accountContext';
+
+type PurgeOptions = Pick<AccountContext, 'database' | 'now'>;
+
+const PURGE_QUEUE = 'account-purge';
+const PURGE_CRON = '10 * * * *';
+
+const EXPIRING_TABLES = [
+  'signInRequests',
+  'appleNonces',
+  'rateLimitCounters',
+  'sessions',
+] as const;
+
+export const purgeExpiredRows = async ({
+  database,
+  now,
+}: PurgeOptions): Promise<void> => {
+  for (const table of EXPIRING_TABLES) {
+    await database
+      .deleteFrom(table)
+      .where('expiresAt', '<=', new Date(now()))
+      .execute();
+  }
+};
+
+export const registerAccountJobs = async (
+  boss: PgBoss,
+  options: PurgeOptions,
+): Promise<void> => {
+  await boss.createQueue(PURGE_QUEUE);
+  await boss.schedule(PURGE_QUEUE, PURGE_CRON);
+  await boss.work(PURGE_QUEUE, () => purgeExpiredRows(options));
+};
