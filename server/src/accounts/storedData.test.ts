@@ -56,7 +56,12 @@ const dumpDatabase = async () => {
   return rowsByTable;
 };
 
-const listNonEmptyTables = async () => Object.keys(await dumpDatabase()).sort();
+const tablesSeededByMigrations = Object.keys(await dumpDatabase());
+
+const listNonEmptyTables = async () =>
+  Object.keys(await dumpDatabase())
+    .filter(tableName => !tablesSeededByMigrations.includes(tableName))
+    .sort();
 
 /** Returns every stored value as text, binary ones in three encodings. */
 const dumpDatabaseText = async () =>
