@@ -1,0 +1,51 @@
+import { z } from 'zod';
+
+export const ALERT_TYPES = [
+  'underperform',
+  'stringFail',
+  'stringLow',
+  'bypass',
+  'batteryToGrid',
+  'noContact',
+] as const;
+
+export type AlertType = (typeof ALERT_TYPES)[number];
+
+const alertDaySchema = z.object({
+  date: z.iso.date(),
+  state: z.enum(['faulty', 'normal', 'inconclusive']),
+  /** Actual ÷ expected energy, power or voltage; null if not measured. */
+  ratio: z.number().nullable(),
+  missingKwh: z.number().nonnegative(),
+});
+
+export type AlertDay = z.infer<typeof alertDaySchema>;
+
+export const alertSchema = z.object({
+  /** Stays the same when late or corrected data shifts the outage. */
+  id: z.string(),
+  systemId: z.string(),
+  type: z.enum(ALERT_TYPES),
+  /** Set for `stringFail`, `stringLow` and `bypass`. */
+  stringId: z.string().optional(),
+  /**
+   * `withdrawn`: the evidence was corrected or excused. The alert stays stored,
+   * so that it is not notified again if the evidence returns.
+   */
+  status: z.enum(['open', 'closed', 'withdrawn']),
+  /** The first faulty day. */
+  startDate: z.iso.date(),
+  /** The day whose data met the rule, whenever that data arrived. */
+  openedDate: z.iso.date(),
+  /** The day that closed the alert, or else its latest conclusive day. */
+  endDate: z.iso.date(),
+  days: z.array(alertDaySchema),
+  missingKwh: z.number().nonnegative(),
+  /** For `noContact`: only the subnet suggests that the phone was at home. */
+  isHomeAssumed: z.boolean().optional(),
+});
+
+export type Alert = z.infer<typeof alertSchema>;
+
+export const listCountedDays = (alert: Alert): AlertDay[] =>
+  alert.days.filter(day => day.state === 'faulty');
