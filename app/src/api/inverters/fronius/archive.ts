@@ -1,0 +1,87 @@
+import type { DateRange } from '@sonnensoll/core/calendar';
+import { addDays } from '@sonnensoll/core/calendar';
+
+import type { DriverContext, LogReader } from '@/api/inverters/driver';
+import { getLogDate, sumIntervalsByDay } from '@/api/inverters/history';
+import type { HttpRequest } from '@/api/inverters/http';
+import { LOG_LIMITS } from '@/api/inverters/http';
+import { ignoreErrors } from '@/api/inverters/InverterError';
+import type { LogEntries } from '@/api/inverters/readings';
+
+import {
+  archiveSchema,
+  DETAIL_CHANNELS,
+  listNodes,
+  toDailySums,
+  toIntervals,
+  YIELD_CHANNEL,
+} from './archiveEntries';
+import { listNonGridMeterSerials } from './components';
+import { hasBattery, readSiteData, toPowerFlow } from './powerFlow';
+import { callSolarApi } from './solarApi';
+
+/** GEN24, Tauro and Verto, which have no archive. */
+const GEN24_DEVICE_TYPE = 1;
+
+/** A call may span 16 days, which includes a day on each side of the page. */
+const PAGE_DAY_COUNT = 14;
+
+const createArchiveRequest = (
+  { from, to }: DateRange,
+  seriesType: 'DailySum' | 'Detail',
+  channels: string[],
+): HttpRequest => ({
+  path:
+    `GetArchiveData.cgi?Scope=System&StartDate=${from}&EndDate=${to}&SeriesType=${seriesType}` +
+    channels.map(channel => `&Channel=${channel}`).join(''),
+  limits: LOG_LIMITS,
+});
+
+export const findArchiveReader = async ({
+  sendRequest,
+  sendLogRequest,
+  now,
+}: DriverContext): Promise<LogReader | null> => {
+  const site = await ignoreErrors(
+    ['unsupportedDevice'],
+    readSiteData(sendRequest),
+  );
+  const inverters = Object.values(site?.Inverters ?? {});
+  if (inverters.some(({ DT }) => DT === GEN24_DEVICE_TYPE)) {
+    return null;
+  }
+  const yieldKind =
+    site && hasBattery(toPowerFlow(site)) ? 'acWithBattery' : 'ac';
+  const nonGridSerials = await listNonGridMeterSerials(sendRequest);
+
+  const readDailySums = async (range: DateRange): Promise<LogEntries> => {
+    const archive = await callSolarApi(
+      sendLogRequest,
+      createArchiveRequest(range, 'DailySum', [YIELD_CHANNEL]),
+      archiveSchema,
+    );
+    const days = toDailySums(listNodes(archive, 'inverter/'));
+    return { yieldKind, days, intervals: [] };
+  };
+
+  const readDetails = async (range: DateRange): Promise<LogEntries> => {
+    // The record that closes a day is the first one of the next day.
+    const to = range.to < getLogDate(now()) ? addDays(range.to, 1) : range.to;
+    const archive = await callSolarApi(
+      sendLogRequest,
+      createArchiveRequest({ ...range, to }, 'Detail', DETAIL_CHANNELS),
+      archiveSchema,
+    );
+    const gridMeter = listNodes(archive, 'meter:').find(
+      ({ key }) => !nonGridSerials.includes(key),
+    );
+    const intervals = toIntervals(listNodes(archive, 'inverter/'), gridMeter);
+    return { yieldKind, days: sumIntervalsByDay(intervals), intervals };
+  };
+
+  return {
+    pageDayCount: { day: PAGE_DAY_COUNT, interval: PAGE_DAY_COUNT },
+    readRange: (range, resolution) =>
+      resolution === 'day' ? readDailySums(range) : readDetails(range),
+  };
+};

@@ -1,0 +1,161 @@
+import { expect, test } from 'vitest';
+
+import { serveFixedReplies } from '@sonnensoll/test/fakes/fakeInverter';
+import { connectFakeInverter } from '@sonnensoll/test/fakes/inverterFixture';
+
+const POWER_FLOW_PATH = '/solar_api/v1/GetPowerFlowRealtimeData.fcgi';
+const ARCHIVE_PATH = '/solar_api/v1/GetArchiveData.cgi';
+
+const wrapData = (Data: object) => ({
+  Body: { Data },
+  Head: { Status: { Code: 0 } },
+});
+
+const serveGen24 = (inverter = {}, site = {}) =>
+  serveFixedReplies({
+    [POWER_FLOW_PATH]: wrapData({
+      Inverters: { 1: { DT: 1, P: 900, E_Total: 5_000_000, ...inverter } },
+      Site: { P_PV: 950, ...site },
+    }),
+  });
+
+const readGen24 = async (inverter = {}, site = {}) => {
+  const { connection } = await connectFakeInverter(
+    'fronius',
+    serveGen24(inverter, site),
+  );
+  return connection.readSnapshot();
+};
+
+const connectWithApiOff = () =>
+  connectFakeInverter('fronius', () => ({
+    status: 404,
+    body: 'SolarAPI disabled by customer config',
+  }));
+
+test('a GEN24 without daily or yearly energy still has its lifetime counter', async () => {
+  const { yieldCounters } = await readGen24({ E_Day: null, E_Year: null });
+  expect(yieldCounters).toMatchObject([{ kind: 'ac', lifetimeKwh: 5000 }]);
+});
+
+test('a GEN24 total that rises from the battery alone is marked as including it', async () => {
+  const snapshot = await readGen24({ SOC: 60 }, { P_PV: null, P_Akku: 950 });
+  expect(snapshot).toMatchObject({
+    pvW: 0,
+    yieldCounters: [{ kind: 'acWithBattery' }],
+  });
+});
+
+test('a new GEN24 with the API off is reported as such', async () => {
+  const { connection } = await connectWithApiOff();
+  await expect(connection.readSnapshot()).rejects.toMatchObject({
+    reason: 'apiDisabled',
+  });
+});
+
+test('a new GEN24 with the API off is still detected', async () => {
+  const { client, address } = await connectWithApiOff();
+  expect(await client.detectMake(address)).toBe('fronius');
+});
+
+test('a GEN24 whose web server vanishes is unreachable until it returns', async () => {
+  let isServerUp = false;
+  const { connection } = await connectFakeInverter('fronius', request =>
+    isServerUp ? serveGen24()(request) : null,
+  );
+  await expect(connection.readSnapshot()).rejects.toMatchObject({
+    reason: 'unreachable',
+  });
+  isServerUp = true;
+  expect(await connection.readSnapshot()).toMatchObject({ pvW: 950 });
+});
+
+test('a GEN24 whose API leaks memory gets one power flow request per 4 s', async () => {
+  const { connection, environment, requests } = await connectFakeInverter(
+    'fronius',
+    serveGen24(),
+  );
+  for (let second = 0; second < 12; second += 1) {
+    await connection.readPowerFlow();
+    await environment.sleep(1000);
+  }
+  expect(requests).toHaveLength(3);
+});
+
+test('the null lifetime counter of GEN24 firmware 1.12 stays unknown', async () => {
+  const { yieldCounters } = await readGen24({ E_Total: null });
+  expect(yieldCounters).toMatchObject([{ lifetimeKwh: null }]);
+});
+
+test('a GEN24 has no history', async () => {
+  const { connection } = await connectFakeInverter('fronius', serveGen24());
+  expect(await connection.readHistoryPage({ resolution: 'day' })).toBeNull();
+});
+
+test('concurrent archive calls are 120 s apart', async () => {
+  const { connection, environment } = await connectFakeInverter(
+    'fronius',
+    serveFixedReplies({ [ARCHIVE_PATH]: wrapData({}) }),
+  );
+  const startMs = environment.now();
+  await Promise.all([
+    connection.readHistoryPage({ resolution: 'day' }),
+    connection.readHistoryPage({ resolution: 'day' }),
+  ]);
+  expect(environment.now() - startMs).toBeGreaterThanOrEqual(120_000);
+});
+
+test('daily sums keep their dates across the clock change in October', async () => {
+  const Values = { 0: 4000, 86_400: 5000 };
+  const { connection } = await connectFakeInverter(
+    'fronius',
+    serveFixedReplies({
+      [ARCHIVE_PATH]: wrapData({
+        'inverter/1': {
+          Start: '2025-10-26T00:00:00+02:00',
+          Data: { EnergyReal_WAC_Sum_Produced: { Values } },
+        },
+      }),
+    }),
+  );
+  const page = await connection.readHistoryPage({
+    resolution: 'day',
+    cursor: { date: '2025-10-27', emptyDayCount: 0 },
+  });
+  expect(page?.days).toMatchObject([
+    { date: '2025-10-26', yieldKwh: 4 },
+    { date: '2025-10-27', yieldKwh: 5 },
+  ]);
+});
+
+test.each([
+  ['at the grid point', 0, 0.1],
+  ['in the load path', 1, null],
+])(
+  'a meter %s (location %d) logs an import of %s kWh',
+  async (_, location, expectedKwh) => {
+    const Start = '2026-06-14T12:00:00+02:00';
+    const { connection } = await connectFakeInverter(
+      'fronius',
+      serveFixedReplies({
+        '/solar_api/v1/GetMeterRealtimeData.cgi': wrapData({
+          0: { Details: { Serial: '77' }, Meter_Location_Current: location },
+        }),
+        [ARCHIVE_PATH]: wrapData({
+          'inverter/1': {
+            Start,
+            Data: { EnergyReal_WAC_Sum_Produced: { Values: { 300: 50 } } },
+          },
+          'meter:77': {
+            Start,
+            Data: {
+              EnergyReal_WAC_Plus_Absolute: { Values: { 0: 1000, 300: 1100 } },
+            },
+          },
+        }),
+      }),
+    );
+    const page = await connection.readHistoryPage({ resolution: 'interval' });
+    expect(page?.intervals.at(-1)?.gridImportKwh).toBe(expectedKwh);
+  },
+);

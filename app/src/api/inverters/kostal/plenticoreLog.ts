@@ -1,0 +1,134 @@
+import type { IsoDate } from '@sonnensoll/core/calendar';
+import { addDays, MS_PER_HOUR, MS_PER_MINUTE } from '@sonnensoll/core/calendar';
+
+import type { DriverContext, LogReader } from '@/api/inverters/driver';
+import { getLogDate, sumIntervalsByDay } from '@/api/inverters/history';
+import { createJsonPost, LOG_LIMITS } from '@/api/inverters/http';
+import {
+  clampToNonNegative,
+  isPositive,
+  multiplyValues,
+  negateValue,
+  subtractValues,
+  sumAll,
+  sumKnown,
+  WH_PER_KWH,
+} from '@/api/inverters/nullableMath';
+import type { LogEntries, LogInterval } from '@/api/inverters/readings';
+import { createDcInput } from '@/api/inverters/readings';
+import { assertSuccess } from '@/api/inverters/replies';
+
+import { listPvInputNumbers } from './dcInputs';
+import type { LogRow } from './logFile';
+import { parseLogFile } from './logFile';
+import { runInSession } from './plenticoreSession';
+
+const DEFAULT_INTERVAL_MS = 5 * MS_PER_MINUTE;
+const MAX_INTERVAL_MS = 20 * MS_PER_MINUTE;
+/** A gap beside a row with more power than this is not the night. */
+const DAYLIGHT_POWER_W = 100;
+
+interface Equipment {
+  hasBattery: boolean;
+  hasMeter: boolean;
+}
+
+/** The log has powers only. Each row stands for the time since the last one. */
+const toInterval = (
+  { timestampMs, getValue }: LogRow,
+  durationMs: number,
+  { hasBattery, hasMeter }: Equipment,
+): LogInterval => {
+  const toKwh = (powerW: number | null): number | null =>
+    multiplyValues(
+      clampToNonNegative(powerW),
+      durationMs / MS_PER_HOUR / WH_PER_KWH,
+    );
+
+  const dcInputs = listPvInputNumbers(hasBattery).map(inputNumber =>
+    createDcInput('1', inputNumber, {
+      powerW: getValue(`DC${inputNumber} P`),
+      voltageV: getValue(`DC${inputNumber} U`),
+    }),
+  );
+  const pvW = sumKnown(dcInputs.map(({ powerW }) => powerW));
+  const acW = sumKnown(['AC1 P', 'AC2 P', 'AC3 P'].map(getValue));
+  const batteryW = hasBattery ? getValue('DC3 P') : null;
+  const importW = hasMeter ? getValue('HC3 P') : null;
+  // Export is not logged. During discharge, all output is taken as self-use.
+  const selfUseW = isPositive(batteryW) ? acW : getValue('HC2 P');
+
+  return {
+    startMs: timestampMs - durationMs,
+    endMs: timestampMs,
+    yieldKwh: toKwh(hasBattery ? pvW : acW),
+    gridImportKwh: toKwh(importW),
+    gridExportKwh: hasMeter ? toKwh(subtractValues(acW, selfUseW)) : null,
+    houseKwh: toKwh(sumAll([importW, selfUseW])),
+    batteryChargeKwh: toKwh(negateValue(batteryW)),
+    batteryDischargeKwh: toKwh(batteryW),
+    socPct: hasBattery ? getValue('SOC H') : null,
+    dcInputs,
+  };
+};
+
+const findDatesWithGap = (intervals: LogInterval[]): Set<IsoDate> => {
+  const intervalsAtGap = intervals.filter(
+    ({ startMs, endMs }, index) =>
+      intervals[index - 1]?.endMs !== startMs ||
+      intervals[index + 1]?.startMs !== endMs,
+  );
+  return new Set(
+    intervalsAtGap
+      .filter(({ dcInputs }) =>
+        dcInputs.some(({ powerW }) => (powerW ?? 0) > DAYLIGHT_POWER_W),
+      )
+      .map(({ startMs }) => getLogDate(startMs)),
+  );
+};
+
+const toEntries = (allRows: LogRow[]): LogEntries => {
+  // Event rows have a time but no measurement.
+  const rows = allRows.filter(({ getValue }) =>
+    ['DC1 P', 'AC1 P', 'HC3 P'].some(column => getValue(column) !== null),
+  );
+  const equipment: Equipment = {
+    hasBattery: rows.some(({ getValue }) => isPositive(getValue('SOC H'))),
+    hasMeter: rows.some(({ getValue }) =>
+      isPositive(sumAll([getValue('HC2 P'), getValue('HC3 P')])),
+    ),
+  };
+  const intervals = rows.flatMap((row, index) => {
+    const elapsedMs = row.timestampMs - (rows[index - 1]?.timestampMs ?? 0);
+    const durationMs =
+      elapsedMs > MAX_INTERVAL_MS ? DEFAULT_INTERVAL_MS : elapsedMs;
+    return durationMs > 0 ? toInterval(row, durationMs, equipment) : [];
+  });
+  const datesWithGap = findDatesWithGap(intervals);
+  return {
+    yieldKind: equipment.hasBattery ? 'pv' : 'ac',
+    days: sumIntervalsByDay(intervals).map(day => ({
+      ...day,
+      isPartial: datesWithGap.has(day.date),
+    })),
+    intervals,
+  };
+};
+
+export const createPlenticoreLogReader = (
+  context: DriverContext,
+): LogReader => ({
+  pageDayCount: { day: 14, interval: 14 },
+  readRange: ({ from, to }) =>
+    runInSession(context, async sendInSession => {
+      const requestedAtMs = context.now();
+      // The row that closes a day is the first one of the next day.
+      const request = createJsonPost('/api/v1/logdata/download', {
+        begin: from,
+        end: addDays(to, 1),
+      });
+      const reply = await sendInSession({ ...request, limits: LOG_LIMITS });
+      assertSuccess(reply);
+      return toEntries(parseLogFile(reply.text, requestedAtMs));
+    }),
+});

@@ -1,0 +1,111 @@
+import type { InverterMake } from '@/api/inverters/registry';
+
+import type { DeviceHandler, DeviceServer } from './deviceServer';
+import { NOT_FOUND, startDeviceServer } from './deviceServer';
+import type { Fault, FaultType } from './faults';
+import type { InverterModel } from './models';
+import { INVERTER_MODELS } from './models';
+import type { SimulatedDevice } from './simulatedDevice';
+import { createSimulatedDevice } from './simulatedDevice';
+
+export interface SimulatedInverter {
+  id: string;
+  make: InverterMake;
+  label: string;
+  address: string;
+  password?: string;
+}
+
+export interface SimulatedInverters {
+  inverters: SimulatedInverter[];
+  /**
+   * Replaces the inverter's faults and recomputes its past. To end a fault
+   * and keep its effect on counters and log, pass it again with `until`.
+   */
+  setFaults: (id: string, faults: Fault[]) => void;
+  getActiveFaults: (id: string) => FaultType[];
+  getTimeMs: () => number;
+  /** Shifts the clock of all inverters. It keeps running with `now`. */
+  setTimeMs: (timestampMs: number) => void;
+  close: () => Promise<void>;
+}
+
+interface SimulatorOptions {
+  /** Returns the Unix time in milliseconds. */
+  now?: () => number;
+  /** The first of consecutive ports. By default all ports are ephemeral. */
+  firstPort?: number;
+}
+
+const createFaultyHandler = (
+  { createHandler, faultReplies = {} }: InverterModel,
+  device: SimulatedDevice,
+): DeviceHandler => {
+  const handleRequest = createHandler(device);
+  return request => {
+    if (device.hasFault('offline')) {
+      return null;
+    }
+    const Location = `https://${request.headers.host ?? ''}${request.path}`;
+    const replies: InverterModel['faultReplies'] = {
+      apiDisabled: NOT_FOUND,
+      httpsOnly: { status: 307, headers: { Location }, body: '' },
+      ...faultReplies,
+    };
+    const [faultReply] = device
+      .getActiveFaults()
+      .flatMap(type => replies[type] ?? []);
+    return faultReply ?? handleRequest(request);
+  };
+};
+
+export const startSimulatedInverters = async ({
+  now = Date.now,
+  firstPort,
+}: SimulatorOptions = {}): Promise<SimulatedInverters> => {
+  let clockOffsetMs = 0;
+  const getTimeMs = (): number => now() + clockOffsetMs;
+  const devices = new Map<string, SimulatedDevice>();
+  const servers: DeviceServer[] = [];
+  const inverters: SimulatedInverter[] = [];
+
+  const close = async (): Promise<void> => {
+    await Promise.all(servers.map(server => server.close()));
+  };
+
+  try {
+    for (const [index, model] of INVERTER_MODELS.entries()) {
+      const { id, make, label, password, hasBattery = false } = model;
+      const device = createSimulatedDevice(hasBattery, getTimeMs);
+      const server = await startDeviceServer(
+        createFaultyHandler(model, device),
+        firstPort ? firstPort + index : 0,
+      );
+      devices.set(id, device);
+      servers.push(server);
+      inverters.push({ id, make, label, address: server.address, password });
+    }
+  } catch (error) {
+    await close();
+    throw error;
+  }
+
+  const getDevice = (id: string): SimulatedDevice => {
+    const device = devices.get(id);
+    if (!device) {
+      throw new RangeError(`id "${id}" is not a simulated inverter`);
+    }
+    return device;
+  };
+
+  return {
+    inverters,
+    setFaults: (id, faults) => getDevice(id).setFaults(faults),
+    getActiveFaults: id => getDevice(id).getActiveFaults(),
+    getTimeMs,
+    setTimeMs: timestampMs => {
+      clockOffsetMs = timestampMs - now();
+    },
+    close,
+  };
+};
