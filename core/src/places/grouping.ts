@@ -1,6 +1,3 @@
-import type { Coordinates } from '../location';
-import { computeDistanceKm } from '../location';
-
 export const appendToGroup = <Key, Item>(
   groups: Map<Key, Item[]>,
   key: Key,
@@ -40,12 +37,3 @@ export const groupConnected = <Item>(
   }
   return groups;
 };
-
-export const groupByDistance = <Item extends Coordinates>(
-  items: readonly Item[],
-  maxGapKm: number,
-): [Item, ...Item[]][] =>
-  groupConnected(
-    items,
-    (first, second) => computeDistanceKm(first, second) <= maxGapKm,
-  );

@@ -1,5 +1,11 @@
 export * from './attributionsApi';
 export * from './matchPlaces';
+export * from './matchStreets';
 export type { PlaceIndex } from './placeIndex';
 export { createPlaceIndex } from './placeIndex';
 export * from './placesApi';
+export type { StreetIndex } from './streetIndex';
+export { createStreetIndex } from './streetIndex';
+export { normalizeHouseNumber, toStreetKey } from './streetNames';
+export * from './streetsApi';
+export * from './textTable';

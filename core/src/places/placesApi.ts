@@ -2,8 +2,9 @@ import { median, mode } from 'simple-statistics';
 import { z } from 'zod';
 
 import type { Coordinates } from '../location';
+import { computeDistanceKm } from '../location';
 import { roundToDecimals } from '../math';
-import { groupByDistance, groupByKey } from './grouping';
+import { groupByKey, groupConnected } from './grouping';
 import { encodeTextTable } from './textTable';
 
 export const PLACES_PATH = '/v1/places';
@@ -44,7 +45,12 @@ export const encodePlaces = (
 ): PlacesResponse => {
   const states = [...new Set(places.map(place => place.state))];
   const towns = [...groupByKey(places, place => place.town).values()].flatMap(
-    namesakes => groupByDistance(namesakes, MAX_POSTCODE_GAP_KM),
+    namesakes =>
+      groupConnected(
+        namesakes,
+        (first, second) =>
+          computeDistanceKm(first, second) <= MAX_POSTCODE_GAP_KM,
+      ),
   );
   return {
     states,

@@ -28,9 +28,17 @@ export const splitWords = (text: string): string[] =>
 
 const sortLetters = (word: string): string => word.split('').sort().join('');
 
+/** The Levenshtein distance, except that one transposition counts as 1. */
+export const countEdits = (typed: string, word: string): number => {
+  const editCount = distance(typed, word);
+  return editCount === 2 && sortLetters(typed) === sortLetters(word)
+    ? 1
+    : editCount;
+};
+
 /**
- * Whether `typed` is `word` with one edit or transposition, or with two edits
- * in a long word. Both parameters are normalized.
+ * Whether `typed` is `word` with one edit, or with two edits in a long word.
+ * Both parameters are normalized.
  */
 export const isMisspellingOf = (typed: string, word: string): boolean => {
   const maxEditCount = typed.length >= MIN_LENGTH_FOR_TWO_TYPOS ? 2 : 1;
@@ -42,9 +50,5 @@ export const isMisspellingOf = (typed: string, word: string): boolean => {
   ) {
     return false;
   }
-  const editCount = distance(typed, word);
-  return (
-    editCount <= maxEditCount ||
-    (editCount === 2 && sortLetters(typed) === sortLetters(word))
-  );
+  return countEdits(typed, word) <= maxEditCount;
 };

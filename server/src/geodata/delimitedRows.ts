@@ -3,19 +3,16 @@ import { Readable } from 'node:stream';
 import { parse } from 'csv-parse';
 
 import type { SourceFile } from './sourceFiles';
+import { readFirstChunk } from './sourceFiles';
 
 const DELIMITERS = [';', '\t', ',', '|'];
 const MAX_ROW_LENGTH = 100_000;
 
-/** Returns the most frequent delimiter in the first chunk of `file`. */
-const findDelimiter = async (file: SourceFile): Promise<string | undefined> => {
-  for await (const chunk of file.readText()) {
-    return [...DELIMITERS].sort(
-      (first, second) => chunk.split(second).length - chunk.split(first).length,
-    )[0];
-  }
-  return undefined;
-};
+/** Returns the most frequent delimiter in `sample`. */
+const findDelimiter = (sample: string): string | undefined =>
+  [...DELIMITERS].sort(
+    (first, second) => sample.split(second).length - sample.split(first).length,
+  )[0];
 
 /**
  * Streams the table in `file`, which starts at the first row with at least
@@ -27,7 +24,7 @@ export async function* readDelimitedRows(
 ): AsyncGenerator<string[]> {
   const parser = parse({
     bom: true,
-    delimiter: await findDelimiter(file),
+    delimiter: findDelimiter(await readFirstChunk(file)),
     record_delimiter: ['\r\n', '\n', '\r'],
     max_record_size: MAX_ROW_LENGTH,
     relax_column_count: true,

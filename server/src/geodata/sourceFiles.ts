@@ -36,7 +36,14 @@ const openGzipStream = (path: string): Readable => {
     .pipe(gunzip);
 };
 
-async function* listSourceFiles(
+export const readFirstChunk = async (file: SourceFile): Promise<string> => {
+  for await (const chunk of file.readText()) {
+    return chunk;
+  }
+  return '';
+};
+
+export async function* listSourceFiles(
   path: string,
   memberPattern: RegExp,
 ): AsyncGenerator<SourceFile> {

@@ -1,0 +1,2 @@
+export * from './rankRegisterUnits';
+export * from './registerApi';

@@ -1,0 +1,11 @@
+export type { AreaResponse } from './areaApi';
+export { AREA_PATH, areaResponseSchema, encodeGeometry } from './areaApi';
+export * from './building';
+export * from './faceSelection';
+export * from './localFrame';
+export * from './locateAddress';
+export * from './roofPolygon';
+export * from './sitePlan';
+export type { Ring, Vector } from './vectors';
+export { computeMeanPoint } from './vectors';
+export * from './walls';

@@ -1,0 +1,143 @@
+import type { Coordinates } from '@sonnensoll/core/location';
+import type {
+  Address,
+  Ring,
+  RoofPolygon,
+  Vector,
+} from '@sonnensoll/core/roofs';
+import {
+  computeMeanPoint,
+  createRoofPolygon,
+  rotateClockwise,
+  toCoordinates,
+} from '@sonnensoll/core/roofs';
+
+import { roundPosition } from '../geodata/cells';
+import { cleanName, isPlausiblePosition } from '../geodata/fields';
+import type { UtmZone } from '../geodata/utm';
+import { computeConvergenceDeg, convertFromUtm } from '../geodata/utm';
+import type { AddressFields } from '../places/addressRecord';
+import { parseAddress } from '../places/addressRecord';
+
+/** The unparsed content of a CityGML building. */
+export interface BuildingElement {
+  id: string;
+  functionCode: string;
+  addresses: AddressFields[];
+  /** Each polygon is the coordinate text of its rings, exterior first. */
+  polygons: Record<'RoofSurface' | 'WallSurface' | 'GroundSurface', string[][]>;
+}
+
+export interface BuildingModel extends Coordinates {
+  id: string;
+  radiusM: number;
+  isResidential: boolean;
+  addresses: Address[];
+  /** In document order. The origin is `lat`, `lon` at ground level. */
+  roofPolygons: RoofPolygon[];
+}
+
+/** In the AdV catalogue, the functions 1000 to 1999 are dwellings. */
+const RESIDENTIAL_FUNCTION_PREFIX = '31001_1';
+
+const MAX_RADIUS_M = 2000;
+
+/** A missing or non-numeric coordinate becomes NaN. */
+const parseRing = (text: string): Ring => {
+  const values = text.trim().split(/\s+/);
+  const ring: Ring = [];
+  for (let index = 0; index < values.length; index += 3) {
+    ring.push([
+      Number(values[index]),
+      Number(values[index + 1]),
+      Number(values[index + 2]),
+    ]);
+  }
+  const isClosed = values.slice(0, 3).join() === values.slice(-3).join();
+  return isClosed && ring.length > 1 ? ring.slice(0, -1) : ring;
+};
+
+const findGroundElevationM = (
+  { GroundSurface, WallSurface }: BuildingElement['polygons'],
+  roofPoints: Vector[],
+): number =>
+  (GroundSurface.length > 0 ? GroundSurface : WallSurface)
+    .flat()
+    .flatMap(parseRing)
+    .concat(roofPoints)
+    .reduce((lowestM, point) => Math.min(lowestM, point[2]), Infinity);
+
+/** Bavaria appends the house number to the street's name. */
+const separateHouseNumber = (fields: AddressFields): AddressFields => {
+  const match = fields.houseNumber
+    ? null
+    : /^(.+) (\d+ ?[a-z]?)$/i.exec(cleanName(fields.street));
+  return match
+    ? { ...fields, street: match[1], houseNumber: match[2] }
+    : fields;
+};
+
+/** Uses the largest polygon, as an L-shaped building's mean lies outside it. */
+const findAddressPosition = (
+  origin: Coordinates,
+  polygons: RoofPolygon[],
+): Coordinates => {
+  const { rings } = polygons.reduce((largest, polygon) =>
+    polygon.areaM2 > largest.areaM2 ? polygon : largest,
+  );
+  const [eastM, northM] = computeMeanPoint(rings[0] ?? []);
+  return toCoordinates(origin, [eastM, northM]);
+};
+
+/** Returns `null` for a building without an id, a roof or valid coordinates. */
+export const parseBuilding = (
+  element: BuildingElement,
+  zone: UtmZone,
+): BuildingModel | null => {
+  const id = cleanName(element.id);
+  const utmPolygons = element.polygons.RoofSurface.map(ringTexts =>
+    ringTexts.map(parseRing),
+  );
+  const roofPoints = utmPolygons.flat(2);
+  const [eastingM, northingM, roofElevationM] = computeMeanPoint(roofPoints);
+  const groundElevationM = findGroundElevationM(element.polygons, roofPoints);
+  if (
+    id === '' ||
+    ![eastingM, northingM, roofElevationM, groundElevationM].every(
+      Number.isFinite,
+    )
+  ) {
+    return null;
+  }
+  const origin = roundPosition(convertFromUtm(zone, [eastingM, northingM]));
+  const radiusM = roofPoints
+    .map(point => Math.hypot(point[0] - eastingM, point[1] - northingM))
+    .reduce((first, second) => Math.max(first, second));
+  if (!isPlausiblePosition(origin) || radiusM > MAX_RADIUS_M) {
+    return null;
+  }
+
+  const convergenceDeg = computeConvergenceDeg(zone, origin);
+  const toLocalPoint = (point: Vector): Vector => [
+    ...rotateClockwise(
+      [point[0] - eastingM, point[1] - northingM],
+      convergenceDeg,
+    ),
+    point[2] - groundElevationM,
+  ];
+  const roofPolygons = utmPolygons.map(rings =>
+    createRoofPolygon(rings.map(ring => ring.map(toLocalPoint))),
+  );
+  const addressPosition = findAddressPosition(origin, roofPolygons);
+  return {
+    id,
+    ...origin,
+    radiusM: Math.ceil(radiusM),
+    isResidential: element.functionCode.startsWith(RESIDENTIAL_FUNCTION_PREFIX),
+    addresses: element.addresses.flatMap(
+      fields =>
+        parseAddress(separateHouseNumber(fields), addressPosition) ?? [],
+    ),
+    roofPolygons,
+  };
+};
