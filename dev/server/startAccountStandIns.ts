@@ -19,7 +19,7 @@ import { startPushStandIn } from './push/pushStandIn';
 interface AccountStandInOptions {
   /** Returns the dev backend's origin. First called when a mail is sent. */
   getPublicUrl: () => string;
-  now?: () => number;
+  getNowMs?: () => number;
 }
 
 export interface AccountStandIns {
@@ -38,11 +38,11 @@ export interface AccountStandIns {
 /** Starts loopback stand-ins for SMTP, Sign in with Apple and Expo push. */
 export const startAccountStandIns = async ({
   getPublicUrl,
-  now = Date.now,
+  getNowMs = Date.now,
 }: AccountStandInOptions): Promise<AccountStandIns> => {
   const [inbox, apple, push] = await Promise.all([
     startSmtpInbox(),
-    startAppleStandIn(now),
+    startAppleStandIn(getNowMs),
     startPushStandIn(),
   ]);
   const pushClient = createPushClient({ baseUrl: push.baseUrl });
@@ -63,7 +63,7 @@ export const startAccountStandIns = async ({
       await app.register(appleRoutes, { apple });
       await app.register(pushRoutes, {
         push,
-        jobOptions: { ...options, pushClient, now, logger: app.log },
+        jobOptions: { ...options, pushClient, getNowMs, logger: app.log },
       });
     },
     inbox,

@@ -31,7 +31,7 @@ interface AccountServer extends Omit<TestDatabase, 'drop'> {
   standIns: AccountStandIns;
   logger: Logger;
   getLogText: () => string;
-  now: () => number;
+  getNowMs: () => number;
   advanceClock: (durationMs: number) => void;
   /** Creates another app on the same database, like a second server process. */
   createApp: (
@@ -67,16 +67,18 @@ export const getOutcome = (response: LightMyRequestResponse): string =>
 export const startAccountServer = async (): Promise<AccountServer> => {
   let nowMs = START_TIME_MS;
   let logLines: string[] = [];
-  const now = (): number => nowMs;
+  const getNowMs = (): number => nowMs;
   const logger = pino(
     { level: 'trace' },
     { write: line => logLines.push(line) },
   );
   const { drop, ...connection } = await createTestDatabase();
   const { database, pool } = connection;
+  // With a cold pool, connection setup would serialise concurrent requests.
+  await Promise.all([pool.query('SELECT 1'), pool.query('SELECT 1')]);
   const standIns = await startAccountStandIns({
     getPublicUrl: () => 'https://sonnensoll.test',
-    now,
+    getNowMs,
   });
 
   const createApp: AccountServer['createApp'] = async overrides => {
@@ -84,7 +86,7 @@ export const startAccountServer = async (): Promise<AccountServer> => {
     await newApp.register(accountRoutes, {
       ...standIns.dependencies,
       database,
-      now,
+      getNowMs,
       ...overrides,
     });
     await newApp.register(standIns.devRoutes, { database });
@@ -113,7 +115,7 @@ export const startAccountServer = async (): Promise<AccountServer> => {
     app,
     standIns,
     logger,
-    now,
+    getNowMs,
     createApp,
     postJson,
     requestSignIn,

@@ -59,7 +59,7 @@ const publicSigningJwk = {
 
 /** Serves the key, token and revoke endpoints of Sign in with Apple. */
 export const startAppleStandIn = async (
-  now: () => number,
+  getNowMs: () => number,
 ): Promise<AppleStandIn> => {
   const identityTokensByCode = new Map<string, string>();
   const activeRefreshTokens = new Set<string>();
@@ -76,7 +76,7 @@ export const startAppleStandIn = async (
         subject: CLIENT_ID,
         audience: APPLE_ORIGIN,
         requiredClaims: ['iat', 'exp'],
-        currentDate: new Date(now()),
+        currentDate: new Date(getNowMs()),
       });
     } catch {
       await reply.code(400).send({ error: 'invalid_client' });
@@ -122,10 +122,10 @@ export const startAppleStandIn = async (
       teamId: TEAM_ID,
       keyId: CLIENT_KEY_ID,
       privateKey: clientKeys.privateKey,
-      now,
+      getNowMs,
     },
     createCredential: async claims => {
-      const nowSeconds = Math.floor(now() / 1000);
+      const nowSeconds = Math.floor(getNowMs() / 1000);
       const identityToken = await new SignJWT({
         iss: APPLE_ORIGIN,
         aud: CLIENT_ID,

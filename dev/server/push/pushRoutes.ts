@@ -32,8 +32,9 @@ export const pushRoutes: FastifyPluginCallbackZod<PushRoutesOptions> = (
     '/dev/push/run',
     { schema: { body: runRequestSchema } },
     async request => {
-      const now = (): number => request.body?.nowMs ?? jobOptions.now();
-      const summary = await runWakeUpJob({ ...jobOptions, now });
+      const getNowMs = (): number =>
+        request.body?.nowMs ?? jobOptions.getNowMs();
+      const summary = await runWakeUpJob({ ...jobOptions, getNowMs });
       if (!summary) {
         throw new HttpError(409, 'job_running', 'the job is already running');
       }

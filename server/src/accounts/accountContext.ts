@@ -9,7 +9,7 @@ export interface AccountContext {
   database: Database;
   logger: FastifyBaseLogger;
   /** Returns the Unix time in milliseconds. */
-  now: () => number;
+  getNowMs: () => number;
   mailer: Mailer;
   appleClient: AppleClient;
   /** Keys the rate limit hashes and encrypts Apple's refresh tokens. */

@@ -2,7 +2,7 @@ import type PgBoss from 'pg-boss';
 
 import type { AccountContext } from './accountContext';
 
-type PurgeOptions = Pick<AccountContext, 'database' | 'now'>;
+type PurgeOptions = Pick<AccountContext, 'database' | 'getNowMs'>;
 
 const PURGE_QUEUE = 'account-purge';
 const PURGE_CRON = '10 * * * *';
@@ -16,12 +16,12 @@ const EXPIRING_TABLES = [
 
 export const purgeExpiredRows = async ({
   database,
-  now,
+  getNowMs,
 }: PurgeOptions): Promise<void> => {
   for (const table of EXPIRING_TABLES) {
     await database
       .deleteFrom(table)
-      .where('expiresAt', '<=', new Date(now()))
+      .where('expiresAt', '<=', new Date(getNowMs()))
       .execute();
   }
 };

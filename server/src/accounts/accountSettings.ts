@@ -68,7 +68,7 @@ export const createAccountDependencies = (
     teamId: settings.APPLE_TEAM_ID,
     keyId: settings.APPLE_KEY_ID,
     privateKey: settings.APPLE_PRIVATE_KEY,
-    now: Date.now,
+    getNowMs: Date.now,
   }),
   pushClient: createPushClient({
     baseUrl: EXPO_ORIGIN,

@@ -47,7 +47,7 @@ export interface AppleClientOptions {
   teamId: string;
   keyId: string;
   privateKey: KeyObject;
-  now: () => number;
+  getNowMs: () => number;
   timeoutMs?: number;
 }
 
@@ -57,7 +57,7 @@ export const createAppleClient = ({
   teamId,
   keyId,
   privateKey,
-  now,
+  getNowMs,
   timeoutMs = DEFAULT_TIMEOUT_MS,
 }: AppleClientOptions): AppleClient => {
   // jose caches the key set and fetches it again for an unknown "kid".
@@ -84,8 +84,8 @@ export const createAppleClient = ({
       .setIssuer(teamId)
       .setSubject(clientId)
       .setAudience(APPLE_ORIGIN)
-      .setIssuedAt(new Date(now()))
-      .setExpirationTime(new Date(now() + CLIENT_SECRET_LIFETIME_MS))
+      .setIssuedAt(new Date(getNowMs()))
+      .setExpirationTime(new Date(getNowMs() + CLIENT_SECRET_LIFETIME_MS))
       .sign(privateKey);
 
   const postForm = async (
@@ -111,7 +111,7 @@ export const createAppleClient = ({
         issuer: APPLE_ORIGIN,
         audience: clientId,
         requiredClaims: ['exp'],
-        currentDate: new Date(now()),
+        currentDate: new Date(getNowMs()),
       });
       return identityClaimsSchema.parse(payload);
     },

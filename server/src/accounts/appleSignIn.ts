@@ -11,27 +11,29 @@ import { createSession } from './sessions';
 
 export const issueAppleNonce = async ({
   database,
-  now,
+  getNowMs,
 }: AccountContext): Promise<string> => {
   const nonce = generateToken();
   await database
     .insertInto('appleNonces')
     .values({
       nonceHash: hashToken(nonce),
-      expiresAt: new Date(now() + SIGN_IN_LIFETIME_MINUTES * MS_PER_MINUTE),
+      expiresAt: new Date(
+        getNowMs() + SIGN_IN_LIFETIME_MINUTES * MS_PER_MINUTE,
+      ),
     })
     .execute();
   return nonce;
 };
 
 const consumeNonce = async (
-  { database, now }: AccountContext,
+  { database, getNowMs }: AccountContext,
   nonce: string,
 ): Promise<void> => {
   const { numDeletedRows } = await database
     .deleteFrom('appleNonces')
     .where('nonceHash', '=', hashToken(nonce))
-    .where('expiresAt', '>', new Date(now()))
+    .where('expiresAt', '>', new Date(getNowMs()))
     .executeTakeFirstOrThrow();
   if (numDeletedRows === 0n) {
     throw new AccountError(
@@ -92,7 +94,7 @@ export const signInWithApple = async (
       createSession(
         transaction,
         { provider: 'apple', subject: sub, email, encryptedAppleToken },
-        context.now(),
+        context.getNowMs(),
       ),
     );
 };

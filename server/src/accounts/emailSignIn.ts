@@ -59,7 +59,7 @@ export const requestEmailSignIn = async (
   context: AccountContext,
   { email, language }: EmailSignInRequest,
 ): Promise<string> => {
-  const { database, now, getPublicUrl } = context;
+  const { database, getNowMs, getPublicUrl } = context;
   const requestSecret = generateToken();
   const linkToken = generateToken();
   const code = generateSignInCode();
@@ -78,26 +78,28 @@ export const requestEmailSignIn = async (
       email,
       codeHash: hashWithKey(code, requestSecret),
       linkTokenHash: hashWithKey(linkToken, requestSecret),
-      expiresAt: new Date(now() + SIGN_IN_LIFETIME_MINUTES * MS_PER_MINUTE),
+      expiresAt: new Date(
+        getNowMs() + SIGN_IN_LIFETIME_MINUTES * MS_PER_MINUTE,
+      ),
     })
     .execute();
   return requestSecret;
 };
 
 const getPendingRequest = (
-  { database, now }: AccountContext,
+  { database, getNowMs }: AccountContext,
   requestSecret: string,
 ): Promise<SignInRequestRow> =>
   database
     .selectFrom('signInRequests')
     .selectAll()
     .where('secretHash', '=', hashToken(requestSecret))
-    .where('expiresAt', '>', new Date(now()))
+    .where('expiresAt', '>', new Date(getNowMs()))
     .executeTakeFirstOrThrow(createExpiredError);
 
 /** Of concurrent calls, only the one that deletes the row gets a session. */
 const redeemRequest = (
-  { database, now }: AccountContext,
+  { database, getNowMs }: AccountContext,
   { secretHash, email }: SignInRequestRow,
 ): Promise<Session> =>
   database.transaction().execute(async transaction => {
@@ -109,7 +111,7 @@ const redeemRequest = (
     return createSession(
       transaction,
       { provider: 'email', subject: email, email },
-      now(),
+      getNowMs(),
     );
   });
 

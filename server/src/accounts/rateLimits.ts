@@ -53,7 +53,7 @@ const hashCounterKey = (
  * atomic, so the limit holds across concurrent requests and server processes.
  */
 export const consumeRateLimit = async (
-  { database, now, accountSecret }: AccountContext,
+  { database, getNowMs, accountSecret }: AccountContext,
   limitName: RateLimitName,
   key: string,
 ): Promise<void> => {
@@ -62,11 +62,15 @@ export const consumeRateLimit = async (
   await database
     .deleteFrom('rateLimitCounters')
     .where('keyHash', '=', keyHash)
-    .where('expiresAt', '<=', new Date(now()))
+    .where('expiresAt', '<=', new Date(getNowMs()))
     .execute();
   const { hitCount, expiresAt } = await database
     .insertInto('rateLimitCounters')
-    .values({ keyHash, hitCount: 1, expiresAt: new Date(now() + windowMs) })
+    .values({
+      keyHash,
+      hitCount: 1,
+      expiresAt: new Date(getNowMs() + windowMs),
+    })
     .onConflict(conflict =>
       conflict
         .column('keyHash')

@@ -53,16 +53,16 @@ export const createSession = async (
 
 /** Looks up the session of `sessionToken` and restarts its idle timeout. */
 const resumeSession = async (
-  { database, now }: AccountContext,
+  { database, getNowMs }: AccountContext,
   sessionToken: string,
 ): Promise<ActiveSession> => {
   const { sessionId, ...account } = await database
     .updateTable('sessions')
-    .set({ expiresAt: new Date(now() + SESSION_IDLE_TIMEOUT_MS) })
+    .set({ expiresAt: new Date(getNowMs() + SESSION_IDLE_TIMEOUT_MS) })
     .from('accounts')
     .whereRef('accounts.uid', '=', 'sessions.uid')
     .where('tokenHash', '=', hashToken(sessionToken))
-    .where('expiresAt', '>', new Date(now()))
+    .where('expiresAt', '>', new Date(getNowMs()))
     .returning(['id as sessionId', 'accounts.uid', 'email', 'provider'])
     .executeTakeFirstOrThrow(createInvalidSessionError);
   return { sessionId, account };

@@ -80,7 +80,7 @@ test('the metadata describes the last upload', async () => {
   expect((await getMetadata()).json()).toEqual({
     revision,
     sizeBytes: 5,
-    updatedAt: new Date(server.now()).toISOString(),
+    updatedAt: new Date(server.getNowMs()).toISOString(),
   });
 });
 

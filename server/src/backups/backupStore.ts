@@ -49,7 +49,7 @@ const isUploadAllowed = (
 };
 
 export const writeBackup = (
-  { database, now }: AccountContext,
+  { database, getNowMs }: AccountContext,
   session: ActiveSession,
   upload: BackupUploadQuery,
   ciphertext: Buffer,
@@ -68,7 +68,7 @@ export const writeBackup = (
         revision: randomUUID(),
         writerId: upload.writerId,
         sequenceNumber: upload.sequenceNumber,
-        updatedAt: new Date(now()),
+        updatedAt: new Date(getNowMs()),
         ciphertext,
       })
       .execute();

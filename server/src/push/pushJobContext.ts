@@ -3,7 +3,7 @@ import type { PushClient } from './pushClient';
 
 export interface PushJobContext extends Pick<
   AccountContext,
-  'database' | 'logger' | 'now'
+  'database' | 'logger' | 'getNowMs'
 > {
   pushClient: PushClient;
 }

@@ -8,7 +8,7 @@ import { registerAccountJobs } from '../accounts/accountJobs';
 import { registerPushJobs, WAKE_UP_QUEUE } from './pushJobs';
 
 const server = await startAccountServer();
-const { database, logger, now, standIns } = server;
+const { database, logger, getNowMs, standIns } = server;
 const { pushClient } = standIns.dependencies;
 
 const boss = new PgBoss({
@@ -16,8 +16,8 @@ const boss = new PgBoss({
   schedule: false,
 });
 await boss.start();
-await registerPushJobs(boss, { database, logger, now, pushClient });
-await registerAccountJobs(boss, { database, now });
+await registerPushJobs(boss, { database, logger, getNowMs, pushClient });
+await registerAccountJobs(boss, { database, getNowMs });
 
 afterAll(async () => {
   await boss.stop();

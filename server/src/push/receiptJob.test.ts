@@ -11,13 +11,13 @@ const server = await startAccountServer();
 beforeEach(server.resetState);
 afterAll(server.close);
 
-const { database, logger, now } = server;
+const { database, logger, getNowMs } = server;
 const { push, dependencies } = server.standIns;
 const getReceipts = vi.fn(dependencies.pushClient.getReceipts);
 const context = {
   database,
   logger,
-  now,
+  getNowMs,
   pushClient: { ...dependencies.pushClient, getReceipts },
 };
 

@@ -38,13 +38,13 @@ const processReceipts = async (
 
 /** Reads the due receipts. A ticket without one stays for the next run. */
 export const runReceiptJob = async (context: PushJobContext): Promise<void> => {
-  const { database, logger, now } = context;
+  const { database, logger, getNowMs } = context;
   const dueTickets = database
     .selectFrom('pushTokens')
     .select(['token', 'ticketId'])
     .where('ticketId', 'is not', null)
-    .where('ticketIssuedAt', '<=', new Date(now() - RECEIPT_DELAY_MS))
-    .where('ticketIssuedAt', '>', new Date(now() - RECEIPT_RETENTION_MS))
+    .where('ticketIssuedAt', '<=', new Date(getNowMs() - RECEIPT_DELAY_MS))
+    .where('ticketIssuedAt', '>', new Date(getNowMs() - RECEIPT_RETENTION_MS))
     .$narrowType<{ ticketId: NotNull }>();
   const batches = paginateByToken(dueTickets, MAX_RECEIPTS_PER_REQUEST);
   try {

@@ -14,7 +14,7 @@ const server = await startAccountServer();
 beforeEach(server.resetState);
 afterAll(server.close);
 
-const { database, logger, now } = server;
+const { database, logger, getNowMs } = server;
 const { push } = server.standIns;
 const { pushClient } = server.standIns.dependencies;
 
@@ -22,7 +22,7 @@ const runJob = (overrides: Partial<WakeUpJobOptions> = {}) =>
   runWakeUpJob({
     database,
     logger,
-    now,
+    getNowMs,
     pushClient,
     requestIntervalMs: 0,
     retryDelayMs: 1,
@@ -156,6 +156,23 @@ test('the next run wakes the phones that an outage left out', async () => {
   await runJob();
 
   expectOneMessageEach(tokens);
+});
+
+test('a shutdown ends the run after the batches in flight', async () => {
+  await insertPushTokens(server, 1_000);
+  const shutdown = new AbortController();
+  const sendWakeUps = (tokens: string[]) => {
+    shutdown.abort();
+    return pushClient.sendWakeUps(tokens);
+  };
+
+  const summary = await runJob({
+    pushClient: { ...pushClient, sendWakeUps },
+    shutdownSignal: shutdown.signal,
+  });
+
+  expect(summary?.sentCount).toBeGreaterThanOrEqual(100);
+  expect(summary?.sentCount).toBeLessThanOrEqual(600);
 });
 
 test('a 400 is not retried and does not stop the other batches', async () => {

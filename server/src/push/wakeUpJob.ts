@@ -21,6 +21,8 @@ export interface WakeUpJobOptions extends PushJobContext, PacingOptions {
   /** Runs first in every run. The wake-up proceeds if it fails or times out. */
   beforeWakeUp?: () => Promise<unknown>;
   beforeWakeUpTimeoutMs?: number;
+  /** Ends the run after the batches in flight. */
+  shutdownSignal?: AbortSignal;
 }
 
 export interface WakeUpSummary {
@@ -52,7 +54,7 @@ const runBeforeWakeUp = async ({
 
 /** Marks the accepted tokens as woken on `date`, and returns their count. */
 const saveAcceptedTickets = async (
-  { database, now }: PushJobContext,
+  { database, getNowMs }: PushJobContext,
   ticketsByToken: Map<string, PushTicket>,
   date: IsoDate,
 ): Promise<number> => {
@@ -68,7 +70,7 @@ const saveAcceptedTickets = async (
     UPDATE push_tokens
     SET last_wake_up_date = ${date},
         ticket_id = ticket.id,
-        ticket_issued_at = ${new Date(now())}
+        ticket_issued_at = ${new Date(getNowMs())}
     FROM unnest(${tokens}::text[], ${ticketIds}::text[]) AS ticket (token, id)
     WHERE push_tokens.token = ticket.token
   `.execute(database);
@@ -78,8 +80,8 @@ const saveAcceptedTickets = async (
 const sendDueWakeUps = async (
   options: WakeUpJobOptions,
 ): Promise<WakeUpSummary> => {
-  const { database, pushClient, logger, now } = options;
-  const today = getLocalDate(now(), GERMAN_TIME_ZONE);
+  const { database, pushClient, logger, getNowMs } = options;
+  const today = getLocalDate(getNowMs(), GERMAN_TIME_ZONE);
   const sendWakeUps = createWakeUpSender(pushClient, options);
   const dueBatches = paginateByToken(
     database
@@ -92,6 +94,9 @@ const sendDueWakeUps = async (
 
   const runWorker = async (): Promise<void> => {
     for await (const batch of dueBatches) {
+      if (options.shutdownSignal?.aborted) {
+        break;
+      }
       try {
         const tickets = await sendWakeUps(batch.map(row => row.token));
         const sentCount = await saveAcceptedTickets(options, tickets, today);
