@@ -1,0 +1,12 @@
+export type { DateOrder } from './cells/dates';
+export { DATE_ORDERS } from './cells/dates';
+export type { YieldUnit } from './cells/units';
+export { YIELD_UNITS } from './cells/units';
+export type { ImportedYields } from './conversion/summarizeYields';
+export * from './errors';
+export * from './exportYieldsCsv';
+export { assertYieldFileSize } from './limits';
+export * from './mapping/yieldMapping';
+export * from './openYieldFile';
+export * from './previewYieldImport';
+export * from './questions';
