@@ -7,7 +7,10 @@ import { reconcileAlerts, withdrawAlert } from './reconcileAlerts';
 import { assessBatteryDay } from './rules/batteryToGrid';
 import { assessContact } from './rules/noContact';
 import { assessStrings } from './rules/strings';
-import { assessUnderperformance } from './rules/underperformance';
+import {
+  assessUnderperformance,
+  YIELD_RECOVERY_DAY_COUNT,
+} from './rules/underperformance';
 import type { SampleDay } from './sampleDays';
 import { groupSamplesByDay } from './sampleDays';
 import type { DatedRecord } from './yieldDay';
@@ -55,7 +58,7 @@ const runRules = (input: AlertInput): RuleResult[] => {
       findings: assessUnderperformance(
         records.flatMap(record => toYieldDay(record) ?? []),
       ),
-      recoveryDayCount: 2,
+      recoveryDayCount: YIELD_RECOVERY_DAY_COUNT,
     },
     ...(input.inverter ? runInverterRules(input, input.inverter, records) : []),
   ];

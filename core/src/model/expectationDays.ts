@@ -1,6 +1,6 @@
 import type { ExpectationDay } from '../api';
 import type { Coordinates } from '../location';
-import { roundToDecimals, sumValues } from '../math';
+import { sumValues } from '../math';
 import {
   computeClearSkyDay,
   computeFaceNormal,
@@ -14,7 +14,7 @@ import type { WeatherDay } from './weatherDay';
 import { toHorizontalIrradiation } from './weatherDay';
 
 /** Resolves 0.1 Wh, which is 0.1 % of a dark December day. */
-const OUTPUT_DECIMAL_COUNT = 4;
+const OUTPUT_SCALE = 10_000;
 
 export interface ExpectationInput {
   coordinates: Coordinates;
@@ -26,7 +26,7 @@ export interface ExpectationInput {
 }
 
 const roundOutput = (value: number): number =>
-  roundToDecimals(value, OUTPUT_DECIMAL_COUNT);
+  Math.round(value * OUTPUT_SCALE) / OUTPUT_SCALE;
 
 /** Returns measured ÷ mean in the plane, over the same on the horizontal. */
 const computePlaneFactor = (

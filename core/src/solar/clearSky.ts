@@ -3,8 +3,8 @@
 
 import type { IsoDate } from '../calendar';
 import {
-  countHoursInDay,
   getDayStartMs,
+  getUtcOffsetMs,
   MS_PER_DAY,
   MS_PER_HOUR,
 } from '../calendar';
@@ -58,7 +58,11 @@ export const computeClearSkyDay = (
   timeZone: string,
 ): ClearSkyDay => {
   const dayStartMs = getDayStartMs(date, timeZone);
-  const hourCount = countHoursInDay(date, timeZone);
+  // countHoursInDay would parse the date again, at a fifth of the model's time.
+  const clockChangeMs =
+    getUtcOffsetMs(dayStartMs + MS_PER_DAY, timeZone) -
+    getUtcOffsetMs(dayStartMs, timeZone);
+  const hourCount = (MS_PER_DAY - clockChangeMs) / MS_PER_HOUR;
   const path = computeSunPath(dayStartMs + MS_PER_DAY / 2, coordinates);
   const { sunriseMs, sunsetMs } = computeCrossingTimes(path, 0);
 

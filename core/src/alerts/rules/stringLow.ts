@@ -15,16 +15,40 @@ import {
 
 const FAULT_RATIO = 0.7;
 const RECOVERY_RATIO = 0.8;
+/**
+ * A reading is an instant and the expectation an hour's mean. Where two faces
+ * differ by more than this factor, a passing cloud decides their ratio.
+ */
+const MAX_FACE_CONTRAST = 1.25;
+
+/** Returns the readings at which the string can be compared with `peer`. */
+const listComparableIndexes = (
+  { day, own, sameFacePeers }: StringComparison,
+  peer: StringSeries,
+): number[] => {
+  // Readings at 0 W belong to the failure rule.
+  const indexes = filterSampleIndexes(
+    day,
+    index =>
+      isProducing(getPowerW(own, index)) && isProducing(getPowerW(peer, index)),
+  );
+  if (sameFacePeers.includes(peer)) {
+    return indexes;
+  }
+  return indexes.filter(index => {
+    const contrast =
+      getExpectedKwhPerKwp(day, own, index) /
+      getExpectedKwhPerKwp(day, peer, index);
+    return Math.max(contrast, 1 / contrast) <= MAX_FACE_CONTRAST;
+  });
+};
 
 /** Returns own ÷ peer power per module, each relative to its face's sun. */
 const computePeerRatio = (
   { day, own, sameFacePeers }: StringComparison,
   peer: StringSeries,
-  ownIndexes: readonly number[],
+  indexes: readonly number[],
 ): number => {
-  const indexes = ownIndexes.filter(index =>
-    isProducing(getPowerW(peer, index)),
-  );
   const powerRatio =
     sumBy(indexes, index => getModulePowerW(own, index)) /
     sumBy(indexes, index => getModulePowerW(peer, index));
@@ -41,24 +65,24 @@ const computePeerRatio = (
 export const measureStringPower = (
   comparison: StringComparison,
 ): BrightDayMeasurement | undefined => {
-  const { day, own, sameFacePeers, otherFacePeers } = comparison;
+  const { sameFacePeers, otherFacePeers } = comparison;
   // Peers on the same face need no weather, so its arrival changes no result.
   const peers = sameFacePeers.length > 0 ? sameFacePeers : otherFacePeers;
-  // Readings at 0 W belong to the failure rule.
-  const indexes = filterSampleIndexes(day, index =>
-    isProducing(getPowerW(own, index)),
+  const peerReadings = peers
+    .map(peer => ({ peer, indexes: listComparableIndexes(comparison, peer) }))
+    .filter(({ indexes }) => indexes.length > 0);
+  const brightIndexes = peerReadings.flatMap(({ peer, indexes }) =>
+    indexes.filter(index => isUnderLoad(peer, index)),
   );
-  const brightIndexes = indexes.filter(index =>
-    peers.some(peer => isUnderLoad(peer, index)),
-  );
-  const peerRatios = peers
-    .map(peer => computePeerRatio(comparison, peer, indexes))
-    .filter(Number.isFinite);
-  if (brightIndexes.length === 0 || peerRatios.length === 0) {
+  if (brightIndexes.length === 0) {
     return undefined;
   }
 
-  const ratio = median(peerRatios);
+  const ratio = median(
+    peerReadings.map(({ peer, indexes }) =>
+      computePeerRatio(comparison, peer, indexes),
+    ),
+  );
   const state = classifyRatio(ratio, FAULT_RATIO, RECOVERY_RATIO);
   return { state, ratio, brightIndexes };
 };

@@ -10,6 +10,7 @@ const RECOVERY_RATIO = 0.9;
 const LOW_SUNNY_DAY_COUNT = 3;
 const LOW_SUNNY_SPAN_DAYS = 5;
 const TOTAL_OUTAGE_DAY_COUNT = 2;
+export const YIELD_RECOVERY_DAY_COUNT = 2;
 
 const classifyDay = (day: YieldDay): Finding['state'] => {
   if (isTotalOutageDay(day)) {
@@ -31,6 +32,7 @@ export const assessUnderperformance = (
   let totalOutageDays: YieldDay[] = [];
   // In dull weather a fault shows on single days long before the rule is met.
   let faultySince: IsoDate | undefined;
+  let normalDayCount = 0;
   const findings: Finding[] = [];
 
   for (const day of days) {
@@ -45,11 +47,18 @@ export const assessUnderperformance = (
         : [];
     }
     if (state !== 'faulty') {
+      normalDayCount += state === 'normal' ? 1 : 0;
       faultySince = isAtLeast(ratio, FAULT_RATIO) ? undefined : faultySince;
       continue;
     }
 
+    // Days before a recovery belong to the previous outage.
+    if (normalDayCount >= YIELD_RECOVERY_DAY_COUNT) {
+      lowSunnyDays = [];
+    }
+    normalDayCount = 0;
     faultySince ??= date;
+
     let firstCountedDay: YieldDay | undefined;
     if (totalOutageDays.length >= TOTAL_OUTAGE_DAY_COUNT) {
       firstCountedDay = totalOutageDays[0];
