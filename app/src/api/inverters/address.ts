@@ -8,7 +8,7 @@ export interface InverterAddress {
   port: number | null;
 }
 
-export type ParsedAddress =
+type ParsedAddress =
   | ({ isValid: true } & InverterAddress)
   | { isValid: false; problem: AddressProblem };
 

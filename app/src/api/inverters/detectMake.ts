@@ -30,7 +30,7 @@ export const findMatchingMake = async (
     } catch (error) {
       if (hasReason(error, 'timeout')) {
         timedOutOrigins.add(origin);
-      } else if (hasReason(error, 'busy')) {
+      } else if (hasReason(error, 'busy', 'invalidReply')) {
         hasAnswered = true;
       } else if (!hasReason(error, 'unreachable')) {
         throw error;

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { connectFakeInverter } from '@sonnensoll/test/fakes/inverterFixture';
+import { connectFakeInverter } from '../fakes/inverterFixture';
 
 const createInverter = ({
   serial = 'A',

@@ -3,15 +3,15 @@ import { expect, onTestFinished, test } from 'vitest';
 
 import { MS_PER_DAY } from '@sonnensoll/core/calendar';
 import { sumBy } from '@sonnensoll/core/math';
-import { createFakeTimeEnvironment } from '@sonnensoll/test/fakes/inverterEnvironment';
+import type { Fault } from '@sonnensoll/dev/server/inverters/faults';
+import { INVERTER_MODELS } from '@sonnensoll/dev/server/inverters/models';
+import { simulatedInverterRoutes } from '@sonnensoll/dev/server/inverters/routes';
+import { startSimulatedInverters } from '@sonnensoll/dev/server/inverters/simulatedInverters';
 
 import { createInverterClient } from '@/api/inverters/client';
 import type { HistoryCursor } from '@/api/inverters/history';
 
-import type { Fault } from './faults';
-import { INVERTER_MODELS } from './models';
-import { simulatedInverterRoutes } from './routes';
-import { startSimulatedInverters } from './simulatedInverters';
+import { createFakeTimeEnvironment } from '../fakes/inverterEnvironment';
 
 const NOON = '2024-04-02T12:02:00+02:00';
 const IDS = INVERTER_MODELS.map(({ id }) => id);

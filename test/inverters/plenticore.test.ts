@@ -4,8 +4,9 @@ import type { DeviceHandler } from '@sonnensoll/dev/server/inverters/deviceServe
 import { NOT_FOUND } from '@sonnensoll/dev/server/inverters/deviceServer';
 import { answerProcessData } from '@sonnensoll/dev/server/inverters/protocols/plenticore';
 import { requirePlenticoreLogin } from '@sonnensoll/dev/server/inverters/protocols/plenticoreLogin';
-import { serveFixedReplies } from '@sonnensoll/test/fakes/fakeInverter';
-import { connectFakeInverter } from '@sonnensoll/test/fakes/inverterFixture';
+
+import { serveFixedReplies } from '../fakes/fakeInverter';
+import { connectFakeInverter } from '../fakes/inverterFixture';
 
 const PASSWORD = 'Süddach 1';
 const NOON_SECONDS = Date.parse('2026-06-14T12:00+02:00') / 1000;

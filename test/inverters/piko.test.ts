@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { serveFixedReplies } from '@sonnensoll/test/fakes/fakeInverter';
-import { connectFakeInverter } from '@sonnensoll/test/fakes/inverterFixture';
+import { serveFixedReplies } from '../fakes/fakeInverter';
+import { connectFakeInverter } from '../fakes/inverterFixture';
 
 const readKostal = async (bodyByRoute: Record<string, unknown>) => {
   const { connection } = await connectFakeInverter(

@@ -2,8 +2,9 @@ import { expect, test } from 'vitest';
 
 import type { DeviceHandler } from '@sonnensoll/dev/server/inverters/deviceServer';
 import { requireSmaLogin } from '@sonnensoll/dev/server/inverters/protocols/sma';
-import { serveFixedReplies } from '@sonnensoll/test/fakes/fakeInverter';
-import { connectFakeInverter } from '@sonnensoll/test/fakes/inverterFixture';
+
+import { serveFixedReplies } from '../fakes/fakeInverter';
+import { connectFakeInverter } from '../fakes/inverterFixture';
 
 const PASSWORD = 'secret';
 const MIDNIGHT_SECONDS = Date.parse('2026-06-01T00:00+02:00') / 1000;

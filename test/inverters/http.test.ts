@@ -5,9 +5,10 @@ import axios from 'axios';
 import { expect, onTestFinished, test } from 'vitest';
 
 import type { DeviceHandler } from '@sonnensoll/dev/server/inverters/deviceServer';
-import { startFakeInverter } from '@sonnensoll/test/fakes/fakeInverter';
 
-import { createRequestSender } from './http';
+import { createRequestSender } from '@/api/inverters/http';
+
+import { startFakeInverter } from '../fakes/fakeInverter';
 
 const sendToDevice = async (
   handleRequest: DeviceHandler,

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { serveFixedReplies } from '@sonnensoll/test/fakes/fakeInverter';
-import { connectFakeInverter } from '@sonnensoll/test/fakes/inverterFixture';
+import { serveFixedReplies } from '../fakes/fakeInverter';
+import { connectFakeInverter } from '../fakes/inverterFixture';
 
 const LIVE_ROUTE = '/getdevdata.cgi?device=2';
 const LIVE_DATA = { flg: 1, pac: 580, eto: 1000, vpv: [3000], ipv: [200] };

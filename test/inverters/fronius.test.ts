@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { serveFixedReplies } from '@sonnensoll/test/fakes/fakeInverter';
-import { connectFakeInverter } from '@sonnensoll/test/fakes/inverterFixture';
+import { serveFixedReplies } from '../fakes/fakeInverter';
+import { connectFakeInverter } from '../fakes/inverterFixture';
 
 const POWER_FLOW_PATH = '/solar_api/v1/GetPowerFlowRealtimeData.fcgi';
 const ARCHIVE_PATH = '/solar_api/v1/GetArchiveData.cgi';

@@ -3,12 +3,12 @@ import { inspect } from 'node:util';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { serveFixedReplies } from '@sonnensoll/test/fakes/fakeInverter';
-import { connectFakeInverter } from '@sonnensoll/test/fakes/inverterFixture';
+import { createInverterClient } from '@/api/inverters/client';
+import { InverterError } from '@/api/inverters/InverterError';
+import { INVERTER_MAKES } from '@/api/inverters/registry';
 
-import { createInverterClient } from './client';
-import { InverterError } from './InverterError';
-import { INVERTER_MAKES } from './registry';
+import { serveFixedReplies } from '../fakes/fakeInverter';
+import { connectFakeInverter } from '../fakes/inverterFixture';
 
 const serveKaco = serveFixedReplies({
   '/getdev.cgi': { inv: [{ isn: 'A1' }] },
