@@ -54,6 +54,7 @@ describe('matchStreets', () => {
     ['ESSEN WILD STRASSE 49', 'Wildstr.'],
     ['Widlstr. 49, Essen', 'Wildstr.'],
     ['Wildstrase 49 Esen', 'Wildstr.'],
+    ['Wildtr. 49, Essen', 'Wildstr.'],
     ['Essen, Wil', 'Wildstr.'],
     ['Wildstr. 49, Essen-Vogelheim, Deutschland', 'Wildstr.'],
     ['Essen Alte Poststr. 1', 'Alte Poststraße'],

@@ -79,8 +79,14 @@ const findKeys = (
     .filter(typedKey => index.segmentsByKey.has(typedKey))
     .sort((first, second) => second.length - first.length);
 
+  // A misspelled "str" was not expanded: "neutr" must meet "neustrasse".
+  const expandedKeys = typedKeys.map(typedKey =>
+    typedKey.replace(/[str]{2}$/, '$&asse'),
+  );
+  const searchKeys = exactKey ? [exactKey] : [...typedKeys, ...expandedKeys];
+
   const costsByKey = new Map<string, number>();
-  for (const typedKey of new Set(exactKey ? [exactKey] : typedKeys)) {
+  for (const typedKey of new Set(searchKeys)) {
     for (const key of index.keys) {
       const cost = computeNameCost(typedKey, key);
       if (cost < Infinity) {
@@ -99,7 +105,9 @@ const areSameStreet = (first: StreetSegment, second: StreetSegment): boolean =>
 
 /** Tolerates additions, as in "Halle (Saale)" or "Berlin Kreuzberg". */
 const areSameTown = (first: string, second: string): boolean =>
-  first.startsWith(second) || second.startsWith(first);
+  first === second ||
+  first.startsWith(`${second} `) ||
+  second.startsWith(`${first} `);
 
 const rateStreet = (
   segments: [StreetSegment, ...StreetSegment[]],

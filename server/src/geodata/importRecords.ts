@@ -13,6 +13,8 @@ export type Credit = Omit<Attribution, 'kind'>;
 
 interface ImportPlan<Item> {
   kind: Attribution['kind'];
+  /** Names the expected format in the error for a file of another format. */
+  formatName: string;
   /** `null` stands for an invalid record, which is counted and skipped. */
   records: AsyncIterable<Item | null>;
   /** Whether a file without any record is valid. */
@@ -31,7 +33,8 @@ interface ImportTotals {
   licensesByProvider: Map<string, string | null>;
 }
 
-const COPY_CHUNK_LENGTH = 65_536;
+/** Small, because pending rows keep the input that they were sliced from. */
+const COPY_CHUNK_LENGTH = 8192;
 const PROGRESS_RECORD_INTERVAL = 50_000;
 
 const formatCsvField = (value: CopyValue): string =>
@@ -96,7 +99,7 @@ export const importRecords = async <Item>(
       await copyToStaging(client, plan, reportProgress);
     if (validCount === 0 && (skippedCount > 0 || !plan.allowsEmptyFile)) {
       throw new Error(
-        `the file has no valid record of kind "${plan.kind}" (${skippedCount} skipped)`,
+        `the file has no valid record (${skippedCount} skipped); expected ${plan.formatName}`,
       );
     }
     // Parallel imports update shared rows, so only one merges at a time.

@@ -1,3 +1,5 @@
+import { constants } from 'node:zlib';
+
 import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
@@ -29,6 +31,13 @@ import { findArea } from '../roofs/findArea';
 import { isPlausiblePosition } from './fields';
 import { listAttributions } from './listAttributions';
 
+/** At the default levels, compressing a city's cell takes longer than its query. */
+const FAST_COMPRESSION = {
+  syncThreshold: 1_000_000,
+  zlibOptions: { level: constants.Z_BEST_SPEED },
+  brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+};
+
 export const geodataRoutes: FastifyPluginCallbackZod<{ database: Database }> = (
   app,
   { database },
@@ -44,7 +53,7 @@ export const geodataRoutes: FastifyPluginCallbackZod<{ database: Database }> = (
       '4xx': errorResponseSchema,
     };
     const schema = { querystring: roundedLocationQuerySchema, response };
-    app.get(path, { schema }, ({ query }) => {
+    app.get(path, { schema, compress: FAST_COMPRESSION }, ({ query }) => {
       if (!isPlausiblePosition(query)) {
         throw new HttpError(
           400,

@@ -16,7 +16,7 @@ export type AddressFields = Partial<
 
 /** Excludes placeholders such as "### unbekannt", and undecodable bytes. */
 const STREET_PATTERN = /^[\p{L}\d'"][^\uFFFD]*$/u;
-const HOUSE_NUMBER_PATTERN = /^\d{1,4}(\D.{0,10})?$/;
+const HOUSE_NUMBER_PATTERN = /^\d{1,4}([^\d.,].{0,10})?$/;
 
 /** Returns `null` unless there is a street, a house number and a position. */
 export const parseAddress = (

@@ -42,9 +42,11 @@ const RESIDENTIAL_FUNCTION_PREFIX = '31001_1';
 
 const MAX_RADIUS_M = 2000;
 
+const splitCoordinates = (text: string): string[] => text.match(/\S+/g) ?? [];
+
 /** A missing or non-numeric coordinate becomes NaN. */
 const parseRing = (text: string): Ring => {
-  const values = text.trim().split(/\s+/);
+  const values = splitCoordinates(text);
   const ring: Ring = [];
   for (let index = 0; index < values.length; index += 3) {
     ring.push([
@@ -53,19 +55,28 @@ const parseRing = (text: string): Ring => {
       Number(values[index + 2]),
     ]);
   }
-  const isClosed = values.slice(0, 3).join() === values.slice(-3).join();
+  const isClosed = [0, 1, 2].every(
+    axis => values[axis] === values.at(axis - 3),
+  );
   return isClosed && ring.length > 1 ? ring.slice(0, -1) : ring;
 };
 
+/** Converts only the heights, as walls hold most of a file's numbers. */
 const findGroundElevationM = (
-  { GroundSurface, WallSurface }: BuildingElement['polygons'],
-  roofPoints: Vector[],
-): number =>
-  (GroundSurface.length > 0 ? GroundSurface : WallSurface)
-    .flat()
-    .flatMap(parseRing)
-    .concat(roofPoints)
-    .reduce((lowestM, point) => Math.min(lowestM, point[2]), Infinity);
+  polygons: BuildingElement['polygons'],
+): number => {
+  const { GroundSurface, WallSurface, RoofSurface } = polygons;
+  const lowestPolygons =
+    [GroundSurface, WallSurface].find(list => list.length > 0) ?? RoofSurface;
+  const values = splitCoordinates(
+    lowestPolygons.map(ringTexts => ringTexts[0]).join(' '),
+  );
+  let elevationM = Infinity;
+  for (let index = 0; index < values.length; index += 3) {
+    elevationM = Math.min(elevationM, Number(values[index + 2]));
+  }
+  return elevationM;
+};
 
 /** Bavaria appends the house number to the street's name. */
 const separateHouseNumber = (fields: AddressFields): AddressFields => {
@@ -100,7 +111,7 @@ export const parseBuilding = (
   );
   const roofPoints = utmPolygons.flat(2);
   const [eastingM, northingM, roofElevationM] = computeMeanPoint(roofPoints);
-  const groundElevationM = findGroundElevationM(element.polygons, roofPoints);
+  const groundElevationM = findGroundElevationM(element.polygons);
   if (
     id === '' ||
     ![eastingM, northingM, roofElevationM, groundElevationM].every(

@@ -129,6 +129,10 @@ const checkImports = async ({
       ),
       '99581 records imported, 3400 skipped',
     );
+    const { rowCount: suffixCount } = await server.pool.query(
+      "SELECT FROM addresses WHERE house_number ~ '[a-z]$'",
+    );
+    assert.equal(suffixCount, 9597);
   });
   await runCheck('LoD2 tiles are credited to their five states', async () => {
     const fileNames = await readdir(join(samplesDirectory, 'lod2'));

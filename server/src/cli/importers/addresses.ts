@@ -11,6 +11,8 @@ const importer: Importer = {
     const fileCredit = await readFileCredit(path);
     return importRecords(context, {
       kind: 'addresses',
+      formatName:
+        'HK-DE 5 rows, or GeoJSON points in longitude and latitude with a street and a house number',
       records: readAddresses(path),
       stagingColumns: 'LIKE addresses',
       toStagingRow: address =>

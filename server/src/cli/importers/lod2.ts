@@ -41,6 +41,7 @@ const importer: Importer = {
   importFile: (path, context) =>
     importRecords(context, {
       kind: 'lod2',
+      formatName: 'CityGML buildings with LoD2 roof surfaces',
       records: readLod2(path),
       allowsEmptyFile: true,
       stagingColumns: 'LIKE buildings, address_rows json',

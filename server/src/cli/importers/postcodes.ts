@@ -6,6 +6,7 @@ const importer: Importer = {
   importFile: (path, context) =>
     importRecords(context, {
       kind: 'postcodes',
+      formatName: 'the 12 columns of a GeoNames table for Germany',
       records: readGeoNames(path),
       stagingColumns: 'LIKE places',
       toStagingRow: place => [

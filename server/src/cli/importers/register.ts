@@ -11,6 +11,8 @@ const importer: Importer = {
   importFile: (path, context) =>
     importRecords(context, {
       kind: 'register',
+      formatName:
+        'solar units with an id, a five-digit postcode and a gross power',
       records: readRegister(path),
       stagingColumns: 'LIKE register_units',
       toStagingRow: unit => [
