@@ -19,7 +19,7 @@ import type { TitleDates } from './titleDates';
 import { findTitleDates } from './titleDates';
 
 /** The cells that make up a row's timestamp. */
-export interface DateSource {
+interface DateSource {
   cellIndexes: number[];
   getText: (rowIndex: number) => string;
 }
