@@ -66,6 +66,10 @@ export default defineConfig(
         'error',
         { ignoreArrowShorthand: true },
       ],
+      // react-native-svg marks the standard x and y of shapes as deprecated.
+      '@typescript-eslint/no-deprecated': ['error', { allow: ['x', 'y'] }],
+      // Returning z.NEVER is how a zod transform fails.
+      '@typescript-eslint/no-unsafe-never': 'off',
       '@typescript-eslint/no-unused-vars': [
         'error',
         { ignoreRestSiblings: true },

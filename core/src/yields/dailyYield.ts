@@ -27,3 +27,23 @@ export interface YieldSpan extends DateRange {
 }
 
 export type GetDailyYield = (date: IsoDate) => DailyYield | undefined;
+
+const QUALITY_RANKS: Record<YieldQuality, number> = {
+  measured: 0,
+  estimated: 1,
+  spread: 2,
+  provisional: 3,
+};
+
+/** Returns the first of the candidates that have the best quality. */
+export const pickBestYield = (
+  candidates: readonly (DailyYield | undefined)[],
+): DailyYield | undefined =>
+  candidates.reduce(
+    (best, candidate) =>
+      candidate &&
+      (!best || QUALITY_RANKS[candidate.quality] < QUALITY_RANKS[best.quality])
+        ? candidate
+        : best,
+    undefined,
+  );

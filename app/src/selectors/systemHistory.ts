@@ -1,0 +1,102 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
+import type { DateRange, IsoDate, IsoMonth } from '@sonnensoll/core/calendar';
+import type { GetSystemDay } from '@sonnensoll/core/expectation';
+import type { FaceDay } from '@sonnensoll/core/expectation';
+import {
+  computeSystemDay,
+  listActiveFaces,
+} from '@sonnensoll/core/expectation';
+import type { PvSystem } from '@sonnensoll/core/system';
+import type { MonthSummary, SystemTimeline } from '@sonnensoll/core/verdict';
+import { summarizeMonth } from '@sonnensoll/core/verdict';
+import { createYieldLedger, pickBestYield } from '@sonnensoll/core/yields';
+
+import type { Series } from '@/storage/Series';
+import type { ExcuseReason } from '@/storage/series/excusedDays';
+import { excusedDaySeries } from '@/storage/series/excusedDays';
+import { faceDaySeries } from '@/storage/series/faceDays';
+import type { ReadSeries } from '@/storage/SeriesStore';
+import type { YieldSource } from '@/types/yieldSource';
+import { getFaceKey } from '@/utils/getFaceKey';
+import { mergeRanges } from '@/utils/mergeRanges';
+
+import { getMeterSource } from './meterSource';
+
+/** A system's yields and expectations, computed on demand and memoized. */
+export interface SystemHistory extends SystemTimeline {
+  system: PvSystem;
+  /** From the first to the last day with a yield. */
+  yieldRange: DateRange | undefined;
+  getMonthSummary: (month: IsoMonth, today: IsoDate) => MonthSummary;
+}
+
+/** Lists a system's sources. Between days of equal quality, the first wins. */
+const listYieldSources = (
+  readSeries: ReadSeries,
+  system: PvSystem,
+): YieldSource[] => [getMeterSource(readSeries, system.id)];
+
+const createExpectationLookup = weakMapMemoize(
+  (system: PvSystem, ...faceSeries: Series<FaceDay>[]): GetSystemDay =>
+    weakMapMemoize((date: IsoDate) =>
+      computeSystemDay(system, date, face =>
+        faceSeries[system.faces.indexOf(face)]?.get(date),
+      ),
+    ),
+);
+
+/** Returns the same function until the system or its cached weather changes. */
+export const getExpectationLookup = (
+  readSeries: ReadSeries,
+  system: PvSystem,
+): GetSystemDay =>
+  createExpectationLookup(
+    system,
+    ...system.faces.map(face =>
+      readSeries(faceDaySeries, getFaceKey(system, face)),
+    ),
+  );
+
+const createSystemHistory = weakMapMemoize(
+  (
+    system: PvSystem,
+    getSystemDay: GetSystemDay,
+    excusedDays: Series<ExcuseReason>,
+    ...sources: YieldSource[]
+  ): SystemHistory => {
+    const isActiveOn = (date: IsoDate): boolean =>
+      listActiveFaces(system, date).length > 0;
+    const timeline: SystemTimeline = {
+      getSystemDay,
+      isActiveOn,
+      isExcused: date => excusedDays.get(date) !== undefined,
+      getDailyYield: createYieldLedger({
+        getRecordedDay: date =>
+          pickBestYield(sources.map(source => source.getRecordedDay?.(date))),
+        spans: sources.flatMap(source => source.spans),
+        getSystemDay,
+        isActiveOn,
+      }),
+    };
+    return {
+      ...timeline,
+      system,
+      yieldRange: mergeRanges(sources.map(source => source.range)),
+      getMonthSummary: weakMapMemoize((month: IsoMonth, today: IsoDate) =>
+        summarizeMonth(timeline, month, today),
+      ),
+    };
+  },
+);
+
+export const getSystemHistory = (
+  readSeries: ReadSeries,
+  system: PvSystem,
+): SystemHistory =>
+  createSystemHistory(
+    system,
+    getExpectationLookup(readSeries, system),
+    readSeries(excusedDaySeries, system.id),
+    ...listYieldSources(readSeries, system),
+  );

@@ -1,0 +1,53 @@
+import type { Coordinates } from '@sonnensoll/core/location';
+
+import type { Backend } from './backend';
+import type { Billing } from './billing';
+import type { DeviceStorage, Keystore } from './storage';
+
+export interface Clock {
+  /** Returns the Unix time in milliseconds. */
+  now: () => number;
+}
+
+export interface NetworkMonitor {
+  /** Reports the current state and each change. Returns the unsubscriber. */
+  subscribe: (listener: (isOnline: boolean) => void) => () => void;
+}
+
+export interface LocationProvider {
+  getPosition: () => Promise<Coordinates | 'denied' | 'unavailable'>;
+}
+
+export interface SharedFile {
+  fileName: string;
+  mimeType: string;
+  content: string | Uint8Array<ArrayBuffer>;
+}
+
+export interface PickedFile {
+  fileName: string;
+  sizeBytes: number;
+  readBytes: () => Promise<Uint8Array<ArrayBuffer>>;
+}
+
+export interface FileExchange {
+  shareFile: (file: SharedFile) => Promise<void>;
+  /** Resolves to no files if the user cancels. */
+  pickFiles: (options: { allowsMultiple: boolean }) => Promise<PickedFile[]>;
+}
+
+/** The app's outside world. Each entry point supplies its own. */
+export interface AppServices {
+  backend: Backend;
+  /** Absent in a build that cannot sell subscriptions. */
+  billing?: Billing;
+  clock: Clock;
+  createUuid: () => string;
+  files: FileExchange;
+  /** The device's preferred language codes, best first. */
+  getLanguageCodes: () => string[];
+  keystore: Keystore;
+  location: LocationProvider;
+  network: NetworkMonitor;
+  storage: DeviceStorage;
+}

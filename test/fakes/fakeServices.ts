@@ -1,0 +1,59 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  addDays,
+  GERMAN_TIME_ZONE,
+  getLocalDate,
+  listDates,
+} from '@sonnensoll/core/calendar';
+
+import { createHttpBackend } from '@/api/backend/createHttpBackend';
+import type { ExpectationApi } from '@/api/backend/expectationApi';
+import type { AppServices, Clock } from '@/types/services';
+import type { KeyValueStore } from '@/types/storage';
+
+import { createMemoryKeystore, createMemoryStore } from './memoryStorage';
+
+const CLOSED_LOOPBACK_URL = 'http://127.0.0.1:1';
+
+/** Every day up to yesterday is sunny and expects 4 kWh per kWp. */
+const createFakeExpectationApi = (clock: Clock): ExpectationApi => ({
+  getDays: range => {
+    const yesterday = addDays(getLocalDate(clock.now(), GERMAN_TIME_ZONE), -1);
+    const days = listDates(range)
+      .filter(date => date <= yesterday)
+      .map(date => ({
+        date,
+        irradiationKwhM2: 5,
+        longTermMeanKwhM2: 4,
+        clearSkyKwhM2: 6,
+        typicalKwhPerKwp: 3.2,
+      }));
+    return Promise.resolve({ days });
+  },
+});
+
+/** Services for running the app's tasks in Node. A second set on the same store is a restart. */
+export const createFakeServices = (
+  clock: Clock,
+  keyValueStore: KeyValueStore = createMemoryStore(),
+): AppServices => ({
+  backend: {
+    ...createHttpBackend(CLOSED_LOOPBACK_URL),
+    expectation: createFakeExpectationApi(clock),
+  },
+  clock,
+  createUuid: randomUUID,
+  files: {
+    shareFile: () => Promise.resolve(),
+    pickFiles: () => Promise.resolve([]),
+  },
+  getLanguageCodes: () => ['en'],
+  keystore: createMemoryKeystore(),
+  location: { getPosition: () => Promise.resolve('denied') },
+  network: { subscribe: () => () => undefined },
+  storage: {
+    open: () => Promise.resolve(keyValueStore),
+    erase: () => keyValueStore.getAllKeys().forEach(keyValueStore.remove),
+  },
+});
