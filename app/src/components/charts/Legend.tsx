@@ -1,0 +1,39 @@
+import type { FC } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/styled/AppText';
+import { Row } from '@/components/styled/primitives';
+import { useAppTheme } from '@/hooks/useAppTheme';
+import { SPACING } from '@/theme/dimensions';
+import type { ColorName } from '@/theme/palettes';
+
+export interface LegendProps {
+  entries: { label: string; color: ColorName }[];
+}
+
+export const Legend: FC<LegendProps> = ({ entries }) => {
+  const { colors } = useAppTheme();
+  return (
+    <View style={styles.legend}>
+      {entries.map(({ label, color }) => (
+        <Row key={label} $gap={0.75}>
+          <View style={[styles.swatch, { backgroundColor: colors[color] }]} />
+          <AppText variant="bodySmall" color="onSurfaceVariant">
+            {label}
+          </AppText>
+        </Row>
+      ))}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: 2 * SPACING,
+    rowGap: SPACING / 2,
+  },
+  swatch: { width: 10, height: 10, borderRadius: 3 },
+});

@@ -1,0 +1,52 @@
+import type { FC } from 'react';
+import { useController } from 'react-hook-form';
+import { View } from 'react-native';
+import type { TextInputProps } from 'react-native-paper';
+import { TextInput } from 'react-native-paper';
+
+import { FieldMessage } from './FieldMessage';
+
+export interface TextFieldProps extends Omit<
+  TextInputProps,
+  'value' | 'label' | 'ref'
+> {
+  /** The field's path in the surrounding `FormProvider`. */
+  name: string;
+  label: string;
+  hint?: string;
+}
+
+const DEFAULT_MAX_LENGTH = 200;
+
+export const TextField: FC<TextFieldProps> = ({
+  name,
+  label,
+  hint,
+  onChangeText,
+  ...inputProps
+}) => {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState: { error },
+  } = useController<Record<string, string>>({ name });
+  return (
+    <View>
+      <TextInput
+        ref={ref}
+        mode="outlined"
+        label={label}
+        aria-label={label}
+        maxLength={DEFAULT_MAX_LENGTH}
+        error={error !== undefined}
+        value={value}
+        onBlur={onBlur}
+        onChangeText={text => {
+          onChange(text);
+          onChangeText?.(text);
+        }}
+        {...inputProps}
+      />
+      <FieldMessage error={error?.message} hint={hint} />
+    </View>
+  );
+};

@@ -1,0 +1,85 @@
+import type { FC } from 'react';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { IsoMonth } from '@sonnensoll/core/calendar';
+import { addMonths } from '@sonnensoll/core/calendar';
+
+import { Columns } from '@/components/layout/Columns';
+import { AddReadingButton } from '@/components/meter/AddReadingButton';
+import { PaywallCard } from '@/components/paywall/PaywallCard';
+import { Card } from '@/components/styled/primitives';
+import { Stepper } from '@/components/styled/Stepper';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useIsUnlocked } from '@/hooks/useIsUnlocked';
+import { usePortfolio } from '@/hooks/usePortfolio';
+import { findDefaultMonth } from '@/selectors/portfolio';
+
+import { NoYieldState } from './NoYieldState';
+import { OverviewFootnote } from './OverviewFootnote';
+import { RawYield } from './RawYield';
+import { VerdictFigures } from './VerdictFigures';
+import { VerdictRing } from './VerdictRing';
+import { WaterfallCard } from './WaterfallCard';
+
+export const MonthOverview: FC = () => {
+  const { t } = useTranslation();
+  const { formatMonth } = useFormatter();
+  const portfolio = usePortfolio();
+  const isUnlocked = useIsUnlocked('verdict');
+  const [chosenMonth, setChosenMonth] = useState<IsoMonth>();
+
+  const { months } = portfolio;
+  const defaultMonth = findDefaultMonth(portfolio);
+  const month =
+    months.find(candidate => candidate === chosenMonth) ?? defaultMonth;
+  if (!month) {
+    return <NoYieldState />;
+  }
+  const result = portfolio.getMonthResult(month);
+  const verdict = isUnlocked ? result.verdict : undefined;
+
+  const stepMonth = (offset: number): void => {
+    const nextMonth = addMonths(month, offset);
+    // Back on the default month, follow it again when a newer verdict arrives.
+    setChosenMonth(nextMonth === defaultMonth ? undefined : nextMonth);
+  };
+
+  return (
+    <>
+      <Columns
+        start={
+          <>
+            <Card>
+              <Stepper
+                title={formatMonth(month)}
+                previousLabel={t('overview.previousMonth')}
+                nextLabel={t('overview.nextMonth')}
+                hasPrevious={month !== months[0]}
+                hasNext={month !== months.at(-1)}
+                onStep={stepMonth}
+              />
+              {verdict ? (
+                <VerdictRing
+                  verdict={verdict}
+                  omittedSystems={result.omittedSystems}
+                />
+              ) : (
+                <RawYield result={result} />
+              )}
+            </Card>
+            <AddReadingButton />
+          </>
+        }
+        end={
+          <>
+            {!isUnlocked && <PaywallCard feature="verdict" />}
+            {verdict && <VerdictFigures verdict={verdict} />}
+            {verdict && <WaterfallCard verdict={verdict} />}
+          </>
+        }
+      />
+      <OverviewFootnote />
+    </>
+  );
+};

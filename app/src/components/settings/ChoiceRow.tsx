@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useState } from 'react';
+
+import type { RadioListProps } from '@/components/forms/RadioList';
+import { RadioList } from '@/components/forms/RadioList';
+import type { IconName } from '@/components/icons/iconPaths';
+import { BaseDialog } from '@/components/modals/BaseDialog';
+import { ListRow } from '@/components/styled/ListRow';
+
+export interface ChoiceRowProps<
+  Value extends string,
+> extends RadioListProps<Value> {
+  icon?: IconName;
+}
+
+/** A row that shows the chosen option and opens a dialog with all of them. */
+export const ChoiceRow = <Value extends string>({
+  icon,
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceRowProps<Value>): ReactElement => {
+  const [isOpen, setIsOpen] = useState(false);
+
+  const chooseOption = (chosen: Value): void => {
+    setIsOpen(false);
+    onChange(chosen);
+  };
+
+  return (
+    <>
+      <ListRow
+        icon={icon}
+        title={label}
+        description={options.find(option => option.value === value)?.label}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <BaseDialog title={label} onDismiss={() => setIsOpen(false)}>
+          <RadioList
+            label={label}
+            options={options}
+            value={value}
+            onChange={chooseOption}
+          />
+        </BaseDialog>
+      )}
+    </>
+  );
+};

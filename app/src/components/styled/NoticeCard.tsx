@@ -1,0 +1,74 @@
+import type { FC } from 'react';
+import { StyleSheet } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+
+import { Icon } from '@/components/icons/Icon';
+import type { IconName } from '@/components/icons/iconPaths';
+import { useAppTheme } from '@/hooks/useAppTheme';
+import { CARD_RADIUS, SPACING } from '@/theme/dimensions';
+import type { Tone } from '@/theme/tones';
+import { TONE_COLORS } from '@/theme/tones';
+
+import { AppText } from './AppText';
+import { Fill, Row } from './primitives';
+
+export interface NoticeCardProps {
+  tone: Tone;
+  icon: IconName;
+  title?: string;
+  message: string;
+  onPress?: () => unknown;
+  /** Shows what `onPress` does. */
+  actionIcon?: IconName;
+}
+
+/** A tinted, full-width card for a problem or a hint. */
+export const NoticeCard: FC<NoticeCardProps> = ({
+  tone,
+  icon,
+  title,
+  message,
+  onPress,
+  actionIcon = 'chevron-right',
+}) => {
+  const { colors } = useAppTheme();
+  const { container, onContainer } = TONE_COLORS[tone];
+  const surfaceStyle = [styles.surface, { backgroundColor: colors[container] }];
+  const content = (
+    <Row
+      $gap={1.5}
+      aria-live="polite"
+      style={[styles.content, !onPress && surfaceStyle]}
+    >
+      <Icon name={icon} color={colors[onContainer]} />
+      <Fill>
+        {title !== undefined && (
+          <AppText variant="titleMedium" color={onContainer}>
+            {title}
+          </AppText>
+        )}
+        <AppText color={onContainer}>{message}</AppText>
+      </Fill>
+      {onPress && (
+        <Icon name={actionIcon} size={20} color={colors[onContainer]} />
+      )}
+    </Row>
+  );
+  return onPress ? (
+    <TouchableRipple
+      borderless
+      role="button"
+      onPress={() => void onPress()}
+      style={surfaceStyle}
+    >
+      {content}
+    </TouchableRipple>
+  ) : (
+    content
+  );
+};
+
+const styles = StyleSheet.create({
+  surface: { borderRadius: CARD_RADIUS },
+  content: { padding: 2 * SPACING },
+});

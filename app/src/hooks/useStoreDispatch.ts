@@ -1,0 +1,5 @@
+import { useDispatch } from 'react-redux';
+
+import type { AppStore } from '@/store';
+
+export const useStoreDispatch = useDispatch.withTypes<AppStore['dispatch']>();

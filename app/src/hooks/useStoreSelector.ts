@@ -1,0 +1,5 @@
+import { useSelector } from 'react-redux';
+
+import type { StoreState } from '@/store';
+
+export const useStoreSelector = useSelector.withTypes<StoreState>();

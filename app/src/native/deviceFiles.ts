@@ -1,0 +1,34 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import type { FileExchange } from '@/types/services';
+
+// File names include text that the owner typed, such as a system's name.
+const UNSAFE_FILE_NAME_CHARACTERS = /[^\wäöüÄÖÜß.-]+/g;
+
+export const deviceFiles: FileExchange = {
+  shareFile: async ({ fileName, mimeType, content }) => {
+    const file = new File(
+      Paths.cache,
+      fileName.replace(UNSAFE_FILE_NAME_CHARACTERS, '-'),
+    );
+    file.create({ overwrite: true });
+    file.write(content);
+    await shareAsync(file.uri, { mimeType });
+  },
+  pickFiles: async ({ allowsMultiple }) => {
+    const { assets } = await getDocumentAsync({
+      multiple: allowsMultiple,
+      copyToCacheDirectory: true,
+    });
+    return (assets ?? []).map(({ name, uri }) => {
+      const file = new File(uri);
+      return {
+        fileName: name,
+        sizeBytes: file.size,
+        readBytes: () => file.bytes(),
+      };
+    });
+  },
+};

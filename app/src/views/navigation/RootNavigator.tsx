@@ -1,0 +1,69 @@
+import type { FC } from 'react';
+import { useMemo } from 'react';
+
+import type { Theme } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { useAppTheme } from '@/hooks/useAppTheme';
+import { useRefreshTriggers } from '@/hooks/useRefreshTriggers';
+import { useStoreSelector } from '@/hooks/useStoreSelector';
+import type { StackParams } from '@/types/navigation';
+
+import { renderScreenLayout } from './renderScreenLayout';
+import { ArticleScreen } from './screens/information/ArticleScreen';
+import { DataSourcesScreen } from './screens/information/DataSourcesScreen';
+import { DiagnosticsScreen } from './screens/information/DiagnosticsScreen';
+import { SoftwareLicensesScreen } from './screens/information/SoftwareLicensesScreen';
+import { MeterEntryScreen } from './screens/meter/MeterEntryScreen';
+import { MeterReadingsScreen } from './screens/meter/MeterReadingsScreen';
+import { SystemWizardScreen } from './screens/setup/SystemWizardScreen';
+import { WelcomeScreen } from './screens/setup/WelcomeScreen';
+import { PaywallScreen } from './screens/subscription/PaywallScreen';
+import { SystemDetailsScreen } from './screens/systems/SystemDetailsScreen';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+export const RootNavigator: FC = () => {
+  const { dark, colors } = useAppTheme();
+  const hasSystems = useStoreSelector(state => state.systems.list.length > 0);
+  useRefreshTriggers();
+
+  const navigationTheme = useMemo(
+    (): Theme => ({
+      ...DefaultTheme,
+      dark,
+      colors: { ...DefaultTheme.colors, background: colors.background },
+    }),
+    [dark, colors],
+  );
+
+  return (
+    <NavigationContainer
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator
+        initialRouteName={hasSystems ? 'Tabs' : 'Welcome'}
+        screenLayout={renderScreenLayout}
+        screenOptions={{ headerShown: false }}
+      >
+        <Stack.Screen name="Welcome" component={WelcomeScreen} />
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="SystemWizard" component={SystemWizardScreen} />
+        <Stack.Screen name="SystemDetails" component={SystemDetailsScreen} />
+        <Stack.Screen name="MeterEntry" component={MeterEntryScreen} />
+        <Stack.Screen name="MeterReadings" component={MeterReadingsScreen} />
+        <Stack.Screen name="Paywall" component={PaywallScreen} />
+        <Stack.Screen name="Article" component={ArticleScreen} />
+        <Stack.Screen name="DataSources" component={DataSourcesScreen} />
+        <Stack.Screen
+          name="SoftwareLicenses"
+          component={SoftwareLicensesScreen}
+        />
+        <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};

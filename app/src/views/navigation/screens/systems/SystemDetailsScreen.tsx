@@ -1,0 +1,65 @@
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Columns } from '@/components/layout/Columns';
+import { Screen } from '@/components/layout/Screen';
+import { TariffRow } from '@/components/settings/TariffRow';
+import { ListRow } from '@/components/styled/ListRow';
+import { ListSection } from '@/components/styled/ListSection';
+import { DeleteSystemButton } from '@/components/systems/DeleteSystemButton';
+import { SystemSetupSection } from '@/components/systems/SystemSetupSection';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useMeterReadings } from '@/hooks/useMeterReadings';
+import { useSystem } from '@/hooks/useSystem';
+import type { ScreenProps } from '@/types/navigation';
+
+export const SystemDetailsScreen: FC<ScreenProps<'SystemDetails'>> = ({
+  navigation,
+  route: {
+    params: { systemId },
+  },
+}) => {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const system = useSystem(systemId);
+  const lastReading = useMeterReadings(systemId).at(-1);
+  if (!system) {
+    return null;
+  }
+  return (
+    <Screen title={system.name}>
+      <Columns
+        start={
+          <>
+            <ListSection title={t('systems.details.yields')}>
+              <ListRow
+                icon="meter"
+                title={t('meter.listTitle')}
+                description={
+                  lastReading
+                    ? t('meter.lastReadOn', {
+                        date: formatDate(lastReading.date),
+                      })
+                    : t('meter.noReadings')
+                }
+                onPress={() =>
+                  navigation.navigate('MeterReadings', { systemId })
+                }
+              />
+            </ListSection>
+            <SystemSetupSection system={system} />
+          </>
+        }
+        end={
+          <>
+            <ListSection title={t('settings.valuation')}>
+              <TariffRow kind="electricity" system={system} />
+              <TariffRow kind="feedIn" system={system} />
+            </ListSection>
+            <DeleteSystemButton system={system} />
+          </>
+        }
+      />
+    </Screen>
+  );
+};
