@@ -1,0 +1,19 @@
+import type { FC } from 'react';
+
+import { App } from '@/App';
+
+import { createDevServices } from './createDevServices';
+import { createDevControls } from './devControls';
+import { DevPanel } from './panel/DevPanel';
+
+const services = createDevServices();
+const controls = createDevControls(services);
+
+// Browser tests use the same controls as the panel.
+globalThis.devControls = controls;
+
+export const DevApp: FC = () => (
+  <App services={services}>
+    <DevPanel controls={controls} />
+  </App>
+);

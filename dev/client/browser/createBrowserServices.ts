@@ -1,0 +1,29 @@
+import { createMMKV } from 'react-native-mmkv';
+
+import { createHttpBackend } from '@/api/backend/createHttpBackend';
+import { deviceLocation } from '@/native/deviceLocation';
+import type { AppServices } from '@/types/services';
+
+import { browserFiles } from './browserFiles';
+import { browserKeystore } from './browserKeystore';
+import { browserNetwork } from './browserNetwork';
+
+export const createBrowserServices = (apiUrl: string): AppServices => {
+  // In a browser, MMKV is localStorage, and cannot encrypt.
+  const keyValueStore = createMMKV({ id: 'sonnensoll' });
+  return {
+    backend: createHttpBackend(apiUrl),
+    clock: { now: () => Date.now() },
+    createUuid: () => crypto.randomUUID(),
+    files: browserFiles,
+    getLanguageCodes: () =>
+      navigator.languages.map(tag => new Intl.Locale(tag).language),
+    keystore: browserKeystore,
+    location: deviceLocation,
+    network: browserNetwork,
+    storage: {
+      open: () => Promise.resolve(keyValueStore),
+      erase: () => keyValueStore.clearAll(),
+    },
+  };
+};

@@ -1,0 +1,38 @@
+import { expect, test as baseTest } from '@playwright/test';
+
+import type { TestStack } from '../../support/testStack';
+import { startTestStack } from '../../support/testStack';
+
+/** Chromium's own reports of failed requests and of software rendering. */
+const BROWSER_MESSAGE_PATTERN = /^Failed to load resource|GL Driver Message/;
+
+/** Its `page` is a fresh install, and fails the test on any console warning. */
+export const test = baseTest.extend<object, { stack: TestStack }>({
+  stack: [
+    // Playwright reads a fixture's dependencies from this pattern.
+    // eslint-disable-next-line no-empty-pattern
+    async ({}, provide) => {
+      const stack = await startTestStack();
+      await provide(stack);
+      await stack.close();
+    },
+    { scope: 'worker', timeout: 120_000 },
+  ],
+  page: async ({ page, stack }, provide) => {
+    const problems: string[] = [];
+    page.on('pageerror', error => problems.push(error.message));
+    page.on('console', message => {
+      if (
+        ['warning', 'error'].includes(message.type()) &&
+        !BROWSER_MESSAGE_PATTERN.test(message.text())
+      ) {
+        problems.push(message.text());
+      }
+    });
+    await page.goto(stack.appUrl);
+    await provide(page);
+    expect(problems).toEqual([]);
+  },
+});
+
+export { expect };

@@ -1,0 +1,18 @@
+import 'react-native-gesture-handler/jestSetup';
+
+import { jest } from '@jest/globals';
+
+// jest-expo mocks Expo's own native modules. These libraries bring their own mocks.
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () =>
+    jest.requireActual<{ default: unknown }>(
+      'react-native-safe-area-context/jest/mock',
+    ).default,
+);
+
+// Under Jest, MMKV keeps its data in memory, but still imports its native bridge.
+jest.mock('react-native-nitro-modules', () => ({}));
