@@ -79,9 +79,11 @@ export const deriveOutages = (
 
   for (const finding of findings.filter(({ date }) => date > resumedUntil)) {
     unassigned.push(finding);
-    current ??=
-      finding.opening &&
-      createState({ ...finding.opening, openedDate: finding.date });
+    const { opening, date } = finding;
+    const previousEndDate = outages.at(-1)?.endDate ?? '';
+    if (opening && opening.startDate > previousEndDate) {
+      current ??= createState({ ...opening, openedDate: date });
+    }
     if (!current) {
       continue;
     }

@@ -15,7 +15,7 @@ export interface SampleDay<Sample> {
   samples: Sample[];
 }
 
-export interface SampleWindow<Sample> {
+interface SampleWindow<Sample> {
   /** The first date that still has samples; tomorrow if there are none. */
   windowStart: IsoDate;
   days: SampleDay<Sample>[];

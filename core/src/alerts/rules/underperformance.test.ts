@@ -13,12 +13,18 @@ const evaluateDays = (days: Parameters<typeof createYieldInput>[0]) =>
 
 const LOW = createDay(0.5);
 const CLOUDY_LOW = createDay(0.5, { isSunny: false, expectedKwh: 6 });
+const CLOUDY_NORMAL = createDay(1, { isSunny: false, expectedKwh: 6 });
 const CLOUDY_ZERO = createDay(0, { isSunny: false, expectedKwh: 2.5 });
 const DARK_ZERO = createDay(0, { isSunny: false, expectedKwh: 2 });
 
 describe('underperformance', () => {
   it.each([
     ['3 low sunny days within 5', [LOW, CLOUDY_LOW, LOW, CLOUDY_LOW, LOW]],
+    ['3 low sunny days around 2 good ones', createDays([0.5, 1, 1, 0.5, 0.5])],
+    [
+      '5 low days in a row, 2 of them sunny',
+      [CLOUDY_LOW, LOW, CLOUDY_LOW, LOW, CLOUDY_LOW],
+    ],
     ['3 estimated days', createDays([0.5, 0.5, 0.5], { quality: 'estimated' })],
     ['2 cloudy days without yield', [CLOUDY_ZERO, DARK_ZERO, CLOUDY_ZERO]],
   ])('opens on %s', (_, days) => {
@@ -34,7 +40,15 @@ describe('underperformance', () => {
   it.each([
     [
       '3 low sunny days within 6',
-      [LOW, CLOUDY_LOW, CLOUDY_LOW, LOW, CLOUDY_LOW, LOW],
+      [LOW, CLOUDY_NORMAL, CLOUDY_NORMAL, LOW, CLOUDY_NORMAL, LOW],
+    ],
+    [
+      '5 low days in a row, 1 of them sunny',
+      [...Array(4).fill(CLOUDY_LOW), LOW],
+    ],
+    [
+      '2 low sunny days among dark ones',
+      [LOW, ...Array(3).fill(DARK_ZERO), LOW],
     ],
     ['a ratio of exactly 0.70', createDays([0.7, 0.7, 0.7])],
     ['dark days without yield', [DARK_ZERO, DARK_ZERO, DARK_ZERO]],

@@ -7,8 +7,10 @@ import { isProductiveDay, isTotalOutageDay } from '../yieldDay';
 
 const FAULT_RATIO = 0.7;
 const RECOVERY_RATIO = 0.9;
+const LOW_SPAN_DAYS = 5;
 const LOW_SUNNY_DAY_COUNT = 3;
-const LOW_SUNNY_SPAN_DAYS = 5;
+/** Enough if every other day of the span is low as well. */
+const UNINTERRUPTED_LOW_SUNNY_DAY_COUNT = 2;
 const TOTAL_OUTAGE_DAY_COUNT = 2;
 export const YIELD_RECOVERY_DAY_COUNT = 2;
 
@@ -21,60 +23,94 @@ const classifyDay = (day: YieldDay): Finding['state'] => {
     : 'inconclusive';
 };
 
-/**
- * Opens on 3 low sunny days within 5 calendar days, or on 2 successive
- * productive days without yield.
- */
-export const assessUnderperformance = (
+/** Returns the days that meet an opening condition, or none. */
+const selectEvidence = (
+  lowDays: readonly YieldDay[],
+  totalOutageDays: readonly YieldDay[],
+): readonly YieldDay[] => {
+  const lowSunnyDays = lowDays.filter(day => day.isSunny);
+  if (lowSunnyDays.length >= LOW_SUNNY_DAY_COUNT) {
+    return lowSunnyDays;
+  }
+  if (
+    lowDays.length === LOW_SPAN_DAYS &&
+    lowSunnyDays.length >= UNINTERRUPTED_LOW_SUNNY_DAY_COUNT
+  ) {
+    return lowDays;
+  }
+  return totalOutageDays.length >= TOTAL_OUTAGE_DAY_COUNT
+    ? totalOutageDays
+    : [];
+};
+
+/** Returns the evidence for each date on which an opening condition is met. */
+const findEvidenceByDate = (
   days: readonly YieldDay[],
-): Finding[] => {
-  let lowSunnyDays: YieldDay[] = [];
+): Map<IsoDate, readonly YieldDay[]> => {
+  const evidenceByDate = new Map<IsoDate, readonly YieldDay[]>();
+  let lowDays: YieldDay[] = [];
   let totalOutageDays: YieldDay[] = [];
-  // In dull weather a fault shows on single days long before the rule is met.
-  let faultySince: IsoDate | undefined;
   let normalDayCount = 0;
-  const findings: Finding[] = [];
+  let isOpen = false;
 
   for (const day of days) {
-    const { date, ratio, expectedKwh } = day;
     const state = classifyDay(day);
-    const finding: Finding = { date, state, ratio, affectedKwh: expectedKwh };
-    findings.push(finding);
-
+    if (state === 'inconclusive' && !isProductiveDay(day)) {
+      continue;
+    }
+    if (state !== 'inconclusive') {
+      normalDayCount = state === 'normal' ? normalDayCount + 1 : 0;
+    }
+    // Days before a recovery belong to the previous outage.
+    if (isOpen && normalDayCount >= YIELD_RECOVERY_DAY_COUNT) {
+      isOpen = false;
+      lowDays = [];
+    }
     if (isProductiveDay(day)) {
       totalOutageDays = isTotalOutageDay(day)
         ? appendEvidence(totalOutageDays, day)
         : [];
     }
-    if (state !== 'faulty') {
-      normalDayCount += state === 'normal' ? 1 : 0;
-      faultySince = isAtLeast(ratio, FAULT_RATIO) ? undefined : faultySince;
-      continue;
+    if (!isAtLeast(day.ratio, FAULT_RATIO)) {
+      lowDays = appendEvidence(lowDays, day, LOW_SPAN_DAYS);
+      const evidence = selectEvidence(lowDays, totalOutageDays);
+      evidenceByDate.set(day.date, evidence);
+      isOpen ||= evidence.length > 0;
+    }
+  }
+  return evidenceByDate;
+};
+
+/** `days` must be in ascending date order. */
+export const assessUnderperformance = (
+  days: readonly YieldDay[],
+): Finding[] => {
+  const evidenceByDate = findEvidenceByDate(days);
+  const evidenceDays = new Set([...evidenceByDate.values()].flat());
+  // In dull weather a fault shows on single days long before the rule is met.
+  let faultySince: IsoDate | undefined;
+  const findings: Finding[] = [];
+
+  for (const day of days) {
+    const { date, ratio, expectedKwh } = day;
+    const state = classifyDay(day);
+    if (state === 'faulty') {
+      faultySince ??= date;
+    } else if (isAtLeast(ratio, FAULT_RATIO)) {
+      faultySince = undefined;
     }
 
-    // Days before a recovery belong to the previous outage.
-    if (normalDayCount >= YIELD_RECOVERY_DAY_COUNT) {
-      lowSunnyDays = [];
+    let startDate = evidenceByDate.get(date)?.[0]?.date;
+    if (startDate && faultySince && faultySince < startDate) {
+      startDate = faultySince;
     }
-    normalDayCount = 0;
-    faultySince ??= date;
-
-    let firstCountedDay: YieldDay | undefined;
-    if (totalOutageDays.length >= TOTAL_OUTAGE_DAY_COUNT) {
-      firstCountedDay = totalOutageDays[0];
-    }
-    if (day.isSunny) {
-      lowSunnyDays = appendEvidence(lowSunnyDays, day, LOW_SUNNY_SPAN_DAYS);
-      if (lowSunnyDays.length >= LOW_SUNNY_DAY_COUNT) {
-        firstCountedDay = lowSunnyDays[0];
-      }
-    }
-    if (firstCountedDay) {
-      const { date: countedDate } = firstCountedDay;
-      finding.opening = {
-        startDate: faultySince < countedDate ? faultySince : countedDate,
-      };
-    }
+    findings.push({
+      date,
+      state: evidenceDays.has(day) ? 'faulty' : state,
+      ratio,
+      affectedKwh: expectedKwh,
+      opening: startDate ? { startDate } : undefined,
+    });
   }
   return findings;
 };
