@@ -32,8 +32,11 @@ export const readCsvFile = <Row>(
 ): Row[] => {
   const records: unknown[] = parse(readFileSync(path), {
     bom: true,
-    columns: true,
+    columns: (names: string[]) => names.map(name => name.toLowerCase()),
+    delimiter: [',', ';', '\t'],
+    record_delimiter: ['\r\n', '\n', '\r'],
     skip_empty_lines: true,
+    skip_records_with_empty_values: true,
     trim: true,
   });
   return records.map((record, rowIndex) => {
