@@ -21,6 +21,7 @@ let failedCount = 0;
 
 const context: ConformanceContext = {
   samplesDirectory: resolve(samplesDirectory),
+  reportMiss: title => console.log(`  MISS  ${title}`),
   runCheck: async (title, assertion) => {
     try {
       await assertion();

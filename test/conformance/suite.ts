@@ -5,6 +5,8 @@ export interface ConformanceContext {
     title: string,
     assertion: () => void | Promise<void>,
   ) => Promise<void>;
+  /** Prints a documented miss of a target. It does not count as passed. */
+  reportMiss: (title: string) => void;
 }
 
 /** The default export of each module in `suites/`. */

@@ -21,10 +21,6 @@ describe('underperformance', () => {
   it.each([
     ['3 low sunny days within 5', [LOW, CLOUDY_LOW, LOW, CLOUDY_LOW, LOW]],
     ['3 low sunny days around 2 good ones', createDays([0.5, 1, 1, 0.5, 0.5])],
-    [
-      '5 low days in a row, 2 of them sunny',
-      [CLOUDY_LOW, LOW, CLOUDY_LOW, LOW, CLOUDY_LOW],
-    ],
     ['3 estimated days', createDays([0.5, 0.5, 0.5], { quality: 'estimated' })],
     ['2 cloudy days without yield', [CLOUDY_ZERO, DARK_ZERO, CLOUDY_ZERO]],
   ])('opens on %s', (_, days) => {
@@ -43,8 +39,8 @@ describe('underperformance', () => {
       [LOW, CLOUDY_NORMAL, CLOUDY_NORMAL, LOW, CLOUDY_NORMAL, LOW],
     ],
     [
-      '5 low days in a row, 1 of them sunny',
-      [...Array(4).fill(CLOUDY_LOW), LOW],
+      '5 low days in a row, 2 of them sunny',
+      [CLOUDY_LOW, LOW, CLOUDY_LOW, LOW, CLOUDY_LOW],
     ],
     [
       '2 low sunny days among dark ones',

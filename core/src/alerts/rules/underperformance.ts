@@ -9,8 +9,6 @@ const FAULT_RATIO = 0.7;
 const RECOVERY_RATIO = 0.9;
 const LOW_SPAN_DAYS = 5;
 const LOW_SUNNY_DAY_COUNT = 3;
-/** Enough if every other day of the span is low as well. */
-const UNINTERRUPTED_LOW_SUNNY_DAY_COUNT = 2;
 const TOTAL_OUTAGE_DAY_COUNT = 2;
 export const YIELD_RECOVERY_DAY_COUNT = 2;
 
@@ -31,12 +29,6 @@ const selectEvidence = (
   const lowSunnyDays = lowDays.filter(day => day.isSunny);
   if (lowSunnyDays.length >= LOW_SUNNY_DAY_COUNT) {
     return lowSunnyDays;
-  }
-  if (
-    lowDays.length === LOW_SPAN_DAYS &&
-    lowSunnyDays.length >= UNINTERRUPTED_LOW_SUNNY_DAY_COUNT
-  ) {
-    return lowDays;
   }
   return totalOutageDays.length >= TOTAL_OUTAGE_DAY_COUNT
     ? totalOutageDays
