@@ -31,6 +31,10 @@ const interpolateNoise = (position: number): number => {
   return getNoise(seed) * (1 - fraction) + getNoise(seed + 1) * fraction;
 };
 
+/** Returns the largest deviation that keeps the index within its bounds. */
+const getMaxAmplitude = (clearSkyIndex: number): number =>
+  Math.min(1 - clearSkyIndex, clearSkyIndex - MIN_CLEAR_SKY_INDEX);
+
 const getClearSkyIndex = (date: IsoDate, { lon }: Coordinates): number => {
   const timeDays = toEpochDay(date) - (lon - 10) * DELAY_DAYS_PER_DEGREE;
   // From -1 (overcast) to 1 (cloudless), with a mean of 0.
@@ -39,10 +43,7 @@ const getClearSkyIndex = (date: IsoDate, { lon }: Coordinates): number => {
       1.2 * interpolateNoise(timeDays),
   );
   const meanIndex = MEAN_CLEAR_SKY_INDEXES[getMonthIndex(date)] ?? 0;
-  return (
-    meanIndex +
-    sunshine * Math.min(1 - meanIndex, meanIndex - MIN_CLEAR_SKY_INDEX)
-  );
+  return meanIndex + sunshine * getMaxAmplitude(meanIndex);
 };
 
 // Memoized across years, since the stand-ins generate two decades of days.
@@ -75,17 +76,18 @@ export const getSyntheticHoursKwhM2 = (
 ): number[] => {
   const clearSkyIndex = getClearSkyIndex(date, coordinates);
   // Broken cloud varies most from hour to hour.
-  const variability = 1.6 * clearSkyIndex * (1 - clearSkyIndex);
+  const amplitude = getMaxAmplitude(clearSkyIndex);
   const firstEpochHour = toEpochDay(date) * 24;
   const weights = computeClearSkyHoursKwhM2(
     date,
     coordinates,
     GERMAN_TIME_ZONE,
-  ).map(
-    (kwhM2, hourIndex) =>
-      kwhM2 *
-      (1 + variability * interpolateNoise((firstEpochHour + hourIndex) / 2)),
-  );
+  ).map((kwhM2, hourIndex) => {
+    const sunshine = Math.tanh(
+      2 * interpolateNoise((firstEpochHour + hourIndex) / 2),
+    );
+    return kwhM2 * (clearSkyIndex + sunshine * amplitude);
+  });
   const scale = getSyntheticDayKwhM2(date, coordinates) / sumValues(weights);
   return weights.map(weight => weight * scale);
 };

@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
-import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 
+import { createJobQueue } from './database/createJobQueue';
 import type { Database } from './database/database';
 import { connectDatabase } from './database/database';
 import { migrateDatabase } from './database/migrateDatabase';
@@ -49,10 +49,7 @@ export const createServer = async (options: ServerOptions): Promise<Server> => {
   await app.register(healthRoutes, dependencies);
   await app.register(expectationRoutes, dependencies);
 
-  const boss = new PgBoss({
-    db: { executeSql: (text, values) => pool.query(text, values) },
-  });
-  boss.on('error', error => logger.warn(`job queue error: ${error.message}`));
+  const boss = createJobQueue(pool, logger, shutdown.signal);
   const startJobs = async (): Promise<void> => {
     await boss.start();
     await registerWeatherJob(boss, dependencies);

@@ -2,6 +2,7 @@ import { strToU8, zipSync } from 'fflate';
 
 import type { IsoDate } from '@sonnensoll/core/calendar';
 import {
+  countHoursInDay,
   GERMAN_TIME_ZONE,
   getDayStartMs,
   MS_PER_HOUR,
@@ -16,6 +17,27 @@ const joinLines = (lines: string[]): string => `${lines.join('\r\n')}\r\n`;
 
 const formatRadiation = (kwhM2: number | null): string =>
   kwhM2 === null ? MISSING_VALUE : (kwhM2 * J_CM2_PER_KWH_M2).toFixed(1);
+
+// Memoized, because every station's file repeats the same timestamps.
+const hourEndsByDate = new Map<IsoDate, string[]>();
+
+/** Lists the end of each hour of a local day as YYYYMMDDHH in UTC. */
+const listHourEnds = (date: IsoDate): string[] => {
+  let hourEnds = hourEndsByDate.get(date);
+  if (!hourEnds) {
+    const dayStartMs = getDayStartMs(date, GERMAN_TIME_ZONE);
+    hourEnds = Array.from(
+      { length: countHoursInDay(date, GERMAN_TIME_ZONE) },
+      (_, hourIndex) =>
+        new Date(dayStartMs + (hourIndex + 1) * MS_PER_HOUR)
+          .toISOString()
+          .slice(0, 13)
+          .replace(/\D/g, ''),
+    );
+    hourEndsByDate.set(date, hourEnds);
+  }
+  return hourEnds;
+};
 
 export const formatStationList = (stations: Station[]): string =>
   joinLines([
@@ -36,12 +58,11 @@ export const formatDuettFile = (
   joinLines([
     'STATIONS_ID;MESS_DATUM;QN_952;FG_DUETT;FG_UN_DUETT;eor',
     ...dates.flatMap(date => {
-      const dayStartMs = getDayStartMs(date, GERMAN_TIME_ZONE);
-      return getHoursKwhM2(date).map((kwhM2, hourIndex) => {
-        const hourEnd = new Date(dayStartMs + (hourIndex + 1) * MS_PER_HOUR);
-        const timestamp = hourEnd.toISOString().slice(0, 13).replace(/\D/g, '');
-        return `      ${stationId};${timestamp};  503;${formatRadiation(kwhM2)};    5;eor`;
-      });
+      const hoursKwhM2 = getHoursKwhM2(date);
+      return listHourEnds(date).map(
+        (timestamp, hourIndex) =>
+          `      ${stationId};${timestamp};  503;${formatRadiation(hoursKwhM2[hourIndex] ?? null)};    5;eor`,
+      );
     }),
   ]);
 

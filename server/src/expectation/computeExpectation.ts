@@ -11,6 +11,7 @@ import type { Database } from '../database/database';
 import type { ClimateLoader } from '../pvgis/climateLoader';
 import type { SiteDay } from '../weather/blendObservations';
 import { loadSiteDays } from '../weather/loadSiteDays';
+import { roundHours } from './roundHours';
 
 const toWeatherDay = ({
   date,
@@ -49,9 +50,11 @@ export const computeExpectation = async (
   return {
     days: days.map((day, dayIndex) => {
       const gridFactor = siteDays[dayIndex]?.gridFactor;
-      return gridFactor === undefined
-        ? day
-        : { ...day, gridFactor: roundToDecimals(gridFactor, 4) };
+      return {
+        ...day,
+        gridFactor: gridFactor && roundToDecimals(gridFactor, 4),
+        hours: day.hours && roundHours(day.hours),
+      };
     }),
   };
 };

@@ -21,6 +21,7 @@ export interface HttpAppOptions {
 }
 
 const DEFAULT_REQUESTS_PER_MINUTE = 600;
+const IDLE_CHECK_INTERVAL_MS = 100;
 const REQUEST_TIMEOUT_MS = 120_000;
 
 /** Creates Fastify with everything that the subjects' routes share. */
@@ -52,5 +53,15 @@ export const createHttpApp = async ({
     throw new HttpError(404, 'not_found', 'No such endpoint');
   });
   app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
+  // Node closes only the connections that are idle when shutdown begins. One
+  // that finishes its request later would stay open until its keep-alive ends.
+  app.addHook('preClose', done => {
+    const timer = setInterval(
+      () => app.server.closeIdleConnections(),
+      IDLE_CHECK_INTERVAL_MS,
+    ).unref();
+    app.server.once('close', () => clearInterval(timer));
+    done();
+  });
   return app;
 };

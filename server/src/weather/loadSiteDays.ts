@@ -8,7 +8,7 @@ import {
 
 import type { Database } from '../database/database';
 import { applyMonthlyGrid } from './applyMonthlyGrid';
-import type { Observations, SiteDay } from './blendObservations';
+import type { Observation, Observations, SiteDay } from './blendObservations';
 import { blendObservations } from './blendObservations';
 import { loadGridTotals } from './gridStore';
 import type { RankedSeries, Site } from './rankSeries';
@@ -22,6 +22,28 @@ import { FIRST_WEATHER_DATE } from './tables';
 
 const MAX_OBSERVATIONS_PER_DAY = 3;
 
+/** `dates` must be ascending and not empty. */
+const getEnclosingRange = (dates: IsoDate[]): DateRange => ({
+  from: dates[0] ?? '',
+  to: dates.at(-1) ?? '',
+});
+
+const addObservation = (
+  observationsByDate: Map<IsoDate, Observations>,
+  observation: Observation,
+): void => {
+  const { series, day } = observation;
+  const observations = observationsByDate.get(day.date);
+  if (!observations) {
+    observationsByDate.set(day.date, [observation]);
+  } else if (
+    observations.length < MAX_OBSERVATIONS_PER_DAY &&
+    observations.every(other => other.series.stationId !== series.stationId)
+  ) {
+    observations.push(observation);
+  }
+};
+
 /** Finds, for each date, the first stations in `rankedSeries` that have data. */
 const collectObservations = async (
   database: Database,
@@ -29,26 +51,22 @@ const collectObservations = async (
   dates: IsoDate[],
 ): Promise<Map<IsoDate, Observations>> => {
   const observationsByDate = new Map<IsoDate, Observations>();
-  for (const series of rankedSeries) {
-    const neededDates = dates.filter(date => {
-      const observations = observationsByDate.get(date) ?? [];
-      return (
-        observations.length < MAX_OBSERVATIONS_PER_DAY &&
-        isInRange(date, series) &&
-        observations.every(other => other.series.stationId !== series.stationId)
-      );
-    });
-    if (neededDates.length === 0) {
-      continue;
+  const remainingSeries = [...rankedSeries];
+  let incompleteDates = dates;
+  while (incompleteDates.length > 0 && remainingSeries.length > 0) {
+    const range = getEnclosingRange(incompleteDates);
+    const batch = remainingSeries
+      .splice(0, MAX_OBSERVATIONS_PER_DAY)
+      .map(async series => {
+        const days = await loadStationDays(database, series, range);
+        return days.map(day => ({ series, day }));
+      });
+    for (const observation of (await Promise.all(batch)).flat()) {
+      addObservation(observationsByDate, observation);
     }
-    for (const day of await loadStationDays(database, series, neededDates)) {
-      const observations = observationsByDate.get(day.date);
-      if (observations) {
-        observations.push({ series, day });
-      } else {
-        observationsByDate.set(day.date, [{ series, day }]);
-      }
-    }
+    incompleteDates = incompleteDates.filter(
+      date => observationsByDate.get(date)?.length !== MAX_OBSERVATIONS_PER_DAY,
+    );
   }
   return observationsByDate;
 };
@@ -73,11 +91,10 @@ export const loadSiteDays = async (
   const datesByMonth = new Map(
     months.map(month => [month, listDates(getMonthRange(month))]),
   );
-  const dates = [...datesByMonth.values()].flat();
-  const loadedRange = {
-    from: dates[0] ?? range.from,
-    to: dates.at(-1) ?? range.to,
-  };
+  const dates = [...datesByMonth.values()]
+    .flat()
+    .filter(date => date <= latestDate);
+  const loadedRange = getEnclosingRange(dates);
 
   const [allSeries, gridTotals] = await Promise.all([
     listSeriesAround(database, site, MAX_DISTANCE_KM, loadedRange),

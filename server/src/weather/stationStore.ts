@@ -104,18 +104,23 @@ export const listSeriesAround = (
     .execute();
 };
 
-export const loadStationDays = (
+export const loadStationDays = async (
   database: Database,
   { stationId, product }: SeriesKey,
-  dates: IsoDate[],
-): Promise<StationDay[]> =>
-  database
-    .selectFrom('weatherDays')
-    .select(['date', 'totalWhM2', 'hourlyWhM2'])
-    .where('stationId', '=', stationId)
-    .where('product', '=', product)
-    .where('date', '=', sql<IsoDate>`ANY(${dates})`)
-    .execute();
+  { from, to }: DateRange,
+): Promise<StationDay[]> => {
+  // One JSON value decodes faster than rows with array columns.
+  const { rows } = await sql<{ days: StationDay[] | null }>`
+    SELECT json_agg(day) AS days
+    FROM (
+      SELECT date, total_wh_m2 AS "totalWhM2", hourly_wh_m2 AS "hourlyWhM2"
+      FROM weather_days
+      WHERE station_id = ${stationId} AND product = ${product}
+        AND date BETWEEN ${from} AND ${to}
+    ) AS day
+  `.execute(database);
+  return rows[0]?.days ?? [];
+};
 
 export const findLatestWeatherDate = async (
   database: Database,

@@ -1,0 +1,32 @@
+import type { ExpectationDay } from '@sonnensoll/core/api';
+import { roundToDecimals } from '@sonnensoll/core/math';
+
+type ExpectationHours = NonNullable<ExpectationDay['hours']>;
+
+/** 10 Wh/m². Hourly irradiation only selects the weather icon. */
+const IRRADIATION_DECIMAL_COUNT = 2;
+/** One step is 5 Wh per kWp, or 0.5 % of an hour at peak power. */
+const STEPS_PER_KWH = 200;
+
+/** Rounds the running total, so that rounding errors do not accumulate. */
+const roundYields = (hourlyKwhPerKwp: number[]): number[] => {
+  let totalKwhPerKwp = 0;
+  let previousStepCount = 0;
+  return hourlyKwhPerKwp.map(kwhPerKwp => {
+    totalKwhPerKwp += kwhPerKwp;
+    const stepCount =
+      Math.round(totalKwhPerKwp * STEPS_PER_KWH) - previousStepCount;
+    previousStepCount += stepCount;
+    return stepCount / STEPS_PER_KWH;
+  });
+};
+
+const roundIrradiation = (kwhM2: number): number =>
+  roundToDecimals(kwhM2, IRRADIATION_DECIMAL_COUNT);
+
+/** Drops digits below the model's accuracy, which halves a gzipped response. */
+export const roundHours = (hours: ExpectationHours): ExpectationHours => ({
+  irradiationKwhM2: hours.irradiationKwhM2.map(roundIrradiation),
+  clearSkyKwhM2: hours.clearSkyKwhM2.map(roundIrradiation),
+  expectedKwhPerKwp: roundYields(hours.expectedKwhPerKwp),
+});
