@@ -35,8 +35,10 @@ const orientCounterclockwise = (ring: Ring): Ring =>
 /** Measures a polygon whose rings, exterior first, have any winding order. */
 export const createRoofPolygon = (rings: Ring[]): RoofPolygon => {
   const [exterior = [], ...holes] = rings.map(orientCounterclockwise);
+  const { tiltDeg, azimuthDeg } = toOrientation(computeAreaVector(exterior));
   return {
-    ...toOrientation(computeAreaVector(exterior)),
+    tiltDeg,
+    azimuthDeg,
     areaM2: Math.max(0, computeAreaM2(exterior) - sumBy(holes, computeAreaM2)),
     rings: [exterior, ...holes.map(hole => hole.reverse())],
   };

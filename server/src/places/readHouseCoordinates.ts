@@ -46,7 +46,7 @@ const parseRow = (getField: GetField): (Address & { state?: State }) | null => {
     },
     position,
   );
-  return address && { ...address, state };
+  return address && { state, ...address };
 };
 
 /** Reads official house coordinates (HK-DE), with or without a header row. */

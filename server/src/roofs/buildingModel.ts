@@ -80,11 +80,12 @@ const findGroundElevationM = (
 
 /** Bavaria appends the house number to the street's name. */
 const separateHouseNumber = (fields: AddressFields): AddressFields => {
+  const { postcode, town } = fields;
   const match = fields.houseNumber
     ? null
     : /^(.+) (\d+ ?[a-z]?)$/i.exec(cleanName(fields.street));
   return match
-    ? { ...fields, street: match[1], houseNumber: match[2] }
+    ? { street: match[1], houseNumber: match[2], postcode, town }
     : fields;
 };
 

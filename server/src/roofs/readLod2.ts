@@ -41,6 +41,6 @@ export const readLod2 = (path: string): AsyncGenerator<Lod2Building | null> =>
       createCityGmlReader(),
     )) {
       credit = (building && findCredit(building, fileStem)) ?? credit;
-      yield building && { ...building, tile, credit };
+      yield building && { tile, credit, ...building };
     }
   });
