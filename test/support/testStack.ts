@@ -1,7 +1,7 @@
 import type { DevBackend } from '@sonnensoll/dev/server/startDevBackend';
 import { startDevBackend } from '@sonnensoll/dev/server/startDevBackend';
 
-import { createTestDatabase } from './testDatabase';
+import { createTestDatabase, silentLogger } from './testDatabase';
 import { serveWebBuild } from './webBuild';
 
 export interface TestStack {
@@ -21,6 +21,7 @@ export const startTestStack = async ({
     databaseUrl,
     port: 0,
     includeHistory,
+    logger: silentLogger,
   });
   return {
     appUrl: `${webServer.url}/?apiUrl=${backend.url}`,

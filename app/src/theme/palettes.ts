@@ -37,6 +37,9 @@ export const LIGHT_PALETTE = {
   sun: '#F5A31A',
   chartActual: '#CC7200',
   chartExpected: '#97866F',
+  chartNormal: '#3B8F4E',
+  chartWatch: '#BF8000',
+  chartConspicuous: '#CC3A2B',
 };
 
 export type Palette = typeof LIGHT_PALETTE;
@@ -81,4 +84,7 @@ export const DARK_PALETTE: Palette = {
   sun: '#FFB52E',
   chartActual: '#FFB04A',
   chartExpected: '#8C7C69',
+  chartNormal: '#7FD08B',
+  chartWatch: '#F3C647',
+  chartConspicuous: '#FF8573',
 };

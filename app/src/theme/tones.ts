@@ -40,9 +40,13 @@ export const TONE_COLORS: Record<
 /** Circle, triangle and octagon tell the states apart without colour. */
 export const VERDICT_STYLES: Record<
   VerdictState,
-  { tone: Tone; icon: IconName }
+  { tone: Tone; icon: IconName; chartColor: ColorName }
 > = {
-  normal: { tone: 'success', icon: 'check-circle' },
-  watch: { tone: 'warning', icon: 'alert-triangle' },
-  conspicuous: { tone: 'error', icon: 'alert-octagon' },
+  normal: { tone: 'success', icon: 'check-circle', chartColor: 'chartNormal' },
+  watch: { tone: 'warning', icon: 'alert-triangle', chartColor: 'chartWatch' },
+  conspicuous: {
+    tone: 'error',
+    icon: 'alert-octagon',
+    chartColor: 'chartConspicuous',
+  },
 };

@@ -10,7 +10,7 @@ import {
   MS_PER_MINUTE,
   toEpochDay,
 } from './dates';
-import packedZones from './packedZones.json';
+import packedZones from './packedZones.json' with { type: 'json' };
 
 moment.tz.add(packedZones);
 

@@ -3,8 +3,9 @@ import { expect, test as baseTest } from '@playwright/test';
 import type { TestStack } from '../../support/testStack';
 import { startTestStack } from '../../support/testStack';
 
-/** Chromium's own reports of failed requests and of software rendering. */
-const BROWSER_MESSAGE_PATTERN = /^Failed to load resource|GL Driver Message/;
+/** Only a browser has these: failed requests, software rendering, no native animation. */
+const BROWSER_MESSAGE_PATTERN =
+  /^Failed to load resource|GL Driver Message|^Animated: `useNativeDriver`/;
 
 /** Its `page` is a fresh install, and fails the test on any console warning. */
 export const test = baseTest.extend<object, { stack: TestStack }>({

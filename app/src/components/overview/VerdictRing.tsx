@@ -12,7 +12,7 @@ import { StatusPill } from '@/components/styled/StatusPill';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { MonthResult } from '@/selectors/portfolio';
-import { TONE_COLORS, VERDICT_STYLES } from '@/theme/tones';
+import { VERDICT_STYLES } from '@/theme/tones';
 
 export interface VerdictRingProps extends Pick<MonthResult, 'omittedSystems'> {
   verdict: Verdict;
@@ -42,7 +42,7 @@ export const VerdictRing: FC<VerdictRingProps> = ({
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { formatEur, formatMonth, formatPercent } = useFormatter();
-  const { tone, icon } = VERDICT_STYLES[verdict.state];
+  const { tone, icon, chartColor } = VERDICT_STYLES[verdict.state];
   const state = t(`overview.states.${verdict.state}`);
   const percent = formatPercent(toDisplayPercent(verdict.ratio));
   const shortfall = t('overview.shortfallAmount', {
@@ -59,7 +59,7 @@ export const VerdictRing: FC<VerdictRingProps> = ({
         <RayRing
           size={RING_SIZE}
           litShare={verdict.ratio}
-          color={colors[TONE_COLORS[tone].main]}
+          color={colors[chartColor]}
         >
           <StatusPill tone={tone} icon={icon} label={state} />
           <AppText variant="displayLarge" maxFontSizeMultiplier={1}>

@@ -10,7 +10,7 @@ import { AppText } from '@/components/styled/AppText';
 import { TitledCard } from '@/components/styled/TitledCard';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { ColorName } from '@/theme/palettes';
-import { TONE_COLORS, VERDICT_STYLES } from '@/theme/tones';
+import { VERDICT_STYLES } from '@/theme/tones';
 
 export interface WaterfallCardProps {
   verdict: Verdict;
@@ -32,7 +32,7 @@ export const WaterfallCard: FC<WaterfallCardProps> = ({ verdict }) => {
     weather: 'tertiary',
     powerLimit: 'secondary',
     expected: 'chartExpected',
-    deviation: TONE_COLORS[VERDICT_STYLES[verdict.state].tone].main,
+    deviation: VERDICT_STYLES[verdict.state].chartColor,
     actual: 'chartActual',
   };
 

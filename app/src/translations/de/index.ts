@@ -1,13 +1,13 @@
-import articles from './articles.json';
-import common from './common.json';
-import flow from './flow.json';
-import history from './history.json';
-import meter from './meter.json';
-import overview from './overview.json';
-import settings from './settings.json';
-import subscription from './subscription.json';
-import systems from './systems.json';
-import wizard from './wizard.json';
+import articles from './articles.json' with { type: 'json' };
+import common from './common.json' with { type: 'json' };
+import flow from './flow.json' with { type: 'json' };
+import history from './history.json' with { type: 'json' };
+import meter from './meter.json' with { type: 'json' };
+import overview from './overview.json' with { type: 'json' };
+import settings from './settings.json' with { type: 'json' };
+import subscription from './subscription.json' with { type: 'json' };
+import systems from './systems.json' with { type: 'json' };
+import wizard from './wizard.json' with { type: 'json' };
 
 export const de = {
   articles,
