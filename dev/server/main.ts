@@ -7,6 +7,8 @@ import { ensureDatabase, getDatabaseUrl } from './postgres';
 import { startDevBackend } from './startDevBackend';
 
 const BACKEND_PORT = 3000;
+const FIRST_INVERTER_PORT = 3101;
+const APP_URL = 'http://localhost:8081/';
 
 /** Runs Expo's dev server until it exits, and returns its exit code. */
 const runExpo = async (apiUrl: string): Promise<number> => {
@@ -38,6 +40,8 @@ const runDevEnvironment = async (): Promise<number> => {
   const backend = await startDevBackend({
     databaseUrl: getDatabaseUrl(databaseName),
     port: BACKEND_PORT,
+    firstInverterPort: FIRST_INVERTER_PORT,
+    appSignInUrl: APP_URL,
     live,
   });
   console.log(

@@ -8,9 +8,15 @@ import type { Database } from '@sonnensoll/server/database/database';
 import { createPvgisClient } from '@sonnensoll/server/pvgis/pvgisClient';
 import { DWD_LIVE_URL, PVGIS_LIVE_URL } from '@sonnensoll/server/settings';
 import { createDwdClient } from '@sonnensoll/server/weather/dwd/dwdClient';
-import { DWD_FEEDS } from '@sonnensoll/server/weather/dwd/feeds';
+import { syncRecentWeather } from '@sonnensoll/server/weather/syncRecentWeather';
 import { syncWeather } from '@sonnensoll/server/weather/syncWeather';
 
+import { importDemoGeodata } from './demoTown/importDemoGeodata';
+import { simulatedInverterRoutes } from './inverters/routes';
+import type { SimulatedInverters } from './inverters/simulatedInverters';
+import { startSimulatedInverters } from './inverters/simulatedInverters';
+import type { AccountStandIns } from './startAccountStandIns';
+import { startAccountStandIns } from './startAccountStandIns';
 import { createDwdStandIn } from './weather/dwdStandIn';
 import { startLoopbackServer } from './weather/loopbackServer';
 import { handlePvgisRequest } from './weather/pvgisStandIn';
@@ -20,6 +26,10 @@ interface DevBackendOptions {
   databaseUrl: string;
   /** 0 picks an ephemeral port. */
   port: number;
+  /** The first of the simulated inverters' ports. By default they are ephemeral. */
+  firstInverterPort?: number;
+  /** The URL that a sign-in link opens, such as the browser build's. */
+  appSignInUrl?: string;
   /** Uses the real DWD and PVGIS. The weather then loads in the background. */
   live?: boolean;
   /** False saves the CPU time of the years before the last 14 months, and runs no jobs. */
@@ -31,6 +41,8 @@ interface DevBackendOptions {
 export interface DevBackend {
   url: string;
   database: Database;
+  accounts: AccountStandIns;
+  simulators: SimulatedInverters;
   /** Resolves once the stand-in's years back to 2005 can be served. */
   historyLoaded: Promise<void>;
   close: () => Promise<void>;
@@ -44,6 +56,8 @@ const LOOPBACK_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
 export const startDevBackend = async ({
   databaseUrl,
   port,
+  firstInverterPort,
+  appSignInUrl,
   live = false,
   includeHistory = true,
   getNowMs = Date.now,
@@ -62,7 +76,18 @@ export const startDevBackend = async ({
     baseUrl: live ? PVGIS_LIVE_URL : pvgisStandIn.baseUrl,
   });
 
+  const accounts = await startAccountStandIns({
+    getPublicUrl: () => url,
+    getNowMs,
+  });
+  const simulators = await startSimulatedInverters({
+    now: getNowMs,
+    firstPort: firstInverterPort,
+  });
+
   const server = await createServer({
+    ...accounts.dependencies,
+    appSignInUrl,
     databaseUrl,
     requestsPerMinute: REQUESTS_PER_MINUTE,
     logger,
@@ -78,10 +103,16 @@ export const startDevBackend = async ({
   });
 
   const syncDependencies = { database, dwd, getNowMs, logger };
+  await app.register(simulatedInverterRoutes, { simulators });
+  await app.register(accounts.devRoutes, {
+    database,
+    beforeWakeUp: () => syncRecentWeather(syncDependencies),
+  });
+  await importDemoGeodata(server);
   if (!live) {
-    await syncWeather(syncDependencies, { feeds: [DWD_FEEDS.duettRecent] });
+    await syncRecentWeather(syncDependencies);
   }
-  const url = await app.listen({ host: '127.0.0.1', port });
+  const url: string = await app.listen({ host: '127.0.0.1', port });
 
   const shutdown = new AbortController();
   const loadHistory = async (): Promise<void> => {
@@ -97,12 +128,18 @@ export const startDevBackend = async ({
   return {
     url,
     database,
+    accounts,
+    simulators,
     historyLoaded,
     close: async () => {
       shutdown.abort();
       await historyLoaded;
       await server.close();
-      await Promise.all([dwdStandIn.close(), pvgisStandIn.close()]);
+      await Promise.all(
+        [dwdStandIn, pvgisStandIn, accounts, simulators].map(standIn =>
+          standIn.close(),
+        ),
+      );
     },
   };
 };

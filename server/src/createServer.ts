@@ -1,31 +1,38 @@
 import type { FastifyInstance } from 'fastify';
 import type { Logger } from 'pino';
 
+import { registerAccountJobs } from './accounts/accountJobs';
+import { accountRoutes } from './accounts/accountRoutes';
+import type { AccountDependencies } from './accounts/accountSettings';
 import { createJobQueue } from './database/createJobQueue';
-import type { Database } from './database/database';
+import type { DatabaseConnection } from './database/database';
 import { connectDatabase } from './database/database';
 import { migrateDatabase } from './database/migrateDatabase';
 import { expectationRoutes } from './expectation/routes';
+import { geodataRoutes } from './geodata/routes';
 import type { HttpAppOptions } from './http/createHttpApp';
 import { createHttpApp } from './http/createHttpApp';
 import { healthRoutes } from './http/healthRoutes';
+import { registerPushJobs } from './push/pushJobs';
 import type { PvgisClient } from './pvgis/pvgisClient';
 import type { DwdClient } from './weather/dwd/dwdClient';
+import { syncRecentWeather } from './weather/syncRecentWeather';
 import { registerWeatherJob } from './weather/weatherJob';
 
 /** The server's settings and everything that it uses outside the process. */
-export interface ServerOptions extends HttpAppOptions {
+export interface ServerOptions extends HttpAppOptions, AccountDependencies {
   databaseUrl: string;
   logger: Logger;
   getNowMs: () => number;
   dwd: DwdClient;
   pvgis: PvgisClient;
+  /** The URL that the sign-in page opens. Defaults to the app's deep link. */
+  appSignInUrl?: string;
 }
 
-export interface Server {
+export interface Server extends DatabaseConnection {
   /** Not yet listening. */
   app: FastifyInstance;
-  database: Database;
   startJobs: () => Promise<void>;
   /** Finishes open requests, interrupts jobs, then closes the database. */
   close: () => Promise<void>;
@@ -48,11 +55,18 @@ export const createServer = async (options: ServerOptions): Promise<Server> => {
   const app = await createHttpApp(options);
   await app.register(healthRoutes, dependencies);
   await app.register(expectationRoutes, dependencies);
+  await app.register(geodataRoutes, dependencies);
+  await app.register(accountRoutes, dependencies);
 
   const boss = createJobQueue(pool, logger, shutdown.signal);
   const startJobs = async (): Promise<void> => {
     await boss.start();
     await registerWeatherJob(boss, dependencies);
+    await registerAccountJobs(boss, dependencies);
+    await registerPushJobs(boss, {
+      ...dependencies,
+      beforeWakeUp: () => syncRecentWeather(dependencies),
+    });
   };
 
   const close = async (): Promise<void> => {
@@ -64,5 +78,5 @@ export const createServer = async (options: ServerOptions): Promise<Server> => {
     await database.destroy();
   };
 
-  return { app, database, startJobs, close };
+  return { app, database, pool, startJobs, close };
 };

@@ -1,6 +1,7 @@
 import closeWithGrace from 'close-with-grace';
 import { pino } from 'pino';
 
+import { createAccountDependencies } from './accounts/accountSettings';
 import { createServer } from './createServer';
 import { getErrorMessage } from './getErrorMessage';
 import { createPvgisClient } from './pvgis/pvgisClient';
@@ -13,6 +14,7 @@ const startServer = async (): Promise<void> => {
   const settings = parseSettings(process.env);
   const logger = pino({ level: settings.LOG_LEVEL });
   const server = await createServer({
+    ...createAccountDependencies(settings),
     databaseUrl: settings.DATABASE_URL,
     trustedProxies: settings.TRUSTED_PROXIES,
     requestsPerMinute: settings.REQUESTS_PER_MINUTE,

@@ -1,8 +1,13 @@
 import { expect, test } from 'vitest';
 
+import { ACCOUNT_ENVIRONMENT } from '@sonnensoll/test/support/accountEnvironment';
+
 import { parseSettings } from './settings';
 
-const REQUIRED_SETTINGS = { DATABASE_URL: 'postgres://127.0.0.1/sonnensoll' };
+const REQUIRED_SETTINGS = {
+  ...ACCOUNT_ENVIRONMENT,
+  DATABASE_URL: 'postgres://127.0.0.1/sonnensoll',
+};
 
 test.each([undefined, ''])(
   'names a required setting whose value is %j',

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { accountSettingsSchema } from './accounts/accountSettings';
+
 export const DWD_LIVE_URL = 'https://opendata.dwd.de/climate_environment/CDC/';
 export const PVGIS_LIVE_URL = 'https://re.jrc.ec.europa.eu/api/v5_3/';
 
@@ -32,6 +34,7 @@ const settingsSchema = z.object({
     .default('info'),
   DWD_BASE_URL: baseUrlSchema.default(DWD_LIVE_URL),
   PVGIS_BASE_URL: baseUrlSchema.default(PVGIS_LIVE_URL),
+  ...accountSettingsSchema.shape,
 });
 
 type Settings = z.output<typeof settingsSchema>;

@@ -5,6 +5,7 @@ import {
   EXPECTATION_PATH,
   expectationResponseSchema,
 } from '@sonnensoll/core/api';
+import { startAccountStandIns } from '@sonnensoll/dev/server/startAccountStandIns';
 import { createDwdStandIn } from '@sonnensoll/dev/server/weather/dwdStandIn';
 import type { StandInHandler } from '@sonnensoll/dev/server/weather/loopbackServer';
 import { startLoopbackServer } from '@sonnensoll/dev/server/weather/loopbackServer';
@@ -72,7 +73,11 @@ export const createTestServer = async (
 ): Promise<TestServer> => {
   const dwd = await startFakeUpstream(createDwdStandIn(() => []));
   const pvgis = await startFakeUpstream(handlePvgisRequest);
+  const accounts = await startAccountStandIns({
+    getPublicUrl: () => 'http://127.0.0.1',
+  });
   const server = await createServer({
+    ...accounts.dependencies,
     databaseUrl,
     logger: silentLogger,
     requestsPerMinute: Number.MAX_SAFE_INTEGER,
@@ -95,7 +100,7 @@ export const createTestServer = async (
     },
     close: async () => {
       await server.close();
-      await Promise.all([dwd.close(), pvgis.close()]);
+      await Promise.all([dwd.close(), pvgis.close(), accounts.close()]);
     },
   };
 };

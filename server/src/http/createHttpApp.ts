@@ -1,3 +1,5 @@
+import { setInterval } from 'node:timers';
+
 import compress from '@fastify/compress';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
