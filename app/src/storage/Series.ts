@@ -8,6 +8,8 @@ export interface SeriesDefinition<Value, Row = unknown> {
   chunkPeriod: 'year' | 'month' | 'day';
   encode(value: Value): Row;
   decode(row: Row, date: IsoDate): Value;
+  /** Combines a date that both phone and backup have. By default `local` stays. */
+  merge?(local: Value, restored: Value): Value;
 }
 
 /** Rows by the part of their date that follows the period, such as "-03-01". */

@@ -1,5 +1,3 @@
-import { setInterval } from 'node:timers';
-
 import compress from '@fastify/compress';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
@@ -58,11 +56,13 @@ export const createHttpApp = async ({
   // Node closes only the connections that are idle when shutdown begins. One
   // that finishes its request later would stay open until its keep-alive ends.
   app.addHook('preClose', done => {
-    const timer = setInterval(
-      () => app.server.closeIdleConnections(),
-      IDLE_CHECK_INTERVAL_MS,
-    ).unref();
-    app.server.once('close', () => clearInterval(timer));
+    if (app.server.listening) {
+      const timer = setInterval(
+        () => app.server.closeIdleConnections(),
+        IDLE_CHECK_INTERVAL_MS,
+      );
+      app.server.once('close', () => clearInterval(timer));
+    }
     done();
   });
   return app;
