@@ -1,16 +1,16 @@
 import type { FC } from 'react';
 import { StyleSheet } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 
 import { Icon } from '@/components/icons/Icon';
 import type { IconName } from '@/components/icons/iconPaths';
 import { useAppTheme } from '@/hooks/useAppTheme';
-import { CARD_RADIUS, SPACING } from '@/theme/dimensions';
+import { SPACING } from '@/theme/dimensions';
 import type { Tone } from '@/theme/tones';
 import { TONE_COLORS } from '@/theme/tones';
 
 import { AppText } from './AppText';
 import { Fill, Row } from './primitives';
+import { RowSurface } from './RowSurface';
 
 export interface NoticeCardProps {
   tone: Tone;
@@ -33,42 +33,26 @@ export const NoticeCard: FC<NoticeCardProps> = ({
 }) => {
   const { colors } = useAppTheme();
   const { container, onContainer } = TONE_COLORS[tone];
-  const surfaceStyle = [styles.surface, { backgroundColor: colors[container] }];
-  const content = (
-    <Row
-      $gap={1.5}
-      aria-live="polite"
-      style={[styles.content, !onPress && surfaceStyle]}
-    >
-      <Icon name={icon} color={colors[onContainer]} />
-      <Fill>
-        {title !== undefined && (
-          <AppText variant="titleMedium" color={onContainer}>
-            {title}
-          </AppText>
+  return (
+    <RowSurface color={container} onPress={onPress}>
+      <Row $gap={1.5} aria-live="polite" style={styles.content}>
+        <Icon name={icon} color={colors[onContainer]} />
+        <Fill>
+          {title !== undefined && (
+            <AppText variant="titleMedium" color={onContainer}>
+              {title}
+            </AppText>
+          )}
+          <AppText color={onContainer}>{message}</AppText>
+        </Fill>
+        {onPress && (
+          <Icon name={actionIcon} size={20} color={colors[onContainer]} />
         )}
-        <AppText color={onContainer}>{message}</AppText>
-      </Fill>
-      {onPress && (
-        <Icon name={actionIcon} size={20} color={colors[onContainer]} />
-      )}
-    </Row>
-  );
-  return onPress ? (
-    <TouchableRipple
-      borderless
-      role="button"
-      onPress={() => void onPress()}
-      style={surfaceStyle}
-    >
-      {content}
-    </TouchableRipple>
-  ) : (
-    content
+      </Row>
+    </RowSurface>
   );
 };
 
 const styles = StyleSheet.create({
-  surface: { borderRadius: CARD_RADIUS },
   content: { padding: 2 * SPACING },
 });
