@@ -75,6 +75,8 @@ const createSystemHistory = weakMapMemoize(
         getRecordedDay: date =>
           pickBestYield(sources.map(source => source.getRecordedDay?.(date))),
         spans: sources.flatMap(source => source.spans),
+        loadSpans: year =>
+          sources.flatMap(source => source.loadSpans?.(year) ?? []),
         getSystemDay,
         isActiveOn,
       }),

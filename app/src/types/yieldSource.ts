@@ -6,5 +6,7 @@ export interface YieldSource {
   /** From the first to the last day that it covers. */
   range: DateRange | undefined;
   spans: readonly YieldSpan[];
+  /** Loads further spans on demand: those that overlap `year`. */
+  loadSpans?: (year: number) => readonly YieldSpan[];
   getRecordedDay?: GetDailyYield;
 }

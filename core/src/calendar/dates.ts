@@ -30,6 +30,9 @@ export const addDays = (date: IsoDate, dayCount: number): IsoDate =>
 export const countDaysBetween = (start: IsoDate, end: IsoDate): number =>
   toEpochDay(end) - toEpochDay(start);
 
+export const countDays = ({ from, to }: DateRange): number =>
+  countDaysBetween(from, to) + 1;
+
 export const listDates = ({ from, to }: DateRange): IsoDate[] => {
   const firstEpochDay = toEpochDay(from);
   return Array.from({ length: countDaysBetween(from, to) + 1 }, (_, index) =>

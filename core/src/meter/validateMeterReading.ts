@@ -30,7 +30,10 @@ export interface MeterReadingContext {
   today: IsoDate;
 }
 
-const estimateMaxKwhPerKwp = (startDate: IsoDate, endDate: IsoDate): number => {
+export const estimateMaxKwhPerKwp = (
+  startDate: IsoDate,
+  endDate: IsoDate,
+): number => {
   // Includes `endDate`, because the meter may have been read in the evening.
   const dates = listDates({ from: startDate, to: endDate });
   return Math.min(

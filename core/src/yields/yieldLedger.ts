@@ -4,7 +4,7 @@ import {
   getYear,
   isInRange,
   listDates,
-  listYears,
+  toEpochDay,
 } from '../calendar';
 import type { GetSystemDay } from '../expectation';
 import { sumValues } from '../math';
@@ -19,32 +19,24 @@ import { computeSpanWeights } from './spanWeights';
 export interface YieldSources {
   /** Days from an inverter or an imported file. */
   getRecordedDay: GetDailyYield;
+  /** Between spans of the same range, the first wins. */
   spans: readonly YieldSpan[];
+  /** Loads further spans: those that overlap `year`. They follow `spans`. */
+  loadSpans?: (year: number) => readonly YieldSpan[];
   getSystemDay: GetSystemDay;
   isActiveOn: (date: IsoDate) => boolean;
 }
 
 interface RankedSpan extends YieldSpan {
-  /** 0 for the shortest span, which says most about each of its days. */
   rank: number;
 }
 
-const groupSpansByYear = (
-  spans: readonly YieldSpan[],
-): Map<number, RankedSpan[]> => {
-  const spansByYear = new Map<number, RankedSpan[]>();
-  spans
-    .map(span => ({ span, dayCount: countDaysBetween(span.from, span.to) }))
-    .sort((first, second) => first.dayCount - second.dayCount)
-    .forEach(({ span }, rank) => {
-      for (const year of listYears(span)) {
-        const yearSpans = spansByYear.get(year) ?? [];
-        yearSpans.push({ ...span, rank });
-        spansByYear.set(year, yearSpans);
-      }
-    });
-  return spansByYear;
-};
+/** Above every epoch day, so that a span's length outweighs its start. */
+const RANK_PER_DAY = 1_000_000;
+
+/** Lowest for the shortest span, which says most about each of its days. */
+const getRank = ({ from, to }: YieldSpan): number =>
+  countDaysBetween(from, to) * RANK_PER_DAY + toEpochDay(from);
 
 /**
  * Merges a system's sources so that overlapping energy counts once. Recorded
@@ -55,11 +47,24 @@ const groupSpansByYear = (
 export const createYieldLedger = ({
   getRecordedDay,
   spans,
+  loadSpans,
   getSystemDay,
   isActiveOn,
 }: YieldSources): GetDailyYield => {
-  const spansByYear = groupSpansByYear(spans);
+  const spansByYear = new Map<number, RankedSpan[]>();
   const sharesByRank = new Map<number, DailyYields>();
+
+  const listRankedSpans = (year: number): RankedSpan[] => {
+    const yearSpans =
+      spansByYear.get(year) ??
+      spans
+        .filter(({ from, to }) => getYear(from) <= year && year <= getYear(to))
+        .concat(loadSpans?.(year) ?? [])
+        .map(span => ({ ...span, rank: getRank(span) }))
+        .sort((first, second) => first.rank - second.rank);
+    spansByYear.set(year, yearSpans);
+    return yearSpans;
+  };
 
   const spreadSpan = (span: RankedSpan): DailyYields => {
     let remainingKwh = span.kwh;
@@ -101,11 +106,9 @@ export const createYieldLedger = ({
     if (recordedDay && recordedDay.quality !== 'provisional') {
       return recordedDay;
     }
-    const span = spansByYear
-      .get(getYear(date))
-      ?.find(
-        candidate => candidate.rank < rankLimit && isInRange(date, candidate),
-      );
+    const span = listRankedSpans(getYear(date)).find(
+      candidate => candidate.rank < rankLimit && isInRange(date, candidate),
+    );
     if (!span) {
       return undefined;
     }
