@@ -1,6 +1,7 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import type { DateRange, IsoDate, IsoMonth } from '@sonnensoll/core/calendar';
+import { doRangesOverlap, getYearRange } from '@sonnensoll/core/calendar';
 import type { GetSystemDay } from '@sonnensoll/core/expectation';
 import type { FaceDay } from '@sonnensoll/core/expectation';
 import {
@@ -10,6 +11,7 @@ import {
 import type { PvSystem } from '@sonnensoll/core/system';
 import type { MonthSummary, SystemTimeline } from '@sonnensoll/core/verdict';
 import { summarizeMonth } from '@sonnensoll/core/verdict';
+import type { YieldSpan } from '@sonnensoll/core/yields';
 import { createYieldLedger, pickBestYield } from '@sonnensoll/core/yields';
 
 import type { Series } from '@/storage/Series';
@@ -28,6 +30,8 @@ export interface SystemHistory extends SystemTimeline {
   system: PvSystem;
   /** From the first to the last day with a yield. */
   yieldRange: DateRange | undefined;
+  /** Lists the spans of all sources that overlap `year`. */
+  listSpans: (year: number) => YieldSpan[];
   getMonthSummary: (month: IsoMonth, today: IsoDate) => MonthSummary;
 }
 
@@ -85,6 +89,12 @@ const createSystemHistory = weakMapMemoize(
       ...timeline,
       system,
       yieldRange: mergeRanges(sources.map(source => source.range)),
+      listSpans: year =>
+        sources
+          .flatMap(source =>
+            source.spans.concat(source.loadSpans?.(year) ?? []),
+          )
+          .filter(span => doRangesOverlap(span, getYearRange(year))),
       getMonthSummary: weakMapMemoize((month: IsoMonth, today: IsoDate) =>
         summarizeMonth(timeline, month, today),
       ),

@@ -1,4 +1,5 @@
 import type { IsoDate } from '@sonnensoll/core/calendar';
+import { getYear } from '@sonnensoll/core/calendar';
 
 import { getOrCreate } from '@/utils/getOrCreate';
 
@@ -40,6 +41,7 @@ export class SeriesStore {
   private readonly periodsBySeriesKey = new Map<string, Set<string>>();
   private readonly seriesBySeriesKey = new Map<string, Series<unknown>>();
   private readonly chunksByKey = new Map<string, Chunk>();
+  private readonly revisionsByYear = new Map<number, number>();
   private readonly listeners = new Set<
     (definition: SeriesDefinition<unknown>) => void
   >();
@@ -117,6 +119,11 @@ export class SeriesStore {
     return [...this.getPeriods(getSeriesKey(definition, ownerId))].sort();
   }
 
+  /** Counts the writes since start-up to dates in `year`, over all series. */
+  getYearRevision(year: number): number {
+    return this.revisionsByYear.get(year) ?? 0;
+  }
+
   private createSnapshot(): ReadSeries {
     return (definition, ownerId) => this.read(definition, ownerId);
   }
@@ -155,6 +162,8 @@ export class SeriesStore {
       keyValueStore.set(key, text);
       this.getPeriods(seriesKey).add(period);
     }
+    const year = getYear(period);
+    this.revisionsByYear.set(year, this.getYearRevision(year) + 1);
     this.chunksByKey.delete(key);
     this.seriesBySeriesKey.delete(seriesKey);
     this.snapshot = this.createSnapshot();

@@ -85,3 +85,6 @@ export const listYears = ({ from, to }: DateRange): number[] =>
 
 export const isInRange = (date: IsoDate, { from, to }: DateRange): boolean =>
   from <= date && date <= to;
+
+export const doRangesOverlap = (first: DateRange, second: DateRange): boolean =>
+  first.from <= second.to && second.from <= first.to;

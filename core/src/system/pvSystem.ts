@@ -37,6 +37,9 @@ export const pvSystemSchema = z.object({
   source: z.enum(['inverter', 'manual']),
   /** Each schedule that is set overrides the one in the settings. */
   tariffs: tariffsSchema.partial().optional(),
+  /** Share of the yield that is used at home, for days without an energy meter. */
+  selfUseShare: z.number().min(0).max(1).optional(),
+  purchasePriceEur: z.number().positive().optional(),
   createdAtMs: z.number(),
 });
 
