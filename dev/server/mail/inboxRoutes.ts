@@ -15,7 +15,7 @@ const renderMessage = ({ to, subject, html }: InboxMessage): string => {
     <h2 style="font-size:17px">To: ${to}</h2>
     <iframe title="${subject}" srcdoc="${frameHtml}"
       sandbox="allow-popups allow-popups-to-escape-sandbox"
-      style="width:100%;height:640px;border:1px solid #ccc;border-radius:16px"></iframe>`;
+      style="width:100%;height:640px;border:1px solid #decbb5;border-radius:16px"></iframe>`;
 };
 
 export const inboxRoutes: FastifyPluginCallbackZod<{ inbox: SmtpInbox }> = (

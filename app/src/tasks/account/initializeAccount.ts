@@ -1,0 +1,21 @@
+import type { SeriesStore } from '@/storage/SeriesStore';
+import type { AppStore } from '@/store';
+import { deleteLeftoverRecoveryCode } from '@/tasks/backup/recoveryCode';
+import { trackBackupChanges } from '@/tasks/backup/trackChanges';
+import { logger } from '@/utils/logger';
+
+import { resumeSession } from './session';
+
+/** Prepares session and backup. Runs once, after the store is rehydrated. */
+export const initializeAccount = (
+  store: AppStore,
+  series: SeriesStore,
+): Promise<void> => {
+  trackBackupChanges(store, series);
+  store
+    .dispatch(deleteLeftoverRecoveryCode())
+    .catch((error: unknown) =>
+      logger.warn('could not delete a leftover recovery code', error),
+    );
+  return store.dispatch(resumeSession());
+};

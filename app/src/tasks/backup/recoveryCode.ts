@@ -1,0 +1,53 @@
+import {
+  createRecoveryCode,
+  RECOVERY_CODE_LENGTH,
+} from '@sonnensoll/core/account';
+
+import { backupChanged } from '@/slices/backup';
+import type { Task } from '@/store';
+
+const CODE_ITEM = 'backup.recoveryCode';
+const LOCK_KEY = 'recoveryCode';
+
+export const readRecoveryCode =
+  (): Task<Promise<string | null>> =>
+  async (_dispatch, getState, { services }) =>
+    getState().backup.recoveryCodeState === 'none'
+      ? null
+      : services.keystore.getItem(CODE_ITEM);
+
+export const storeRecoveryCode =
+  (
+    recoveryCode: string,
+    recoveryCodeState: 'unconfirmed' | 'confirmed',
+  ): Task =>
+  async (dispatch, _getState, { services, flushState }) => {
+    await services.keystore.setItem(CODE_ITEM, recoveryCode);
+    dispatch(backupChanged({ recoveryCodeState }));
+    await flushState();
+  };
+
+export const getOrCreateRecoveryCode =
+  (): Task<Promise<string>> =>
+  (dispatch, _getState, { services, runExclusive }) =>
+    runExclusive(LOCK_KEY, async () => {
+      const storedCode = await dispatch(readRecoveryCode());
+      if (storedCode !== null) {
+        return storedCode;
+      }
+      const newCode = createRecoveryCode(
+        services.cipher.getRandomBytes(RECOVERY_CODE_LENGTH),
+      );
+      await dispatch(storeRecoveryCode(newCode, 'unconfirmed'));
+      return newCode;
+    });
+
+/** On iOS, keystore items outlive the installation that wrote them. */
+export const deleteLeftoverRecoveryCode =
+  (): Task =>
+  (_dispatch, getState, { services, runExclusive }) =>
+    runExclusive(LOCK_KEY, async () => {
+      if (getState().backup.recoveryCodeState === 'none') {
+        await services.keystore.deleteItem(CODE_ITEM);
+      }
+    });

@@ -1,0 +1,3 @@
+import type { PaidTier } from '../subscription';
+
+export const isAccountRequired = (tier: PaidTier): boolean => tier !== 'basic';
