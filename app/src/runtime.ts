@@ -8,6 +8,8 @@ import { SeriesStore } from '@/storage/SeriesStore';
 import { SliceStorage } from '@/storage/SliceStorage';
 import type { AppStore, TaskContext } from '@/store';
 import { createAppStore } from '@/store';
+import { initializeAccount } from '@/tasks/account/initializeAccount';
+import { pauseBackupOnDamage } from '@/tasks/backup/trackChanges';
 import { bindLanguage } from '@/translations/i18n';
 import type { AppServices } from '@/types/services';
 import { createKeyedMutex } from '@/utils/createKeyedMutex';
@@ -34,9 +36,10 @@ const createRuntime = async (services: AppServices): Promise<AppRuntime> => {
       // The rest of the key can hold a location, which must stay out of the log.
       logger.error(`damaged value in "${key.split('/', 2).join('/')}"`);
       // Chunks load while React renders, when a dispatch is not allowed.
-      queueMicrotask(() =>
-        store.dispatch(statusChanged({ hasDamagedData: true })),
-      );
+      queueMicrotask(() => {
+        store.dispatch(statusChanged({ hasDamagedData: true }));
+        store.dispatch(pauseBackupOnDamage(key));
+      });
     },
   };
   const sliceStorage = new SliceStorage(source, hasUnsavedChanges =>
@@ -59,6 +62,7 @@ const createRuntime = async (services: AppServices): Promise<AppRuntime> => {
 
   store.dispatch(statusChanged({ nowMs: services.clock.now() }));
   bindLanguage(store, services.getLanguageCodes());
+  await initializeAccount(store, context.series);
   return { ...context, store };
 };
 

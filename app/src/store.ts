@@ -8,6 +8,8 @@ import { combineReducers, configureStore } from '@reduxjs/toolkit';
 
 import { entitlementSchema } from '@sonnensoll/core/subscription';
 
+import { accountSlice, accountStateSchema } from '@/slices/account';
+import { backupSlice, backupStateSchema } from '@/slices/backup';
 import { entitlementSlice } from '@/slices/entitlement';
 import {
   expectationCacheSchema,
@@ -34,6 +36,8 @@ export interface TaskContext {
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type
 const createRootReducer = (storage: SliceStorage) =>
   combineReducers({
+    account: storage.persist(accountSlice, accountStateSchema),
+    backup: storage.persist(backupSlice, backupStateSchema),
     entitlement: storage.persist(entitlementSlice, entitlementSchema),
     expectationCache: storage.persist(
       expectationCacheSlice,

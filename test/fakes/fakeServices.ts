@@ -7,11 +7,14 @@ import {
   listDates,
 } from '@sonnensoll/core/calendar';
 
+import { BackendSession } from '@/api/backend/BackendSession';
 import { createHttpBackend } from '@/api/backend/createHttpBackend';
 import type { ExpectationApi } from '@/api/backend/expectationApi';
 import type { AppServices, Clock } from '@/types/services';
 import type { KeyValueStore } from '@/types/storage';
 
+import { createFakeAccountBackend } from './fakeAccountBackend';
+import { fakeAccountServices } from './fakeAccountServices';
 import { createMemoryKeystore, createMemoryStore } from './memoryStorage';
 
 const CLOSED_LOOPBACK_URL = 'http://127.0.0.1:1';
@@ -38,8 +41,10 @@ export const createFakeServices = (
   clock: Clock,
   keyValueStore: KeyValueStore = createMemoryStore(),
 ): AppServices => ({
+  ...fakeAccountServices,
   backend: {
     ...createHttpBackend(CLOSED_LOOPBACK_URL),
+    ...createFakeAccountBackend(),
     expectation: createFakeExpectationApi(clock),
   },
   clock,
@@ -52,6 +57,7 @@ export const createFakeServices = (
   keystore: createMemoryKeystore(),
   location: { getPosition: () => Promise.resolve('denied') },
   network: { subscribe: () => () => undefined },
+  session: new BackendSession(),
   storage: {
     open: () => Promise.resolve(keyValueStore),
     erase: () => keyValueStore.getAllKeys().forEach(keyValueStore.remove),

@@ -1,18 +1,20 @@
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 
-import { createHttpBackend } from '@/api/backend/createHttpBackend';
+import { createBackendServices } from '@/api/backend/createHttpBackend';
 import type { AppServices } from '@/types/services';
 
 import { deviceFiles } from './deviceFiles';
 import { deviceLocation } from './deviceLocation';
 import { createEncryptedStorage } from './encryptedStorage';
+import { nativeAccountServices } from './nativeAccountServices';
 import { createNetInfoMonitor } from './netInfoMonitor';
 import { secureKeystore } from './secureKeystore';
 
 /** The real adapters for iOS and Android. */
 export const createNativeServices = (apiUrl: string): AppServices => ({
-  backend: createHttpBackend(apiUrl),
+  ...nativeAccountServices,
+  ...createBackendServices(apiUrl),
   clock: { now: () => Date.now() },
   createUuid: randomUUID,
   files: deviceFiles,

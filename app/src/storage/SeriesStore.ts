@@ -124,6 +124,15 @@ export class SeriesStore {
     return this.revisionsByYear.get(year) ?? 0;
   }
 
+  /** Reads a chunk without caching it, for a pass over all of a series. */
+  readChunk(
+    definition: SeriesDefinition<unknown>,
+    ownerId: string,
+    period: string,
+  ): Chunk {
+    return this.parseChunk(getSeriesKey(definition, ownerId), period);
+  }
+
   private createSnapshot(): ReadSeries {
     return (definition, ownerId) => this.read(definition, ownerId);
   }
@@ -133,16 +142,21 @@ export class SeriesStore {
   }
 
   private loadChunk(seriesKey: string, period: string): Chunk {
-    return getOrCreate(this.chunksByKey, seriesKey + period, () => {
-      const chunk = readJson(this.source, seriesKey + period, validateChunk);
-      if (!chunk) {
-        this.getPeriods(seriesKey).delete(period);
-      }
-      return chunk ?? {};
-    });
+    return getOrCreate(this.chunksByKey, seriesKey + period, () =>
+      this.parseChunk(seriesKey, period),
+    );
   }
 
-  private saveChunk(
+  private parseChunk(seriesKey: string, period: string): Chunk {
+    const chunk = readJson(this.source, seriesKey + period, validateChunk);
+    if (!chunk) {
+      this.getPeriods(seriesKey).delete(period);
+    }
+    return chunk ?? {};
+  }
+
+  /** Replaces a whole chunk. Throws if storage is full. */
+  saveChunk(
     definition: SeriesDefinition<unknown>,
     ownerId: string,
     period: string,

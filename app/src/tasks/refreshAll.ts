@@ -1,6 +1,8 @@
 import type { Task } from '@/store';
 import { logger } from '@/utils/logger';
 
+import { refreshSession } from './account/session';
+import { syncBackup } from './backup/upload';
 import { refreshEntitlement } from './subscription';
 import { syncExpectations } from './syncExpectations';
 import { updateClock } from './updateClock';
@@ -13,7 +15,9 @@ export const refreshAll =
     const steps: Record<string, Task> = {
       entitlement: refreshEntitlement(),
       expectations: syncExpectations({ isForced }),
+      session: refreshSession(),
       flush: flushState,
+      backup: syncBackup(),
     };
     for (const [name, step] of Object.entries(steps)) {
       await dispatch(step).catch((error: unknown) =>

@@ -1,5 +1,8 @@
 import type { Coordinates } from '@sonnensoll/core/location';
 
+import type { BackendSession } from '@/api/backend/BackendSession';
+
+import type { AccountServices } from './accountServices';
 import type { Backend } from './backend';
 import type { Billing } from './billing';
 import type { DeviceStorage, Keystore } from './storage';
@@ -37,7 +40,7 @@ export interface FileExchange {
 }
 
 /** The app's outside world. Each entry point supplies its own. */
-export interface AppServices {
+export interface AppServices extends AccountServices {
   backend: Backend;
   /** Absent in a build that cannot sell subscriptions. */
   billing?: Billing;
@@ -49,5 +52,7 @@ export interface AppServices {
   keystore: Keystore;
   location: LocationProvider;
   network: NetworkMonitor;
+  /** The session that `backend` was created with. */
+  session: BackendSession;
   storage: DeviceStorage;
 }

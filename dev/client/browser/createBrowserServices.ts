@@ -1,9 +1,10 @@
 import { createMMKV } from 'react-native-mmkv';
 
-import { createHttpBackend } from '@/api/backend/createHttpBackend';
+import { createBackendServices } from '@/api/backend/createHttpBackend';
 import { deviceLocation } from '@/native/deviceLocation';
 import type { AppServices } from '@/types/services';
 
+import { createBrowserAccountServices } from './browserAccountServices';
 import { browserFiles } from './browserFiles';
 import { browserKeystore } from './browserKeystore';
 import { browserNetwork } from './browserNetwork';
@@ -12,7 +13,8 @@ export const createBrowserServices = (apiUrl: string): AppServices => {
   // In a browser, MMKV is localStorage, and cannot encrypt.
   const keyValueStore = createMMKV({ id: 'sonnensoll' });
   return {
-    backend: createHttpBackend(apiUrl),
+    ...createBrowserAccountServices(apiUrl),
+    ...createBackendServices(apiUrl),
     clock: { now: () => Date.now() },
     createUuid: () => crypto.randomUUID(),
     files: browserFiles,

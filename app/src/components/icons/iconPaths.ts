@@ -35,6 +35,7 @@ export const ICON_PATHS = {
   'cloud-off': `${CLOUD}M3.5 3.5l17 18`,
   compass: `${RING}M15.5 8.5l-2 5-5 2 2-5z`,
   contrast: `${RING}M12 3v18M12 8h4M12 12h5.5M12 16h4`,
+  copy: 'M8.5 8.5h12v12h-12zM15.5 5.5v-2h-12v12h2',
   database:
     'M5 6a7 3 0 1 0 14 0A7 3 0 1 0 5 6v12a7 3 0 0 0 14 0V6M5 12a7 3 0 0 0 14 0',
   delete: 'M4 6.5h16M9.5 3.5h5M6 6.5l1 14h10l1-14M10 10.5v6M14 10.5v6',
