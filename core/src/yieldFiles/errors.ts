@@ -1,5 +1,6 @@
 export type YieldFileProblem =
   | { code: 'fileTooLarge'; maxMegabytes: number }
+  | { code: 'selectionTooLarge'; maxMegabytes: number }
   | { code: 'unpackedTooLarge'; maxMegabytes: number }
   | { code: 'tooManyRows'; maxRowCount: number }
   | { code: 'tooManyCells'; maxCellCount: number }
@@ -13,6 +14,8 @@ const formatProblem = (problem: YieldFileProblem): string => {
   switch (problem.code) {
     case 'fileTooLarge':
       return `The file is larger than ${problem.maxMegabytes} MB. Export a shorter period.`;
+    case 'selectionTooLarge':
+      return `The files together are larger than ${problem.maxMegabytes} MB. Import this one separately.`;
     case 'unpackedTooLarge':
       return `The workbook unpacks to more than ${problem.maxMegabytes} MB. Export a shorter period or save it as CSV.`;
     case 'tooManyRows':

@@ -1,12 +1,15 @@
 export type { DateOrder } from './cells/dates';
 export { DATE_ORDERS } from './cells/dates';
 export type { YieldUnit } from './cells/units';
-export { YIELD_UNITS } from './cells/units';
+export * from './compareImports';
 export type { ImportedYields } from './conversion/summarizeYields';
 export * from './errors';
 export * from './exportYieldsCsv';
-export { assertYieldFileSize } from './limits';
+export { assertSelectionSize, assertYieldFileSize } from './limits';
 export * from './mapping/yieldMapping';
 export * from './openYieldFile';
 export * from './previewYieldImport';
+export type { ProgressCallback } from './progress';
+export { scaleProgress } from './progress';
 export * from './questions';
+export * from './typedMonths';

@@ -7,24 +7,26 @@ const MAX_ROW_COUNT = 1_200_000;
 const MAX_CELL_COUNT = 12_000_000;
 const MAX_COLUMN_COUNT = 1000;
 
-/** Throws a YieldFileError. Call it before loading a file into memory. */
-export const assertYieldFileSize = (byteCount: number): void => {
-  if (byteCount > MAX_FILE_MEGABYTES * BYTES_PER_MEGABYTE) {
-    throw new YieldFileError({
-      code: 'fileTooLarge',
-      maxMegabytes: MAX_FILE_MEGABYTES,
-    });
+const assertSize = (
+  byteCount: number,
+  code: 'fileTooLarge' | 'selectionTooLarge' | 'unpackedTooLarge',
+  maxMegabytes: number,
+): void => {
+  if (byteCount > maxMegabytes * BYTES_PER_MEGABYTE) {
+    throw new YieldFileError({ code, maxMegabytes });
   }
 };
 
-export const assertUnpackedSize = (byteCount: number): void => {
-  if (byteCount > MAX_UNPACKED_MEGABYTES * BYTES_PER_MEGABYTE) {
-    throw new YieldFileError({
-      code: 'unpackedTooLarge',
-      maxMegabytes: MAX_UNPACKED_MEGABYTES,
-    });
-  }
-};
+/** Throws a YieldFileError. Call it before loading a file into memory. */
+export const assertYieldFileSize = (byteCount: number): void =>
+  assertSize(byteCount, 'fileTooLarge', MAX_FILE_MEGABYTES);
+
+/** Files that are previewed together stay in memory, so they share one limit. */
+export const assertSelectionSize = (byteCount: number): void =>
+  assertSize(byteCount, 'selectionTooLarge', MAX_FILE_MEGABYTES);
+
+export const assertUnpackedSize = (byteCount: number): void =>
+  assertSize(byteCount, 'unpackedTooLarge', MAX_UNPACKED_MEGABYTES);
 
 export const assertRowCount = (rowCount: number): void => {
   if (rowCount > MAX_ROW_COUNT) {

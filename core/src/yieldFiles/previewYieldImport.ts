@@ -1,12 +1,14 @@
 import type { DateRange, IsoDate } from '../calendar';
-import { GERMAN_TIME_ZONE, isInRange } from '../calendar';
+import { GERMAN_TIME_ZONE } from '../calendar';
 import { sumBy } from '../math';
 import { groupBy } from './collections';
 import type { Conversion } from './conversion/convertSamples';
 import { convertSamples, getRowRange } from './conversion/convertSamples';
+import { listBoundaryQuestions } from './conversion/listBoundaryQuestions';
 import { listConfirmations } from './conversion/listConfirmations';
 import { createTimeResolver } from './conversion/localTime';
 import type { Period } from './conversion/period';
+import { selectPeriodsInRange } from './conversion/period';
 import { readSamples } from './conversion/readSamples';
 import type { ImportedYields } from './conversion/summarizeYields';
 import { summarizeYields } from './conversion/summarizeYields';
@@ -25,7 +27,10 @@ export interface PreviewOptions {
   range?: DateRange;
   /** The system's power, for the plausibility checks. */
   kwp?: number;
-  /** Periods that end on this date or later are incomplete. */
+  /**
+   * Periods that end on this date or later are incomplete. With `kwp`, it also
+   * enables the questions about an incomplete first or last period.
+   */
   today?: IsoDate;
   timeZone?: string;
   onProgress?: ProgressCallback;
@@ -56,18 +61,13 @@ const addColumns = (conversions: Conversion[]): Period[] => {
     }));
 };
 
-const restrictPeriods = (
+const markRunningPeriods = (
   periods: Period[],
-  { range, today }: PreviewOptions,
+  today: IsoDate | undefined,
 ): Period[] =>
-  periods
-    .filter(
-      ({ from, to }) =>
-        !range || (isInRange(from, range) && isInRange(to, range)),
-    )
-    .map(period =>
-      today && period.to >= today ? { ...period, isComplete: false } : period,
-    );
+  periods.map(period =>
+    today && period.to >= today ? { ...period, isComplete: false } : period,
+  );
 
 const getFileRange = (
   columns: YieldColumn[],
@@ -108,7 +108,9 @@ export const previewYieldImport = async (
   const {
     choices = {},
     confirmedCodes = [],
+    range,
     kwp,
+    today,
     timeZone = GERMAN_TIME_ZONE,
     onProgress = ignoreProgress,
   } = options;
@@ -134,8 +136,10 @@ export const previewYieldImport = async (
       skippedRows: skippedRows.concat(conversion.skippedRows),
     });
   }
+  const periods = markRunningPeriods(addColumns(conversions), today);
+  const fileRange = getFileRange(columns, mapping, timeZone);
   const total: Conversion = {
-    periods: restrictPeriods(addColumns(conversions), options),
+    periods: selectPeriodsInRange(periods, range),
     skippedRows: conversions.flatMap(({ skippedRows }) => skippedRows),
     counterBreakCount: sumBy(
       conversions,
@@ -144,13 +148,12 @@ export const previewYieldImport = async (
   };
   return {
     mapping,
-    questions: listConfirmations(total, kwp).filter(
-      ({ code }) => !confirmedCodes.includes(code),
-    ),
-    yields: summarizeYields(
-      total,
-      getFileRange(columns, mapping, timeZone),
-      kwp,
-    ),
+    questions: [
+      ...listConfirmations(total, kwp),
+      ...(kwp && today
+        ? listBoundaryQuestions(periods, kwp, range ?? fileRange)
+        : []),
+    ].filter(({ code }) => !confirmedCodes.includes(code)),
+    yields: summarizeYields(total, fileRange, kwp),
   };
 };

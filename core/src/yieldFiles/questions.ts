@@ -1,4 +1,5 @@
-import type { IsoDate } from '../calendar';
+import type { DateRange, IsoDate } from '../calendar';
+import type { YieldSpan } from '../yields';
 import type { DateOrder } from './cells/dates';
 import type { DecimalMark } from './cells/numbers';
 import type { YieldUnit } from './cells/units';
@@ -12,6 +13,13 @@ export type MappingQuestion =
   | { code: 'decimalMark'; example: string; options: DecimalMark[] }
   | { code: 'kind'; options: ValueKind[] }
   | { code: 'rowPeriod'; options: RowPeriod[] };
+
+/** Answered by passing `remainingRange`, or by listing `code` as confirmed. */
+export interface BoundaryQuestion extends YieldSpan {
+  code: 'lowFirstPeriod' | 'lowLastPeriod';
+  /** The import's range without the doubtful periods. Empty if `from` is after `to`. */
+  remainingRange: DateRange;
+}
 
 /** Answered by changing the mapping, or by listing `code` as confirmed. */
 export type ConfirmationQuestion =
@@ -29,7 +37,8 @@ export type ConfirmationQuestion =
       maxKwh: number;
     }
   | { code: 'implausiblyLow'; kwhPerDay: number }
-  | { code: 'erraticCounter'; count: number };
+  | { code: 'erraticCounter'; count: number }
+  | BoundaryQuestion;
 
 export type YieldQuestion = MappingQuestion | ConfirmationQuestion;
 
@@ -62,5 +71,8 @@ export const formatYieldQuestion = (question: YieldQuestion): string => {
       return `${question.kwhPerDay} kWh per day is very little. Are the column and unit right?`;
     case 'erraticCounter':
       return `The meter readings fall or leap ${question.count} times. Check the column and unit, or import without these steps?`;
+    case 'lowFirstPeriod':
+    case 'lowLastPeriod':
+      return `${question.kwh} kWh from ${question.from} to ${question.to} is low for the season. Is this period complete?`;
   }
 };

@@ -1,4 +1,4 @@
-import { countDaysBetween } from '../../calendar';
+import { countDays } from '../../calendar';
 import { sumBy } from '../../math';
 import type { ConfirmationQuestion } from '../questions';
 import type { Conversion } from './convertSamples';
@@ -15,9 +15,6 @@ const MIN_KWP = 0.3;
 const MAX_KWP = 1000;
 const MAX_COUNTER_BREAKS_PER_PERIOD = 0.25;
 const MAX_QUOTED_LENGTH = 40;
-
-const countDays = ({ from, to }: Period): number =>
-  countDaysBetween(from, to) + 1;
 
 export const getMaxKwhPerDay = (kwp = MAX_KWP): number =>
   MAX_DAY_KWH_PER_KWP * kwp;

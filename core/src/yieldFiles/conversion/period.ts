@@ -1,4 +1,5 @@
-import { fromEpochDay } from '../../calendar';
+import type { DateRange } from '../../calendar';
+import { fromEpochDay, isInRange } from '../../calendar';
 import type { YieldQuality, YieldSpan } from '../../yields';
 
 export interface Period extends YieldSpan {
@@ -19,3 +20,12 @@ export const createPeriod = (
   quality: 'measured',
   isComplete: true,
 });
+
+export const selectPeriodsInRange = (
+  periods: Period[],
+  range: DateRange | undefined,
+): Period[] =>
+  periods.filter(
+    ({ from, to }) =>
+      !range || (isInRange(from, range) && isInRange(to, range)),
+  );

@@ -1,7 +1,6 @@
 import type { DateOrder, ParsedDate } from '../cells/dates';
 import { hasTrait } from '../cells/headings';
 import { parseNumber } from '../cells/numbers';
-import { isPowerUnit, YIELD_UNITS } from '../cells/units';
 import { preferMatching } from '../collections';
 import type { Series } from '../layout/listSeries';
 import type { YieldColumn, YieldFile } from '../openYieldFile';
@@ -13,6 +12,7 @@ import { detectDecimalMark } from './detectDecimalMark';
 import { listValueKinds } from './detectKind';
 import { detectRowPeriod } from './detectRowPeriod';
 import type { YieldMapping } from './yieldMapping';
+import { listUnits } from './yieldMapping';
 
 type MappingResult =
   | { mapping: YieldMapping; question?: undefined }
@@ -92,9 +92,7 @@ export const resolveMapping = (
       dateOrder,
       columns.some(({ label }) => hasTrait(label, 'counter')),
     );
-  const units = YIELD_UNITS.filter(
-    option => rowPeriod === 'intraday' || !isPowerUnit(option),
-  );
+  const units = listUnits(rowPeriod);
   const unit =
     choices.unit ??
     units.find(option =>

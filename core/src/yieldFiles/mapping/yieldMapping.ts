@@ -1,6 +1,7 @@
 import type { DateOrder } from '../cells/dates';
 import type { DecimalMark } from '../cells/numbers';
 import type { YieldUnit } from '../cells/units';
+import { isPowerUnit, YIELD_UNITS } from '../cells/units';
 
 /**
  * - `energy`: the energy of each row's period.
@@ -30,6 +31,10 @@ export const ROW_PERIODS = [
 ] as const;
 
 export type RowPeriod = (typeof ROW_PERIODS)[number];
+
+/** Power needs several rows a day to give an energy. */
+export const listUnits = (rowPeriod: RowPeriod | undefined): YieldUnit[] =>
+  YIELD_UNITS.filter(unit => rowPeriod === 'intraday' || !isPowerUnit(unit));
 
 export interface YieldMapping {
   /** Several columns, such as one per inverter, are added up. */
