@@ -23,7 +23,9 @@ import type { YieldSource } from '@/types/yieldSource';
 import { getFaceKey } from '@/utils/getFaceKey';
 import { mergeRanges } from '@/utils/mergeRanges';
 
+import { getImportSource } from './importSource';
 import { getMeterSource } from './meterSource';
+import { getTypedMonthSource } from './typedMonthSource';
 
 /** A system's yields and expectations, computed on demand and memoized. */
 export interface SystemHistory extends SystemTimeline {
@@ -39,7 +41,11 @@ export interface SystemHistory extends SystemTimeline {
 const listYieldSources = (
   readSeries: ReadSeries,
   system: PvSystem,
-): YieldSource[] => [getMeterSource(readSeries, system.id)];
+): YieldSource[] => [
+  getMeterSource(readSeries, system.id),
+  getTypedMonthSource(readSeries, system.id),
+  getImportSource(readSeries, system.id),
+];
 
 const createExpectationLookup = weakMapMemoize(
   (system: PvSystem, ...faceSeries: Series<FaceDay>[]): GetSystemDay =>

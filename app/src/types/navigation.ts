@@ -22,6 +22,8 @@ export type StackParams = {
   SystemDetails: { systemId: string };
   MeterEntry: { systemId: string; editedDate?: IsoDate };
   MeterReadings: { systemId: string };
+  YieldImport: { systemId: string };
+  TypedMonths: { systemId: string };
   Paywall: { feature?: Feature };
   Article: { name: ArticleName };
   DataSources: undefined;

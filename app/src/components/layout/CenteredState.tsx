@@ -1,4 +1,4 @@
-import type { FC } from 'react';
+import type { FC, PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/icons/Icon';
@@ -10,7 +10,7 @@ import { Column } from '@/components/styled/primitives';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { SPACING } from '@/theme/dimensions';
 
-export interface CenteredStateProps {
+export interface CenteredStateProps extends PropsWithChildren {
   icon: IconName;
   title: string;
   message: string;
@@ -23,6 +23,7 @@ export const CenteredState: FC<CenteredStateProps> = ({
   title,
   message,
   action,
+  children,
 }) => {
   const { colors } = useAppTheme();
   return (
@@ -37,6 +38,7 @@ export const CenteredState: FC<CenteredStateProps> = ({
         {message}
       </AppText>
       {action && <AppButton {...action} />}
+      {children}
     </Column>
   );
 };

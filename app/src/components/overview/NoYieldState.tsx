@@ -1,6 +1,7 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AddPastYieldsButton } from '@/components/imports/AddPastYieldsButton';
 import { CenteredState } from '@/components/layout/CenteredState';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useSeriesReader } from '@/hooks/useSeriesReader';
@@ -24,7 +25,9 @@ export const NoYieldState: FC = () => {
         icon="inverter"
         title={t('overview.empty.inverterTitle')}
         message={t('overview.empty.inverterMessage')}
-      />
+      >
+        <AddPastYieldsButton />
+      </CenteredState>
     );
   }
   const lastReading = listMeterReadings(readSeries, system.id).at(-1);
@@ -49,6 +52,8 @@ export const NoYieldState: FC = () => {
         onPress: () =>
           navigation.navigate('MeterEntry', { systemId: system.id }),
       }}
-    />
+    >
+      <AddPastYieldsButton />
+    </CenteredState>
   );
 };

@@ -4,6 +4,7 @@ import articles from './articles.json' with { type: 'json' };
 import common from './common.json' with { type: 'json' };
 import flow from './flow.json' with { type: 'json' };
 import history from './history.json' with { type: 'json' };
+import imports from './imports.json' with { type: 'json' };
 import meter from './meter.json' with { type: 'json' };
 import overview from './overview.json' with { type: 'json' };
 import settings from './settings.json' with { type: 'json' };
@@ -16,6 +17,7 @@ export const en: typeof de = {
   common,
   flow,
   history,
+  imports,
   meter,
   overview,
   settings,

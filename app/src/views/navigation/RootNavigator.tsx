@@ -11,6 +11,8 @@ import { useStoreSelector } from '@/hooks/useStoreSelector';
 import type { StackParams } from '@/types/navigation';
 
 import { renderScreenLayout } from './renderScreenLayout';
+import { TypedMonthsScreen } from './screens/imports/TypedMonthsScreen';
+import { YieldImportScreen } from './screens/imports/YieldImportScreen';
 import { ArticleScreen } from './screens/information/ArticleScreen';
 import { DataSourcesScreen } from './screens/information/DataSourcesScreen';
 import { DiagnosticsScreen } from './screens/information/DiagnosticsScreen';
@@ -55,6 +57,8 @@ export const RootNavigator: FC = () => {
         <Stack.Screen name="SystemDetails" component={SystemDetailsScreen} />
         <Stack.Screen name="MeterEntry" component={MeterEntryScreen} />
         <Stack.Screen name="MeterReadings" component={MeterReadingsScreen} />
+        <Stack.Screen name="YieldImport" component={YieldImportScreen} />
+        <Stack.Screen name="TypedMonths" component={TypedMonthsScreen} />
         <Stack.Screen name="Paywall" component={PaywallScreen} />
         <Stack.Screen name="Article" component={ArticleScreen} />
         <Stack.Screen name="DataSources" component={DataSourcesScreen} />

@@ -1,6 +1,7 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ImportExportRows } from '@/components/imports/ImportExportRows';
 import { Columns } from '@/components/layout/Columns';
 import { Screen } from '@/components/layout/Screen';
 import { TariffRow } from '@/components/settings/TariffRow';
@@ -46,6 +47,7 @@ export const SystemDetailsScreen: FC<ScreenProps<'SystemDetails'>> = ({
                   navigation.navigate('MeterReadings', { systemId })
                 }
               />
+              <ImportExportRows system={system} />
             </ListSection>
             <SystemSetupSection system={system} />
           </>
