@@ -1,0 +1,10 @@
+export * from './ageing';
+export type { AgeingPeriod } from './ageingPeriods';
+export * from './annualBalance';
+export * from './lifetime';
+export * from './payback';
+export type { Records } from './records';
+export * from './systemYear';
+export * from './valuation';
+export * from './yearComparison';
+export * from './yearFigures';
