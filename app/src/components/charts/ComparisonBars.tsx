@@ -1,19 +1,25 @@
 import type { FC } from 'react';
 import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import Svg, { G, Line, Rect, Text } from 'react-native-svg';
+import Svg, { G, Rect } from 'react-native-svg';
 
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useFormatter } from '@/hooks/useFormatter';
-import { FONT_FAMILIES } from '@/theme/fonts';
 import { listAxisTicks } from '@/utils/listAxisTicks';
+
+import { AxisLabel, estimateLabelWidth } from './AxisLabel';
+import { GridLine } from './GridLine';
 
 export interface BarPair {
   key: string;
   axisLabel: string;
+  /** Used where `axisLabel` does not fit. Without it, labels are skipped. */
+  shortAxisLabel?: string;
   /** Read by screen readers. */
   description: string;
   actualKwh?: number;
+  /** Stacked on `actualKwh` in a paler colour. */
+  mutedKwh?: number;
   expectedKwh?: number;
 }
 
@@ -23,7 +29,6 @@ export interface ComparisonBarsProps {
   onSelect: (key: string) => void;
 }
 
-const AXIS_WIDTH = 36;
 const PLOT_TOP = 10;
 const PLOT_HEIGHT = 180;
 const BASELINE = PLOT_TOP + PLOT_HEIGHT;
@@ -42,89 +47,110 @@ export const ComparisonBars: FC<ComparisonBarsProps> = ({
 
   const ticks = listAxisTicks(
     Math.max(
-      ...pairs.flatMap(pair => [pair.actualKwh ?? 0, pair.expectedKwh ?? 0]),
+      ...pairs.flatMap(({ actualKwh = 0, mutedKwh = 0, expectedKwh = 0 }) => [
+        actualKwh + mutedKwh,
+        expectedKwh,
+      ]),
     ),
   );
   const getHeight = (kwh: number): number =>
     (PLOT_HEIGHT * kwh) / Math.max(...ticks);
-  const slotWidth = (width - AXIS_WIDTH) / pairs.length;
-  const barWidth = Math.min(MAX_BAR_WIDTH, slotWidth * 0.36);
-  const labelProps = {
-    fontFamily: FONT_FAMILIES.regular,
-    fontSize: 11,
-    fill: colors.onSurfaceVariant,
-  };
+  const axisWidth = estimateLabelWidth(
+    ticks.map(tick => formatNumber(tick, 1)),
+  );
+  const slotWidth = (width - axisWidth) / pairs.length;
+  const hasExpectation = pairs.some(pair => pair.expectedKwh !== undefined);
+  const barWidth = Math.min(
+    MAX_BAR_WIDTH,
+    slotWidth * (hasExpectation ? 0.36 : 0.6),
+  );
+  const isNarrow =
+    slotWidth < estimateLabelWidth(pairs.map(pair => pair.axisLabel));
+  const labels = pairs.map(({ axisLabel, shortAxisLabel = axisLabel }) =>
+    isNarrow ? shortAxisLabel : axisLabel,
+  );
+  const labelInterval = Math.ceil(estimateLabelWidth(labels) / slotWidth);
+  // A label that is wider than its slot must not reach past the right edge.
+  const hasLabel = (index: number): boolean =>
+    index % labelInterval === 0 && index + labelInterval / 2 < pairs.length;
 
   return (
     <View
       style={styles.chart}
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
     >
-      {width > AXIS_WIDTH && (
+      {width > axisWidth && (
         <Svg width={width} height={HEIGHT} aria-hidden>
           {ticks.map(tick => (
-            <G
+            <GridLine
               key={tick}
-              transform={`translate(0 ${BASELINE - getHeight(tick)})`}
-            >
-              <Line x1={AXIS_WIDTH} x2={width} stroke={colors.outlineVariant} />
-              <Text {...labelProps} x={AXIS_WIDTH - 5} y={4} textAnchor="end">
-                {formatNumber(tick, 1)}
-              </Text>
-            </G>
+              label={formatNumber(tick, 1)}
+              y={BASELINE - getHeight(tick)}
+              startX={axisWidth}
+              endX={width}
+            />
           ))}
-          {pairs.map(({ key, axisLabel, actualKwh, expectedKwh }, index) => (
-            <G
-              key={key}
-              transform={`translate(${AXIS_WIDTH + (index + 0.5) * slotWidth} ${BASELINE})`}
-            >
-              {key === selectedKey && (
+          {pairs.map(({ actualKwh = 0, mutedKwh = 0, expectedKwh }, index) => {
+            const actualX =
+              expectedKwh === undefined ? -barWidth / 2 : -barWidth - 0.5;
+            return (
+              // Keyed by index, so that another period updates the same views.
+              <G
+                key={index}
+                transform={`translate(${axisWidth + (index + 0.5) * slotWidth} ${BASELINE})`}
+              >
+                {mutedKwh > 0 && (
+                  <Rect
+                    x={actualX + 0.5}
+                    y={-getHeight(actualKwh + mutedKwh)}
+                    width={barWidth - 1}
+                    height={getHeight(actualKwh + mutedKwh)}
+                    rx={2}
+                    fill={colors.chartActualMuted}
+                    stroke={colors.chartActual}
+                  />
+                )}
                 <Rect
-                  x={-slotWidth / 2}
-                  y={-BASELINE}
-                  width={slotWidth}
-                  height={HEIGHT}
-                  rx={6}
-                  fill={colors.sun}
-                  opacity={0.2}
-                />
-              )}
-              {actualKwh !== undefined && (
-                <Rect
-                  x={
-                    expectedKwh === undefined ? -barWidth / 2 : -barWidth - 0.5
-                  }
+                  x={actualX}
                   y={-getHeight(actualKwh)}
                   width={barWidth}
                   height={getHeight(actualKwh)}
                   rx={2}
                   fill={colors.chartActual}
                 />
-              )}
-              {expectedKwh !== undefined && (
-                <Rect
-                  x={0.5}
-                  y={-getHeight(expectedKwh)}
-                  width={barWidth}
-                  height={getHeight(expectedKwh)}
-                  rx={2}
-                  fill={colors.chartExpected}
-                />
-              )}
-              <Text {...labelProps} y={16} textAnchor="middle">
-                {slotWidth < 32 ? axisLabel.charAt(0) : axisLabel}
-              </Text>
-            </G>
-          ))}
+                {expectedKwh !== undefined && (
+                  <Rect
+                    x={0.5}
+                    y={-getHeight(expectedKwh)}
+                    width={barWidth}
+                    height={getHeight(expectedKwh)}
+                    rx={2}
+                    fill={colors.chartExpected}
+                  />
+                )}
+                {hasLabel(index) && (
+                  <AxisLabel y={16}>{labels[index]}</AxisLabel>
+                )}
+              </G>
+            );
+          })}
         </Svg>
       )}
-      <View style={[StyleSheet.absoluteFill, styles.slots]}>
-        {pairs.map(({ key, description }) => (
+      <View
+        style={[StyleSheet.absoluteFill, styles.slots, { left: axisWidth }]}
+      >
+        {pairs.map(({ key, description }, index) => (
           <Pressable
-            key={key}
+            key={index}
             role="button"
             aria-label={description}
-            style={styles.slot}
+            style={({ pressed }) => [
+              styles.slot,
+              (pressed || key === selectedKey) && [
+                styles.highlight,
+                { backgroundColor: colors.sun },
+              ],
+            ]}
             onPress={() => onSelect(key)}
           />
         ))}
@@ -135,6 +161,7 @@ export const ComparisonBars: FC<ComparisonBarsProps> = ({
 
 const styles = StyleSheet.create({
   chart: { height: HEIGHT },
-  slots: { flexDirection: 'row', left: AXIS_WIDTH },
+  slots: { flexDirection: 'row' },
   slot: { flex: 1 },
+  highlight: { borderRadius: 6, opacity: 0.2 },
 });

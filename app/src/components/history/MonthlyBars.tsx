@@ -1,8 +1,7 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { IsoMonth } from '@sonnensoll/core/calendar';
-import { getYear, getYearRange, listMonths } from '@sonnensoll/core/calendar';
+import { getUncomparedKwh } from '@sonnensoll/core/history';
 
 import type { BarPair } from '@/components/charts/ComparisonBars';
 import { ComparisonBars } from '@/components/charts/ComparisonBars';
@@ -10,48 +9,53 @@ import type { LegendProps } from '@/components/charts/Legend';
 import { Legend } from '@/components/charts/Legend';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIsUnlocked } from '@/hooks/useIsUnlocked';
-import type { Portfolio } from '@/selectors/portfolio';
+import { useStackNavigation } from '@/hooks/useStackNavigation';
+import type { MonthResult } from '@/selectors/portfolio';
 
 export interface MonthlyBarsProps {
-  portfolio: Portfolio;
-  /** The chart shows this month's year. */
-  selectedMonth: IsoMonth;
-  onSelect: (month: IsoMonth) => void;
+  months: MonthResult[];
 }
 
-export const MonthlyBars: FC<MonthlyBarsProps> = ({
-  portfolio,
-  selectedMonth,
-  onSelect,
-}) => {
+export const MonthlyBars: FC<MonthlyBarsProps> = ({ months }) => {
   const { t } = useTranslation();
   const { formatKwh, formatMonth } = useFormatter();
+  const navigation = useStackNavigation();
   const isUnlocked = useIsUnlocked('history');
 
-  const toBarPair = (month: IsoMonth): BarPair => {
-    const { verdict, totalKwh } = portfolio.getMonthResult(month);
-    const pair = {
-      key: month,
-      axisLabel: formatMonth(month, 'MMMM').slice(0, 3),
+  const toBarPair = (result: MonthResult): BarPair => {
+    const { verdict, totalKwh } = result;
+    const month = formatMonth(result.month);
+    const labels = {
+      key: result.month,
+      axisLabel: month.slice(0, 3),
+      shortAxisLabel: month.charAt(0),
     };
-    const monthName = formatMonth(month);
-    if (verdict && isUnlocked) {
-      const { actualKwh, expectedKwh } = verdict;
-      const description = t('history.barPair', {
-        month: monthName,
-        actual: formatKwh(actualKwh),
-        expected: formatKwh(expectedKwh),
-      });
-      return { ...pair, actualKwh, expectedKwh, description };
+    if (totalKwh === undefined) {
+      return { ...labels, description: `${month}: ${t('history.noData')}` };
     }
-    const value =
-      totalKwh === undefined ? t('history.noData') : formatKwh(totalKwh);
+    const description = `${month}: ${formatKwh(totalKwh)}`;
+    if (!isUnlocked) {
+      return { ...labels, description, actualKwh: totalKwh };
+    }
+    const mutedKwh = getUncomparedKwh(result);
+    if (!verdict) {
+      return { ...labels, description, mutedKwh };
+    }
+    const { actualKwh, expectedKwh } = verdict;
     return {
-      ...pair,
-      actualKwh: totalKwh,
-      description: `${monthName}: ${value}`,
+      ...labels,
+      actualKwh,
+      mutedKwh,
+      expectedKwh,
+      description: t(mutedKwh > 0 ? 'history.partialPair' : 'history.barPair', {
+        month,
+        total: formatKwh(totalKwh),
+        compared: formatKwh(actualKwh),
+        expected: formatKwh(expectedKwh),
+      }),
     };
   };
+  const pairs = months.map(toBarPair);
 
   const legend: LegendProps['entries'] = [
     { label: t('history.actualKwh'), color: 'chartActual' },
@@ -59,13 +63,15 @@ export const MonthlyBars: FC<MonthlyBarsProps> = ({
   if (isUnlocked) {
     legend.push({ label: t('history.expectedKwh'), color: 'chartExpected' });
   }
+  if (pairs.some(pair => pair.mutedKwh)) {
+    legend.push({ label: t('history.uncompared'), color: 'chartActualMuted' });
+  }
 
   return (
     <>
       <ComparisonBars
-        pairs={listMonths(getYearRange(getYear(selectedMonth))).map(toBarPair)}
-        selectedKey={selectedMonth}
-        onSelect={onSelect}
+        pairs={pairs}
+        onSelect={month => navigation.navigate('MonthDetails', { month })}
       />
       <Legend entries={legend} />
     </>

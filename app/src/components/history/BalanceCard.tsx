@@ -1,0 +1,26 @@
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { AnnualBalance } from '@sonnensoll/core/history';
+
+import { TitledCard } from '@/components/styled/TitledCard';
+import { useFormatter } from '@/hooks/useFormatter';
+import { listBalanceRows } from '@/utils/historyRows';
+
+import { ValueRow } from './ValueRow';
+
+export interface BalanceCardProps {
+  balance: AnnualBalance;
+}
+
+export const BalanceCard: FC<BalanceCardProps> = ({ balance }) => {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  return (
+    <TitledCard title={t('history.balance.title')}>
+      {listBalanceRows(t, formatter, balance).map(row => (
+        <ValueRow key={row.label} {...row} />
+      ))}
+    </TitledCard>
+  );
+};

@@ -1,0 +1,9 @@
+import type { FC, PropsWithChildren } from 'react';
+
+import { AppText } from '@/components/styled/AppText';
+
+export const Footnote: FC<PropsWithChildren> = ({ children }) => (
+  <AppText variant="bodySmall" color="onSurfaceVariant">
+    {children}
+  </AppText>
+);

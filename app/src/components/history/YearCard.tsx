@@ -1,0 +1,56 @@
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { sumValues } from '@sonnensoll/core/math';
+
+import { Card, Column } from '@/components/styled/primitives';
+import { Stepper } from '@/components/styled/Stepper';
+import { useFormatter } from '@/hooks/useFormatter';
+import type { MonthResult } from '@/selectors/portfolio';
+
+import { Headline } from './Headline';
+import { MonthlyBars } from './MonthlyBars';
+
+export interface YearCardProps {
+  year: number;
+  selectableYears: number[];
+  months: MonthResult[];
+  onChangeYear: (year: number) => void;
+}
+
+/** The chosen year's total and its monthly bars. */
+export const YearCard: FC<YearCardProps> = ({
+  year,
+  selectableYears,
+  months,
+  onChangeYear,
+}) => {
+  const { t } = useTranslation();
+  const { formatKwh } = useFormatter();
+  const totalsKwh = months.flatMap(({ totalKwh }) => totalKwh ?? []);
+  const headline =
+    totalsKwh.length === 0
+      ? { value: '–', caption: t('history.year.noYield') }
+      : {
+          value: formatKwh(sumValues(totalsKwh)),
+          caption: months.every(({ isComplete }) => isComplete)
+            ? t('history.year.complete')
+            : t('history.year.partial'),
+        };
+  return (
+    <Card>
+      <Column $gap={0}>
+        <Stepper
+          title={String(year)}
+          previousLabel={t('history.previousYear')}
+          nextLabel={t('history.nextYear')}
+          hasPrevious={selectableYears.includes(year - 1)}
+          hasNext={selectableYears.includes(year + 1)}
+          onStep={offset => onChangeYear(year + offset)}
+        />
+        <Headline {...headline} align="center" />
+      </Column>
+      <MonthlyBars months={months} />
+    </Card>
+  );
+};

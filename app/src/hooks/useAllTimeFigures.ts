@@ -1,0 +1,54 @@
+import { startTransition, useEffect, useState } from 'react';
+
+import type { AllTimeFigures } from '@/selectors/allTimeFigures';
+import { loadAllTimeFigures } from '@/selectors/allTimeFigures';
+
+import { useHistoryScope } from './useHistoryScope';
+import { useRuntime } from './useRuntime';
+import { useSeriesReader } from './useSeriesReader';
+import { useToday } from './useToday';
+
+interface Outcome {
+  selectionKey: string;
+  figures?: AllTimeFigures;
+  error?: unknown;
+}
+
+/**
+ * Returns undefined until the selected systems' figures are first computed.
+ * After a write, the previous figures stay until the new ones are ready.
+ */
+export const useAllTimeFigures = (): AllTimeFigures | undefined => {
+  const { runExclusive } = useRuntime();
+  const scope = useHistoryScope();
+  const today = useToday();
+  const readSeries = useSeriesReader();
+  const selectionKey = scope.systems.map(({ id }) => id).join();
+  const [outcome, setOutcome] = useState<Outcome>();
+
+  useEffect(() => {
+    let isCurrent = true;
+    const storeOutcome = (result: Omit<Outcome, 'selectionKey'>): void => {
+      if (isCurrent) {
+        startTransition(() => setOutcome({ selectionKey, ...result }));
+      }
+    };
+    // One load runs at a time, and one that is outdated by its turn is skipped.
+    runExclusive('allTimeFigures', async () => {
+      if (isCurrent) {
+        storeOutcome({ figures: await loadAllTimeFigures(scope, today) });
+      }
+    }).catch((error: unknown) => storeOutcome({ error }));
+    return () => {
+      isCurrent = false;
+    };
+    // `readSeries` changes with every write.
+  }, [runExclusive, scope, today, selectionKey, readSeries]);
+
+  if (outcome?.error) {
+    throw new Error('could not compute the all-time figures', {
+      cause: outcome.error,
+    });
+  }
+  return outcome?.selectionKey === selectionKey ? outcome.figures : undefined;
+};

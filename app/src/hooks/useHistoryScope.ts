@@ -1,0 +1,17 @@
+import { useMemo } from 'react';
+
+import type { HistoryScope } from '@/selectors/historyYears';
+import { selectVisibleSystems } from '@/selectors/state';
+
+import { useRuntime } from './useRuntime';
+import { useStoreSelector } from './useStoreSelector';
+
+export const useHistoryScope = (): HistoryScope => {
+  const { series } = useRuntime();
+  const systems = useStoreSelector(selectVisibleSystems);
+  const tariffs = useStoreSelector(state => state.preferences.tariffs);
+  return useMemo(
+    () => ({ series, systems, tariffs }),
+    [series, systems, tariffs],
+  );
+};

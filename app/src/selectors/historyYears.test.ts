@@ -1,0 +1,85 @@
+import { expect, test } from 'vitest';
+
+import { createFakeServices } from '@sonnensoll/test/fakes/fakeServices';
+import { buildSystem } from '@sonnensoll/test/support/builders';
+
+import { getRuntime } from '@/runtime';
+import { DEFAULT_PREFERENCES } from '@/slices/preferences';
+import { systemSaved } from '@/slices/systems';
+import { meterReadingSeries } from '@/storage/series/meterReadings';
+import { syncExpectations } from '@/tasks/syncExpectations';
+
+import { loadAllTimeFigures } from './allTimeFigures';
+import { getYearFigures } from './historyYears';
+
+const TODAY = '2026-05-10';
+const system = buildSystem();
+
+/** Has a reading on each 1 January from 2020 to 2026, 5,000 kWh apart. */
+const startApp = async () => {
+  const { store, series } = await getRuntime(
+    createFakeServices({ now: () => Date.parse(TODAY) }),
+  );
+  const writeReading = (date: string, counterKwh: number | undefined) =>
+    series.write(meterReadingSeries, system.id, [
+      [date, counterKwh === undefined ? undefined : { date, counterKwh }],
+    ]);
+  store.dispatch(systemSaved(system));
+  for (let year = 2020; year <= 2026; year += 1) {
+    writeReading(`${year}-01-01`, 5000 * (year - 2020));
+  }
+  const scope = {
+    series,
+    systems: [system],
+    tariffs: DEFAULT_PREFERENCES.tariffs,
+  };
+  return { store, scope, writeReading };
+};
+
+test('a new reading does not recompute earlier years', async () => {
+  const { scope, writeReading } = await startApp();
+  const figures = getYearFigures(scope, 2024);
+
+  writeReading('2026-05-01', 31_500);
+
+  expect(getYearFigures(scope, 2024)).toBe(figures);
+});
+
+test('a corrected reading changes the year before it', async () => {
+  const { scope, writeReading } = await startApp();
+  getYearFigures(scope, 2021);
+
+  writeReading('2022-01-01', 11_000);
+
+  expect(getYearFigures(scope, 2021)?.value.kwh).toBeCloseTo(6000);
+});
+
+test('a correction at the far end of a long span changes its first year', async () => {
+  const { scope, writeReading } = await startApp();
+  ['2021-01-01', '2022-01-01', '2023-01-01'].forEach(date =>
+    writeReading(date, undefined),
+  );
+  const previousKwh = getYearFigures(scope, 2020)?.value.kwh ?? NaN;
+
+  writeReading('2024-01-01', 10_000);
+
+  expect(getYearFigures(scope, 2020)?.value.kwh).toBeCloseTo(previousKwh / 2);
+});
+
+test('weather that arrives later reaches a cached year', async () => {
+  const { store, scope } = await startApp();
+  await loadAllTimeFigures(scope, TODAY);
+
+  await store.dispatch(syncExpectations());
+
+  const { archives } = await loadAllTimeFigures(scope, TODAY);
+  expect(archives[0]?.years[0]?.days[0]?.expectedKwh).toBe(24);
+});
+
+test('the lifetime total is the meter’s difference', async () => {
+  const { scope } = await startApp();
+
+  const { lifetime } = await loadAllTimeFigures(scope, TODAY);
+
+  expect(lifetime.value.kwh).toBeCloseTo(30_000);
+});
