@@ -15,6 +15,7 @@ export const simulatedInverterRoutes: FastifyPluginCallbackZod<{
     now: new Date(simulators.getTimeMs()).toISOString(),
     inverters: simulators.inverters.map(inverter => ({
       ...inverter,
+      faults: simulators.getFaults(inverter.id),
       activeFaults: simulators.getActiveFaults(inverter.id),
     })),
   });
@@ -29,6 +30,19 @@ export const simulatedInverterRoutes: FastifyPluginCallbackZod<{
   };
 
   app.get('/dev/inverters', getStatus);
+  app.put(
+    '/dev/inverters',
+    {
+      schema: {
+        body: z.strictObject({ now: timeSchema, isBlocked: z.boolean() }),
+      },
+    },
+    ({ body }) => {
+      simulators.setTimeMs(Date.parse(body.now));
+      simulators.setBlocked(body.isBlocked);
+      return getStatus();
+    },
+  );
   app.put('/dev/inverters/:id', { schema }, ({ params, body }) => {
     if (body.now) {
       simulators.setTimeMs(Date.parse(body.now));

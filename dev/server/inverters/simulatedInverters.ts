@@ -23,7 +23,10 @@ export interface SimulatedInverters {
    * and keep its effect on counters and log, pass it again with `until`.
    */
   setFaults: (id: string, faults: Fault[]) => void;
+  getFaults: (id: string) => Fault[];
   getActiveFaults: (id: string) => FaultType[];
+  /** Drops every connection, as a phone does without the local network permission. */
+  setBlocked: (isBlocked: boolean) => void;
   getTimeMs: () => number;
   /** Shifts the clock of all inverters. It keeps running with `now`. */
   setTimeMs: (timestampMs: number) => void;
@@ -64,8 +67,10 @@ export const startSimulatedInverters = async ({
   firstPort,
 }: SimulatorOptions = {}): Promise<SimulatedInverters> => {
   let clockOffsetMs = 0;
+  let isBlocked = false;
   const getTimeMs = (): number => now() + clockOffsetMs;
   const devices = new Map<string, SimulatedDevice>();
+  const faultsById = new Map<string, Fault[]>();
   const servers: DeviceServer[] = [];
   const inverters: SimulatedInverter[] = [];
 
@@ -77,8 +82,9 @@ export const startSimulatedInverters = async ({
     for (const [index, model] of INVERTER_MODELS.entries()) {
       const { id, make, label, password, hasBattery = false } = model;
       const device = createSimulatedDevice(hasBattery, getTimeMs);
+      const handleRequest = createFaultyHandler(model, device);
       const server = await startDeviceServer(
-        createFaultyHandler(model, device),
+        request => (isBlocked ? null : handleRequest(request)),
         firstPort ? firstPort + index : 0,
       );
       devices.set(id, device);
@@ -100,7 +106,16 @@ export const startSimulatedInverters = async ({
 
   return {
     inverters,
-    setFaults: (id, faults) => getDevice(id).setFaults(faults),
+    setFaults: (id, faults) => {
+      const from = new Date(getTimeMs()).toISOString();
+      const datedFaults = faults.map(fault => ({ from, ...fault }));
+      getDevice(id).setFaults(datedFaults);
+      faultsById.set(id, datedFaults);
+    },
+    getFaults: id => faultsById.get(id) ?? [],
+    setBlocked: value => {
+      isBlocked = value;
+    },
     getActiveFaults: id => getDevice(id).getActiveFaults(),
     getTimeMs,
     setTimeMs: timestampMs => {

@@ -1,25 +1,28 @@
-export type InverterErrorReason =
+export const INVERTER_ERROR_REASONS = [
   /** The address is malformed or outside the home network. */
-  | 'invalidAddress'
+  'invalidAddress',
   /** No connection. A denied local network permission looks the same. */
-  | 'unreachable'
-  | 'timeout'
+  'unreachable',
+  'timeout',
   /** The local API is switched off on the device. */
-  | 'apiDisabled'
-  | 'passwordRequired'
-  | 'wrongPassword'
+  'apiDisabled',
+  'passwordRequired',
+  'wrongPassword',
   /** The device has locked the account after failed logins. */
-  | 'locked'
-  | 'sessionsFull'
+  'locked',
+  'sessionsFull',
   /** The device insists on HTTPS with its own certificate. */
-  | 'httpsRequired'
+  'httpsRequired',
   /** Another make, or a model or endpoint that the driver does not know. */
-  | 'unsupportedDevice'
+  'unsupportedDevice',
   /** A temporary failure inside the device, such as HTTP 429 or 5xx. */
-  | 'busy'
+  'busy',
   /** A well-formed reply without any measurement. */
-  | 'noData'
-  | 'invalidReply';
+  'noData',
+  'invalidReply',
+] as const;
+
+export type InverterErrorReason = (typeof INVERTER_ERROR_REASONS)[number];
 
 /**
  * Safe to log. It has no `cause`, because an axios error carries the request

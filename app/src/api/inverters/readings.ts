@@ -26,6 +26,8 @@ export interface DcInput {
   voltageV: number | null;
   /** Above 0 if the input has ever produced. */
   lifetimeKwh: number | null;
+  /** Set if the values are those of all trackers together. */
+  isSum?: boolean;
 }
 
 /**
@@ -118,6 +120,24 @@ export const createDcInput = (
   lifetimeKwh: null,
   ...values,
 });
+
+/** The inverse of the `id` that `createDcInput` builds. */
+export const splitInputId = (
+  id: string,
+): { inverterKey: string; inputKey: string } => {
+  const separatorIndex = id.lastIndexOf(':');
+  return {
+    inverterKey: id.slice(0, separatorIndex),
+    inputKey: id.slice(separatorIndex + 1),
+  };
+};
+
+/** The modules' power. Without a battery, the output can stand in for it. */
+export const getProductionW = ({
+  pvW,
+  acW,
+  batteryW,
+}: PowerFlow): number | null => pvW ?? (batteryW === null ? acW : null);
 
 export const createLogInterval = (
   values: Pick<LogInterval, 'startMs' | 'endMs'> & Partial<LogInterval>,

@@ -76,7 +76,7 @@ const listDcInputs = (busNumber: string, values: InverterValues): DcInput[] => {
   // from that of tracker 1 in the archive.
   return 'UDC_2' in values
     ? inputs
-    : inputs.map(input => ({ ...input, id: `${busNumber}:all` }));
+    : inputs.map(input => ({ ...input, id: `${busNumber}:all`, isSum: true }));
 };
 
 const readSiteSnapshot = async (

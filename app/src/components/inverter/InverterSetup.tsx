@@ -1,0 +1,39 @@
+import type { FC } from 'react';
+import { useEffect } from 'react';
+import { useFormContext } from 'react-hook-form';
+
+import type { SourceFormValues } from '@/components/wizard/sourceForm';
+import { appendProposedInputs } from '@/components/wizard/sourceFormMapping';
+import { useRuntime } from '@/hooks/useRuntime';
+import { selectInverterState } from '@/selectors/inverterState';
+
+import { ConnectionFields } from './ConnectionFields';
+import { ConnectionTest } from './ConnectionTest';
+import { InputList } from './InputList';
+
+/** The inverter's part of the wizard's last step. */
+export const InverterSetup: FC = () => {
+  const { store } = useRuntime();
+  const { getValues, setValue } = useFormContext<SourceFormValues>();
+
+  // Adds what the sync has learned since the system was saved.
+  useEffect(() => {
+    const { savedSystemId, inputs } = getValues('inverter');
+    if (savedSystemId === null) {
+      return;
+    }
+    const state = selectInverterState(store.getState(), savedSystemId);
+    setValue('inverter.inputs', appendProposedInputs(inputs, state.inputs));
+    if (state.status === 'passwordRequired') {
+      setValue('inverter.hasStoredPassword', false);
+    }
+  }, [store, getValues, setValue]);
+
+  return (
+    <>
+      <ConnectionFields />
+      <ConnectionTest />
+      <InputList />
+    </>
+  );
+};

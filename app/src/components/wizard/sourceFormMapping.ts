@@ -1,0 +1,73 @@
+import type { PvSystem } from '@sonnensoll/core/system';
+
+import { i18n } from '@/translations/i18n';
+import type { KnownInput } from '@/types/inverterState';
+import { getFormatter } from '@/utils/getFormatter';
+
+import type { InputFormValues, SourceFormValues } from './sourceForm';
+
+/** The MPP voltage of a common module in operation. */
+const TYPICAL_MODULE_VOLTAGE_V = 32;
+
+const createInputValues = (
+  inputId: string,
+  index: number,
+  usage: InputFormValues['usage'],
+): InputFormValues => ({
+  inputId,
+  usage,
+  name: i18n.t('inverter.inputs.defaultName', { number: index + 1 }),
+  roofFaceId: '',
+  moduleCount: '',
+  nominalVoltageV: '',
+});
+
+export const toInverterFormValues = (
+  system?: PvSystem,
+): SourceFormValues['inverter'] => {
+  const { formatInput } = getFormatter(i18n.language);
+  const { strings = [], unusedInputIds = [] } = system?.inverter ?? {};
+  return {
+    make: system?.inverter?.make ?? '',
+    address: system?.inverter?.address ?? '',
+    password: '',
+    hasStoredPassword: system?.inverter?.hasPassword ?? false,
+    savedSystemId: system?.id ?? null,
+    inputs: [
+      ...strings.map((pvString): InputFormValues => ({
+        ...pvString,
+        usage: 'string',
+        moduleCount: String(pvString.moduleCount),
+        nominalVoltageV: formatInput(pvString.nominalVoltageV),
+      })),
+      ...unusedInputIds.map((inputId, index) =>
+        createInputValues(inputId, strings.length + index, 'unused'),
+      ),
+    ],
+  };
+};
+
+const estimateModuleCount = (voltageV: number): number =>
+  Math.max(1, Math.round(voltageV / TYPICAL_MODULE_VOLTAGE_V));
+
+/**
+ * Appends the inputs that `rows` lack. Those that have produced are proposed as
+ * strings. A silent one stays open, because it may be a string that is dead.
+ */
+export const appendProposedInputs = (
+  rows: InputFormValues[],
+  inputs: readonly KnownInput[],
+): InputFormValues[] => [
+  ...rows,
+  ...inputs
+    .filter(({ id }) => !rows.some(({ inputId }) => inputId === id))
+    .map(({ id, hasProduced, voltageV }, index) => ({
+      ...createInputValues(
+        id,
+        rows.length + index,
+        hasProduced ? 'string' : '',
+      ),
+      moduleCount:
+        voltageV === null ? '' : String(estimateModuleCount(voltageV)),
+    })),
+];

@@ -1,0 +1,95 @@
+import type { DateRange, IsoDate } from '@sonnensoll/core/calendar';
+import type { EnergyHour } from '@sonnensoll/core/inverter';
+import {
+  computeCounterDay,
+  computeCounterHours,
+  computeShareHourKwh,
+  hasKnownValue,
+} from '@sonnensoll/core/inverter';
+import { sumBy, sumValues } from '@sonnensoll/core/math';
+import type { PvSystem } from '@sonnensoll/core/system';
+
+import { inverterCounterSeries } from '@/storage/series/inverterCounters';
+import { inverterHourSeries } from '@/storage/series/inverterHours';
+import { inverterLogDaySeries } from '@/storage/series/inverterLogDays';
+import type { ReadSeries } from '@/storage/SeriesStore';
+import { mergeRanges } from '@/utils/mergeRanges';
+
+import type { InverterSource } from './inverterSource';
+import { getInverterSource } from './inverterSource';
+import { getExpectationLookup } from './systemHistory';
+
+/** A day's yield up to the latest reading. */
+export interface RunningYield {
+  kwh: number;
+  /** Whether a counter difference had to be split with an earlier day. */
+  isEstimated: boolean;
+  /** Set if the yield before this time is unknown. */
+  sinceMs?: number;
+}
+
+const getSource = (readSeries: ReadSeries, system: PvSystem): InverterSource =>
+  getInverterSource(
+    readSeries,
+    system,
+    getExpectationLookup(readSeries, system),
+  );
+
+/** Returns the 23 to 25 hours of `date`: from the log, else from the counters. */
+export const getEnergyHours = (
+  readSeries: ReadSeries,
+  system: PvSystem,
+  date: IsoDate,
+): EnergyHour[] => {
+  const { listShares, getDayProfile } = getSource(readSeries, system);
+  const storedHours = readSeries(inverterHourSeries, system.id).get(date);
+  return computeCounterHours(listShares(date), getDayProfile(date)).map(
+    (counterHour, hourIndex) => {
+      const storedHour = storedHours?.[hourIndex];
+      return storedHour && hasKnownValue(storedHour) ? storedHour : counterHour;
+    },
+  );
+};
+
+/** Returns the first and the last date that may have a known hour. */
+export const getEnergyHourRange = (
+  readSeries: ReadSeries,
+  systemId: string,
+): DateRange | undefined =>
+  mergeRanges([
+    readSeries(inverterHourSeries, systemId).getRange(),
+    readSeries(inverterCounterSeries, systemId).getRange(),
+  ]);
+
+export const getRunningYield = (
+  readSeries: ReadSeries,
+  system: PvSystem,
+  date: IsoDate,
+): RunningYield | undefined => {
+  const { listShares, getDayProfile } = getSource(readSeries, system);
+  const shares = listShares(date);
+  const logDay = readSeries(inverterLogDaySeries, system.id).get(date);
+  if (logDay) {
+    // The counter is read more often than the log, and continues it.
+    const logHours = readSeries(inverterHourSeries, system.id).get(date) ?? [];
+    const hoursKwh = logHours.map(
+      ({ pvKwh }, hourIndex) =>
+        pvKwh ??
+        sumBy(shares, share =>
+          computeShareHourKwh(share, getDayProfile(date), hourIndex),
+        ),
+    );
+    const kwh = Math.max(logDay.kwh, sumValues(hoursKwh));
+    return { kwh, isEstimated: false };
+  }
+
+  const counterDay = computeCounterDay(shares);
+  const startMs = shares[0]?.segment.start.timestampMs ?? 0;
+  return (
+    counterDay && {
+      kwh: counterDay.kwh,
+      isEstimated: shares.some(({ quality }) => quality !== 'measured'),
+      sinceMs: startMs > getDayProfile(date).startMs ? startMs : undefined,
+    }
+  );
+};

@@ -1,0 +1,159 @@
+import type { IsoDate } from '../calendar';
+import {
+  getDayStartMs,
+  getLocalDate,
+  listDates,
+  MS_PER_HOUR,
+} from '../calendar';
+import type { GetSystemDay, SystemDay } from '../expectation';
+import type { Coordinates } from '../location';
+import { isAtLeast, sumBy, sumValues } from '../math';
+import { computeClearSkyHoursKwhM2 } from '../solar';
+import type { YieldQuality } from '../yields';
+import { computeSpanWeights } from '../yields';
+import type { CounterSegment } from './counterSegments';
+
+const MAX_ESTIMATED_GAP_DAYS = 7;
+const MIN_WEATHER_COVERAGE = 0.9;
+/** A share of a day's light that is too small to matter. */
+export const NEGLIGIBLE_DAY_SHARE = 0.02;
+/** Keeps weights positive, so that a segment at night is split by time. */
+const MIN_WEIGHT = 1e-6;
+
+/** How a day's expected yield is distributed over its hours. */
+export interface DayProfile {
+  startMs: number;
+  /** One value per hour from local midnight. They add up to 1. */
+  hourShares: number[];
+}
+
+export interface SpreadContext {
+  timeZone: string;
+  getSystemDay: GetSystemDay;
+  getDayProfile: (date: IsoDate) => DayProfile;
+  /** Returns a day's yield from a source that is finer than `gapDayCount`. */
+  getFinerKwh: (date: IsoDate, gapDayCount: number) => number | undefined;
+}
+
+/** The part of a segment that falls on one date. */
+export interface SegmentShare {
+  segment: CounterSegment;
+  kwh: number;
+  /** The share of the day's expected yield that lies within the segment. */
+  dayCoverage: number;
+  quality: YieldQuality;
+  /** Whether `kwh` comes from a finer source. */
+  isSuperseded: boolean;
+}
+
+/** Uses the hourly expectation, or the sun's height until that has arrived. */
+export const computeDayProfile = (
+  date: IsoDate,
+  systemDay: SystemDay | undefined,
+  coordinates: Coordinates,
+  timeZone: string,
+): DayProfile => {
+  const weights = (
+    systemDay?.hours?.expectedKwh ??
+    computeClearSkyHoursKwhM2(date, coordinates, timeZone)
+  ).map(weight => Math.max(weight, MIN_WEIGHT));
+  const totalWeight = sumValues(weights);
+  return {
+    startMs: getDayStartMs(date, timeZone),
+    hourShares: weights.map(weight => weight / totalWeight),
+  };
+};
+
+/** Returns the fraction of the hour that lies within `segment`. */
+export const computeHourOverlap = (
+  { start, end }: CounterSegment,
+  hourStartMs: number,
+): number => {
+  const startMs = Math.max(start.timestampMs, hourStartMs);
+  const endMs = Math.min(end.timestampMs, hourStartMs + MS_PER_HOUR);
+  return Math.max(0, endMs - startMs) / MS_PER_HOUR;
+};
+
+const computeDayCoverage = (
+  segment: CounterSegment,
+  { startMs, hourShares }: DayProfile,
+): number =>
+  sumValues(
+    hourShares.map(
+      (share, hourIndex) =>
+        share * computeHourOverlap(segment, startMs + hourIndex * MS_PER_HOUR),
+    ),
+  );
+
+const getGapQuality = (
+  gapDayCount: number,
+  isWeatherPending: boolean,
+): YieldQuality => {
+  if (isWeatherPending) {
+    return 'provisional';
+  }
+  return gapDayCount <= MAX_ESTIMATED_GAP_DAYS ? 'estimated' : 'spread';
+};
+
+/**
+ * Splits a segment's energy between its dates in proportion to the expectation.
+ * Whole days that a finer source knows are subtracted first.
+ */
+export const spreadSegment = (
+  segment: CounterSegment,
+  { timeZone, getSystemDay, getDayProfile, getFinerKwh }: SpreadContext,
+): Map<IsoDate, SegmentShare> => {
+  const from = getLocalDate(segment.start.timestampMs, timeZone);
+  const to = getLocalDate(segment.end.timestampMs, timeZone);
+  const dates = listDates({ from, to });
+  const gapDayCount = dates.length - 1;
+  const { weights } = computeSpanWeights(dates, getSystemDay);
+  const days = dates.map((date, index) => {
+    const dayCoverage =
+      date === from || date === to
+        ? computeDayCoverage(segment, getDayProfile(date))
+        : 1;
+    const dayWeight = Math.max(weights[index] ?? 0, MIN_WEIGHT);
+    const isWholeDay = dayCoverage >= 1 - NEGLIGIBLE_DAY_SHARE;
+    return {
+      date,
+      dayCoverage,
+      dayWeight,
+      weight: dayCoverage * dayWeight,
+      finerKwh: isWholeDay ? getFinerKwh(date, gapDayCount) : undefined,
+    };
+  });
+
+  const totalWeight = sumBy(days, day => day.weight);
+  const openDays = days.filter(day => day.finerKwh === undefined);
+  const remainingKwh = segment.kwh - sumBy(days, day => day.finerKwh ?? 0);
+  // A disagreement between two sources must not become the yield of a night.
+  const kwhPerWeight = openDays.some(
+    day => day.dayCoverage > NEGLIGIBLE_DAY_SHARE,
+  )
+    ? remainingKwh / sumBy(openDays, day => day.weight)
+    : segment.kwh / totalWeight;
+
+  const weatherCoverage =
+    sumBy(days, day => (getSystemDay(day.date) ? day.dayCoverage : 0)) /
+    sumBy(days, day => day.dayCoverage);
+  // No weather can change the shares of a counter that stood still.
+  const isWeatherPending =
+    segment.kwh > 0 && !isAtLeast(weatherCoverage, MIN_WEATHER_COVERAGE);
+  const gapQuality = getGapQuality(gapDayCount, isWeatherPending);
+
+  return new Map(
+    days.map(({ date, dayCoverage, dayWeight, weight, finerKwh }) => {
+      const uncertainWeight = Math.min(weight, totalWeight - weight);
+      const isExact = uncertainWeight <= NEGLIGIBLE_DAY_SHARE * dayWeight;
+      const share: SegmentShare = {
+        segment,
+        kwh: finerKwh ?? weight * kwhPerWeight,
+        dayCoverage,
+        quality: isExact ? 'measured' : gapQuality,
+        isSuperseded: finerKwh !== undefined,
+      };
+      return [date, share];
+    }),
+  );
+};
