@@ -119,3 +119,7 @@ export const listRoofRings = (building: DemoBuilding): Ring[] =>
       return [building.center[0] + eastM, building.center[1] + northM, heightM];
     }),
   );
+
+/** The drawn aerial image extends this far from the town's centre. */
+export const AERIAL_HALF_WIDTH_M = 125;
+export const AERIAL_HALF_HEIGHT_M = 56;
