@@ -7,12 +7,24 @@ import {
   pressButton,
   setTier,
 } from './support/actions';
+import {
+  getSitePlan,
+  openPowerStep,
+  saveFromRoofsStep,
+  selectDemoUnit,
+} from './support/detectionActions';
 import { expect, test } from './support/fixtures';
-import { addManualSystem, enterMarchReadings } from './support/setupActions';
+import { enterMarchReadings } from './support/setupActions';
 
 const ROUNDED_COORDINATE = /^\d+(\.\d{1,2})?$/;
 
-const ALLOWED_PATHS = ['/v1/places', '/v1/expectation'];
+const ALLOWED_PATHS = [
+  '/v1/places',
+  '/v1/streets',
+  '/v1/area',
+  '/v1/register',
+  '/v1/expectation',
+];
 
 const ALLOWED_PARAMETERS: Record<string, RegExp> = {
   lat: ROUNDED_COORDINATE,
@@ -78,20 +90,28 @@ const expectOnlyAllowedTraffic = async (
 
 test.use({
   permissions: ['geolocation'],
-  geolocation: { latitude: 50.123456, longitude: 9.876543 },
+  // Lindenweg 7 in the demo town.
+  geolocation: { latitude: 49.790144, longitude: 9.950012 },
 });
 
 test.beforeEach(({ page }) => setTier(page, 'basic'));
 
-test('a typed address sends only rounded location, tilt, azimuth and dates', async ({
+test('address search, register and roof detection send only rounded location, tilt, azimuth and dates', async ({
   page,
   stack,
 }) => {
   const requests = recordRequests(page, stack);
 
-  await addManualSystem(page, { kwp: '6,37' });
+  await openPowerStep(page);
+  await selectDemoUnit(page);
+  await pressButton(page, 'Next');
+  await getSitePlan(page).waitFor();
+  await saveFromRoofsStep(page);
 
   await expectOnlyAllowedTraffic(page, requests, stack);
+  expect(
+    new Set(requests.map(request => new URL(request.url()).pathname)),
+  ).toEqual(new Set(ALLOWED_PATHS));
 });
 
 test('the device position and the start date stay on the phone', async ({
@@ -109,11 +129,10 @@ test('the device position and the start date stay on the phone', async ({
   await fillField(page, 'Power (kWp)', '6,37');
   await fillField(page, 'In operation since', '17.05.2019');
   await fillField(page, 'Power limit (kW)', '4,6');
+  await selectDemoUnit(page);
   await pressButton(page, 'Next');
-  await page.getByLabel('Direction').waitFor();
-  await pressButton(page, 'Next');
-  await page.getByRole('radio', { name: 'Manual meter readings' }).click();
-  await pressButton(page, 'Save');
+  await expect(getSitePlan(page)).toContainText('170°');
+  await saveFromRoofsStep(page);
 
   await expectOnlyAllowedTraffic(page, requests, stack);
 });

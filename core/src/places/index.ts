@@ -8,4 +8,5 @@ export type { StreetIndex } from './streetIndex';
 export { createStreetIndex } from './streetIndex';
 export { normalizeHouseNumber, toStreetKey } from './streetNames';
 export * from './streetsApi';
+export * from './suggestions';
 export * from './textTable';

@@ -104,7 +104,7 @@ const areSameStreet = (first: StreetSegment, second: StreetSegment): boolean =>
   computeDistanceKm(first, second) <= MAX_SEGMENT_GAP_KM;
 
 /** Tolerates additions, as in "Halle (Saale)" or "Berlin Kreuzberg". */
-const areSameTown = (first: string, second: string): boolean =>
+export const areSameTown = (first: string, second: string): boolean =>
   first === second ||
   first.startsWith(`${second} `) ||
   second.startsWith(`${first} `);

@@ -53,6 +53,6 @@ export const rankRegisterUnits = (
 
 /** Whether `typedKwp` differs from the register by more than rounding. */
 export const hasPowerMismatch = (
-  unit: RegisterUnit,
+  unit: Pick<RegisterUnit, 'kwp'>,
   typedKwp: number,
 ): boolean => !isAtLeast(POWER_TOLERANCE_KWP, Math.abs(unit.kwp - typedKwp));

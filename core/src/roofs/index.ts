@@ -1,11 +1,14 @@
 export type { AreaResponse } from './areaApi';
 export { AREA_PATH, areaResponseSchema, encodeGeometry } from './areaApi';
+export { computeBounds } from './bounds';
 export * from './building';
+export * from './cropSitePlan';
 export * from './faceSelection';
+export * from './houseModel';
 export * from './localFrame';
 export * from './locateAddress';
 export * from './roofPolygon';
 export * from './sitePlan';
 export type { Ring, Vector } from './vectors';
-export { computeMeanPoint } from './vectors';
+export { computeMeanPoint, toOrientation } from './vectors';
 export * from './walls';

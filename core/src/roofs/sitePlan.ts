@@ -1,18 +1,28 @@
+import { z } from 'zod';
+
 import type { Coordinates } from '../location';
 import type { AreaResponse } from './areaApi';
 import { decodeGeometry } from './areaApi';
 import type { Building } from './building';
-import { createBuilding } from './building';
+import { buildingSchema, createBuilding } from './building';
 import type { PlanPoint } from './localFrame';
 import { toPlanPoint } from './localFrame';
 import type { Ring, Vector } from './vectors';
 import { listEdges } from './vectors';
 
+/**
+ * "house": on the owner's building. "nearby": on a neighbour's.
+ * "area": the centre of a cell, postcode or town, where no roof may be detected.
+ */
+export const locationPrecisionSchema = z.enum(['house', 'nearby', 'area']);
+
 /** Buildings in metres east and north of `center`. */
-export interface SitePlan {
-  center: Coordinates;
-  buildings: Building[];
-}
+export const sitePlanSchema = z.object({
+  center: z.object({ lat: z.number(), lon: z.number() }),
+  buildings: z.array(buildingSchema),
+});
+
+export type SitePlan = z.infer<typeof sitePlanSchema>;
 
 export const SITE_PLAN_RADIUS_M = 50;
 
@@ -61,7 +71,10 @@ const computeEdgeDistanceM = (
 };
 
 /** Seen from above. Returns 0 inside the polygon, by the even-odd rule. */
-const computePolygonDistanceM = (point: PlanPoint, rings: Ring[]): number => {
+export const computePolygonDistanceM = (
+  point: PlanPoint,
+  rings: Ring[],
+): number => {
   const edges = rings.flatMap(listEdges);
   const crossingCount = edges.filter(edge => crossesEdge(point, edge)).length;
   return crossingCount % 2 === 1
@@ -69,20 +82,41 @@ const computePolygonDistanceM = (point: PlanPoint, rings: Ring[]): number => {
     : Math.min(...edges.map(edge => computeEdgeDistanceM(point, edge)));
 };
 
-/** Returns the building at `point`, or the nearest within `searchRadiusM`. */
-export const findBuildingAt = (
+/** Returns the roof at `point`, or the nearest within `searchRadiusM`. */
+export const findRoofAt = (
   { buildings }: SitePlan,
-  point: PlanPoint = [0, 0],
-  searchRadiusM = DEFAULT_SEARCH_RADIUS_M,
-): Building | null => {
-  const [nearest] = buildings
+  point: PlanPoint,
+  searchRadiusM: number,
+): { building: Building; faceId: string | null } | undefined =>
+  buildings
     .flatMap(building =>
-      building.polygons.map(({ rings }) => ({
+      building.polygons.map(({ faceId, rings }) => ({
         building,
+        faceId,
         distanceM: computePolygonDistanceM(point, rings),
       })),
     )
     .filter(({ distanceM }) => distanceM <= searchRadiusM)
+    .sort((first, second) => first.distanceM - second.distanceM)[0];
+
+export const findBuildingAt = (
+  plan: SitePlan,
+  point: PlanPoint = [0, 0],
+  searchRadiusM = DEFAULT_SEARCH_RADIUS_M,
+): Building | null => findRoofAt(plan, point, searchRadiusM)?.building ?? null;
+
+/** Lists the buildings by the distance of their outline from `point`. */
+export const listBuildingsByDistance = (
+  { buildings }: SitePlan,
+  point: PlanPoint,
+): { building: Building; distanceM: number }[] =>
+  buildings
+    .map(building => ({
+      building,
+      distanceM: Math.min(
+        ...building.polygons.map(({ rings }) =>
+          computePolygonDistanceM(point, rings),
+        ),
+      ),
+    }))
     .sort((first, second) => first.distanceM - second.distanceM);
-  return nearest?.building ?? null;
-};

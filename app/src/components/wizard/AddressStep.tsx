@@ -6,8 +6,8 @@ import { FieldMessage } from '@/components/forms/FieldMessage';
 import { TextField } from '@/components/forms/TextField';
 import { NoticeCard } from '@/components/styled/NoticeCard';
 
+import { AddressSearch } from './AddressSearch';
 import { DevicePositionButton } from './DevicePositionButton';
-import { PlaceSuggestions } from './PlaceSuggestions';
 import type { SystemFormValues } from './systemForm';
 
 export const AddressStep: FC = () => {
@@ -30,7 +30,7 @@ export const AddressStep: FC = () => {
       />
       <FieldMessage error={fieldState.error?.message} />
       {origin === 'address' ? (
-        <PlaceSuggestions />
+        <AddressSearch />
       ) : (
         <NoticeCard
           tone="success"
@@ -40,7 +40,11 @@ export const AddressStep: FC = () => {
       )}
       <DevicePositionButton
         onPosition={position =>
-          location.onChange({ ...position, origin: 'device' })
+          location.onChange({
+            ...position,
+            origin: 'device',
+            precision: 'house',
+          })
         }
       />
       <NoticeCard

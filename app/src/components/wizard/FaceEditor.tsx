@@ -1,44 +1,42 @@
 import type { FC } from 'react';
-import { useController, useFormContext } from 'react-hook-form';
+import { useState } from 'react';
+import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+
+import type { DetectedFace } from '@sonnensoll/core/roofs';
 
 import { DateField } from '@/components/forms/DateField';
 import { NumberField } from '@/components/forms/NumberField';
-import { PickerField } from '@/components/forms/PickerField';
 import { AppIconButton } from '@/components/styled/AppIconButton';
 import { AppText } from '@/components/styled/AppText';
 import { Card, Fill, Row } from '@/components/styled/primitives';
-import { COMPASS_POINTS, COMPASS_STEP_DEG } from '@/utils/compass';
 
 import { FaceSketch } from './FaceSketch';
-import type { SystemFormValues } from './systemForm';
+import { hasPickerValues, OrientationPickers } from './OrientationPickers';
+import type { FaceFormValues, SystemFormValues } from './systemForm';
+import { azimuthSchema, tiltSchema } from './systemForm';
+import { useFaceNameFormatter } from './useFaceNameFormatter';
 
 export interface FaceEditorProps {
   index: number;
+  face: FaceFormValues;
+  /** Unset for a face that is not on the site plan. */
+  detectedFace?: DetectedFace;
   /** Unset for a system's only face. */
   onRemove?: () => void;
 }
 
-const TILT_STEP_DEG = 5;
-const TILT_OPTIONS = Array.from(
-  { length: 90 / TILT_STEP_DEG + 1 },
-  (_, index) => ({
-    value: String(index * TILT_STEP_DEG),
-    label: `${index * TILT_STEP_DEG}°`,
-  }),
-);
-
-export const FaceEditor: FC<FaceEditorProps> = ({ index, onRemove }) => {
+export const FaceEditor: FC<FaceEditorProps> = ({
+  index,
+  face,
+  detectedFace,
+  onRemove,
+}) => {
   const { t } = useTranslation();
-  const { control, clearErrors } = useFormContext<SystemFormValues>();
-  const { field: azimuth } = useController({
-    control,
-    name: `faces.${index}.azimuthDeg`,
-  });
-  const { field: tilt } = useController({
-    control,
-    name: `faces.${index}.tiltDeg`,
-  });
+  const formatFaceName = useFaceNameFormatter();
+  const { clearErrors } = useFormContext<SystemFormValues>();
+  // Fixed on mount, so that typing "180" does not replace the field with a picker.
+  const [usesPickers] = useState(!face.detected && hasPickerValues(face));
   const title = t('wizard.roofs.face', { number: index + 1 });
 
   return (
@@ -48,6 +46,11 @@ export const FaceEditor: FC<FaceEditorProps> = ({ index, onRemove }) => {
           <AppText role="heading" variant="titleMedium">
             {title}
           </AppText>
+          {detectedFace && (
+            <AppText color="onSurfaceVariant">
+              {formatFaceName(detectedFace)}
+            </AppText>
+          )}
         </Fill>
         {onRemove && (
           <AppIconButton
@@ -57,28 +60,32 @@ export const FaceEditor: FC<FaceEditorProps> = ({ index, onRemove }) => {
           />
         )}
       </Row>
-      <FaceSketch azimuthDeg={azimuth.value} tiltDeg={tilt.value} />
-      <Row>
-        <Fill>
-          <PickerField
+      <FaceSketch
+        azimuthDeg={azimuthSchema.safeParse(face.azimuthDeg).data ?? 0}
+        tiltDeg={tiltSchema.safeParse(face.tiltDeg).data ?? 0}
+      />
+      {usesPickers ? (
+        <OrientationPickers index={index} />
+      ) : (
+        <>
+          <NumberField
+            name={`faces.${index}.azimuthDeg`}
             label={t('wizard.roofs.direction')}
-            options={COMPASS_POINTS.map((point, pointIndex) => ({
-              value: String(pointIndex * COMPASS_STEP_DEG),
-              label: t(`common.compass.${point}`),
-            }))}
-            value={String(azimuth.value)}
-            onChange={value => azimuth.onChange(Number(value))}
+            unit="°"
+            hint={t('wizard.roofs.directionHint')}
           />
-        </Fill>
-        <Fill>
-          <PickerField
+          <NumberField
+            name={`faces.${index}.tiltDeg`}
             label={t('wizard.roofs.tilt')}
-            options={TILT_OPTIONS}
-            value={String(tilt.value)}
-            onChange={value => tilt.onChange(Number(value))}
+            unit="°"
+            hint={
+              detectedFace?.tiltDeg === 0
+                ? t('wizard.roofs.flatHint')
+                : undefined
+            }
           />
-        </Fill>
-      </Row>
+        </>
+      )}
       {onRemove && (
         <>
           <NumberField

@@ -6,6 +6,8 @@ import { NumberField } from '@/components/forms/NumberField';
 import { TextField } from '@/components/forms/TextField';
 import { AppText } from '@/components/styled/AppText';
 
+import { RegisterLookup } from './RegisterLookup';
+
 const MAX_NAME_LENGTH = 60;
 
 export const PowerStep: FC = () => {
@@ -18,6 +20,7 @@ export const PowerStep: FC = () => {
         unit="kWp"
         hint={t('wizard.power.kwpHint')}
       />
+      <RegisterLookup />
       <TextField
         name="name"
         label={t('wizard.power.name')}

@@ -1,84 +1,95 @@
 import type { FC } from 'react';
-import { useFieldArray, useFormContext } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { roundToDecimals } from '@sonnensoll/core/math';
-import { MAX_FACE_COUNT } from '@sonnensoll/core/system';
-
+import { FieldMessage } from '@/components/forms/FieldMessage';
+import { LoadingState } from '@/components/layout/LoadingState';
 import { AppButton } from '@/components/styled/AppButton';
+import { NoticeCard } from '@/components/styled/NoticeCard';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useRuntime } from '@/hooks/useRuntime';
 
+import { DetectedRoofs } from './DetectedRoofs';
 import { FaceEditor } from './FaceEditor';
+import { findDetectedFace } from './faceValues';
+import { LookupError } from './LookupError';
 import type { SystemFormValues } from './systemForm';
-import { STEP_SCHEMAS } from './systemForm';
-import { createFaceValues } from './systemFormMapping';
+import { kwpSchema } from './systemForm';
+import { useFaceSelection } from './useFaceSelection';
+import { useRoofDetection } from './useRoofDetection';
 
 export const RoofsStep: FC = () => {
   const { t } = useTranslation();
-  const { formatInput, formatKwp } = useFormatter();
-  const { createUuid } = useRuntime().services;
-  const { control, getValues, setValue, clearErrors } =
-    useFormContext<SystemFormValues>();
-  const { fields, append, remove } = useFieldArray({ control, name: 'faces' });
-  const kwp = STEP_SCHEMAS.power.safeParse(getValues()).data?.kwp ?? 0;
+  const { formatKwp } = useFormatter();
+  const { errors } = useFormState<SystemFormValues>({ name: 'faces' });
+  const [kwpText, location] = useWatch<SystemFormValues, ['kwp', 'location']>({
+    name: ['kwp', 'location'],
+  });
+  const selection = useFaceSelection();
+  const { plan, isLoading, hasFailed, retry, skip } = useRoofDetection();
+  const { faces } = selection;
+  const hasHouse = location?.precision !== 'area';
 
-  const shareEvenly = (): void => {
-    const faces = getValues('faces');
-    const share = formatInput(roundToDecimals(kwp / faces.length, 3));
-    faces.forEach((_, index) =>
-      setValue(`faces.${index}.kwpShare`, share, { shouldDirty: true }),
+  if (isLoading && hasHouse) {
+    return (
+      <>
+        <LoadingState message={t('wizard.roofs.detecting')} />
+        <AppButton mode="text" label={t('wizard.roofs.skip')} onPress={skip} />
+      </>
     );
-    clearErrors('faces');
-  };
-
-  const addFace = (): void => {
-    const lastFace = getValues('faces').at(-1);
-    // A second face is most often the other side of the same roof.
-    append(
-      createFaceValues(
-        createUuid(),
-        ((lastFace?.azimuthDeg ?? 0) + 180) % 360,
-        lastFace?.tiltDeg,
-      ),
-      { shouldFocus: false },
-    );
-    if (fields.length === 1) {
-      shareEvenly();
-    }
-  };
-
-  const removeFace = (index: number): void => {
-    remove(index);
-    if (fields.length === 2) {
-      // A lone face hides these fields, so they must hold nothing invalid.
-      setValue('faces.0.kwpShare', '');
-      setValue('faces.0.startDate', '');
-    }
-  };
-
+  }
+  const areAllDetected = faces.every(({ id }) => findDetectedFace(plan, id));
   return (
     <>
-      {fields.map(({ id }, index) => (
-        <FaceEditor
-          key={id}
-          index={index}
-          onRemove={fields.length > 1 ? () => removeFace(index) : undefined}
-        />
-      ))}
-      {fields.length > 1 && (
-        <AppButton
-          mode="text"
-          label={t('wizard.roofs.shareEvenly', { kwp: formatKwp(kwp) })}
-          onPress={shareEvenly}
+      {faces.length === 0 && (
+        <FieldMessage
+          error={errors.faces?.message ?? errors.faces?.root?.message}
         />
       )}
-      {fields.length < MAX_FACE_COUNT && (
+      {plan && <DetectedRoofs plan={plan} selection={selection} />}
+      {hasFailed && <LookupError lookup="roofs" onRetry={retry} />}
+      {!plan && !hasFailed && (
+        <NoticeCard
+          tone="info"
+          icon="info"
+          message={t(
+            hasHouse ? 'wizard.roofs.noBuildings' : 'wizard.roofs.noHouse',
+          )}
+        />
+      )}
+      {faces.map((face, index) => (
+        <FaceEditor
+          // The fields are registered by index, so a moved face needs new ones.
+          key={`${index}/${face.id}`}
+          index={index}
+          face={face}
+          detectedFace={findDetectedFace(plan, face.id)}
+          onRemove={
+            faces.length > 1 ? () => selection.removeFace(face.id) : undefined
+          }
+        />
+      ))}
+      {faces.length > 1 && (
+        <AppButton
+          mode="text"
+          label={t(
+            areAllDetected
+              ? 'wizard.roofs.shareByArea'
+              : 'wizard.roofs.shareEvenly',
+            {
+              kwp: formatKwp(kwpSchema.safeParse(kwpText).data ?? 0),
+            },
+          )}
+          onPress={selection.resetShares}
+        />
+      )}
+      {selection.canAddFace && (
         <AppButton
           mode="tonal"
           icon="plus"
-          label={t('wizard.roofs.addFace')}
-          onPress={addFace}
+          label={t(
+            plan ? 'wizard.roofs.addManualFace' : 'wizard.roofs.addFace',
+          )}
+          onPress={selection.addManualFace}
         />
       )}
     </>

@@ -2,6 +2,7 @@ import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/layout/Screen';
+import { AttributionSection } from '@/components/settings/AttributionSection';
 import { ListRow } from '@/components/styled/ListRow';
 import { ListSection } from '@/components/styled/ListSection';
 import type { ScreenProps } from '@/types/navigation';
@@ -9,7 +10,6 @@ import type { ScreenProps } from '@/types/navigation';
 const SOURCES = [
   ['dwd', 'sun'],
   ['pvgis', 'solar-panel'],
-  ['geonames', 'map-marker'],
 ] as const;
 
 export const DataSourcesScreen: FC<ScreenProps<'DataSources'>> = ({
@@ -28,6 +28,7 @@ export const DataSourcesScreen: FC<ScreenProps<'DataSources'>> = ({
           />
         ))}
       </ListSection>
+      <AttributionSection />
       <ListSection title={t('settings.sources.software')}>
         <ListRow
           icon="document"

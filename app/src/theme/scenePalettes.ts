@@ -1,0 +1,48 @@
+/** The colours of the site plan and the 3D house. */
+export const LIGHT_SCENE_PALETTE = {
+  planGround: '#E9E8D0',
+  planNeighbor: '#B5A591',
+  planOutline: '#FFFBF5',
+  daySkyTop: '#A9D3F0',
+  daySkyBottom: '#FFF1DA',
+  twilightSky: '#FFC48C',
+  nightSkyTop: '#232B4D',
+  nightSkyBottom: '#5A5270',
+  ground: '#B4C88A',
+  groundEdge: '#C9A97F',
+  compass: '#FFF8F0',
+  wall: '#FFF4E2',
+  roof: '#C9694A',
+  neighborWall: '#EFE6D8',
+  neighborRoof: '#C4B6A4',
+  module: '#1D3F6B',
+  moduleFrame: '#C5D3E0',
+  sun: '#FFB52E',
+  sunPath: '#E58500',
+  sunlight: '#FFF6E6',
+  lowSunlight: '#FFB070',
+  skylight: '#E4ECFF',
+  reflectedLight: '#E8D5BA',
+};
+
+export type ScenePalette = typeof LIGHT_SCENE_PALETTE;
+
+export const DARK_SCENE_PALETTE: ScenePalette = {
+  ...LIGHT_SCENE_PALETTE,
+  planGround: '#2B2E1F',
+  planNeighbor: '#6F6252',
+  planOutline: '#E3D5C3',
+  daySkyTop: '#1B3347',
+  daySkyBottom: '#403121',
+  twilightSky: '#63361B',
+  nightSkyTop: '#0A0D1C',
+  nightSkyBottom: '#1D1820',
+  ground: '#72874F',
+  groundEdge: '#765C3E',
+  compass: '#D9CBB4',
+  wall: '#EBDCC6',
+  roof: '#B65C40',
+  neighborWall: '#B5A998',
+  neighborRoof: '#8C7F6F',
+  sunPath: '#FFB04A',
+};
