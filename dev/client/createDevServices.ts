@@ -6,6 +6,7 @@ import type { AppServices, Clock } from '@/types/services';
 import { getTableExpectation } from '../expectationTable';
 import { API_URL } from './apiUrl';
 import { createBrowserServices } from './browser/createBrowserServices';
+import { DEMO_AERIAL_IMAGE } from './demo/demoAerialImage';
 import { getDevSettings, updateDevSettings } from './devSettings';
 import { createLocalBilling } from './localBilling';
 import {
@@ -25,6 +26,7 @@ export const createDevServices = (): AppServices => {
   };
   return {
     ...services,
+    aerialImages: [DEMO_AERIAL_IMAGE],
     clock,
     network: addOfflineSwitchToNetwork(services.network),
     backend: addOfflineSwitchToBackend({

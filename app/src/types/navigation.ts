@@ -20,6 +20,7 @@ export type StackParams = {
   /** With parameters, it edits one step of an existing system. */
   SystemWizard: { systemId: string; step: WizardStep } | undefined;
   SystemDetails: { systemId: string };
+  HouseAndSun: { systemId: string };
   MeterEntry: { systemId: string; editedDate?: IsoDate };
   MeterReadings: { systemId: string };
   YieldImport: { systemId: string };

@@ -3,6 +3,7 @@ import type { Coordinates } from '@sonnensoll/core/location';
 import type { BackendSession } from '@/api/backend/BackendSession';
 
 import type { AccountServices } from './accountServices';
+import type { AerialImage } from './aerialImage';
 import type { Backend } from './backend';
 import type { Billing } from './billing';
 import type { DeviceStorage, Keystore } from './storage';
@@ -41,6 +42,8 @@ export interface FileExchange {
 
 /** The app's outside world. Each entry point supplies its own. */
 export interface AppServices extends AccountServices {
+  /** Absent in a build that bundles none. */
+  aerialImages?: AerialImage[];
   backend: Backend;
   /** Absent in a build that cannot sell subscriptions. */
   billing?: Billing;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { tariffsSchema } from '../prices';
+import { locationPrecisionSchema, sitePlanSchema } from '../roofs/sitePlan';
 
 export const MAX_SYSTEM_COUNT = 20;
 export const MAX_FACE_COUNT = 12;
@@ -28,6 +29,12 @@ export const pvSystemSchema = z.object({
   address: z.string(),
   lat: z.number(),
   lon: z.number(),
+  /** Unset means "area". */
+  locationPrecision: locationPrecisionSchema.optional(),
+  /** The owner's buildings and their neighbours. A detected face has its id from here. */
+  sitePlan: sitePlanSchema.optional(),
+  /** The unit's number in the market master data register. */
+  registerUnitId: z.string().optional(),
   kwp: z.number().positive().max(MAX_SYSTEM_KWP),
   faces: z.array(roofFaceSchema).min(1).max(MAX_FACE_COUNT),
   /** First day of production. Unset means no bound. */

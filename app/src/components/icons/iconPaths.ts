@@ -5,6 +5,7 @@ const RING = drawCircle(12, 12, 9);
 const CALENDAR = 'M4 6h16v14H4zM4 10.5h16M8 3.5v4M16 3.5v4';
 const CLOUD =
   'M7 18.5a4.3 4.3 0 0 1-.6-8.55A6 6 0 0 1 18 11a3.8 3.8 0 0 1-.5 7.5z';
+const MAGNIFIER = `${drawCircle(10.5, 10.5, 6.5)}M15.5 15.5l5 5`;
 const PAGE = 'M6 3h8l5 5v13H6zM14 3v5h5';
 const PENCIL = 'M4 20l1-4.5L16.5 4 20 7.5 8.5 19zM14 6.5l3.5 3.5';
 const TRAY = 'M4.5 15v5h15v-5';
@@ -67,7 +68,11 @@ export const ICON_PATHS = {
   position: `${drawCircle(12, 12, 6.5)}${drawCircle(12, 12, 1.8)}M12 2.5v3M12 18.5v3M2.5 12h3M18.5 12h3`,
   pylon: 'M7 21l4-18h2l4 18M5 9V7h14v2M9 12h6l-7.5 7M9 12l7.5 7',
   refresh: 'M19.5 13.5A7.7 7.7 0 1 1 18.5 8M19.5 3.5v5h-5',
-  search: `${drawCircle(10.5, 10.5, 6.5)}M15.5 15.5l5 5`,
+  'rotate-left':
+    'M16 6.5c7.5 2 7 9.5-7 9.5M12 12.5 8.5 16l3.5 3.5M8 6.5C3 7.5 1.5 11 4 13.5',
+  'rotate-right':
+    'M8 6.5c-7.5 2-7 9.5 7 9.5M12 12.5l3.5 3.5-3.5 3.5M16 6.5c5 1 6.5 4.5 4 7',
+  search: MAGNIFIER,
   share: `${TRAY}M12 15V4M8 8l4-4 4 4`,
   shield:
     'M12 3l7.5 3v6c0 4.5-3.5 7.5-7.5 9-4-1.5-7.5-4.5-7.5-9V6zM9 12l2.2 2.2L15.2 10',
@@ -78,6 +83,8 @@ export const ICON_PATHS = {
   star: 'M12 3.5l2.6 5.6 6.1.8-4.5 4.2 1.2 6.1L12 17.2l-5.4 3 1.2-6.1L3.3 9.9l6.1-.8z',
   sun: `${drawCircle(12, 12, 4)}M12 2.5v2.3M12 19.2v2.3M2.5 12h2.3M19.2 12h2.3M5.3 5.3l1.6 1.6M17.1 17.1l1.6 1.6M18.7 5.3l-1.6 1.6M6.9 17.1l-1.6 1.6`,
   wifi: 'M2.5 9a14 14 0 0 1 19 0M5.7 12.5a9.5 9.5 0 0 1 12.6 0M9 16a4.7 4.7 0 0 1 6 0M12 19.5v.1',
+  'zoom-in': `${MAGNIFIER}M8 10.5h5M10.5 8v5`,
+  'zoom-out': `${MAGNIFIER}M8 10.5h5`,
 };
 
 export type IconName = keyof typeof ICON_PATHS;

@@ -7,13 +7,18 @@ import { logger } from '@/utils/logger';
 import { CenteredState } from './CenteredState';
 import { Screen } from './Screen';
 
+export interface ErrorBoundaryProps extends PropsWithChildren {
+  /** Replaces the full-screen error state. */
+  fallback?: ReactNode;
+}
+
 interface ErrorBoundaryState {
   hasFailed: boolean;
 }
 
 /** Replaces a screen that throws, so that the rest of the app stays usable. */
 export class ErrorBoundary extends Component<
-  PropsWithChildren,
+  ErrorBoundaryProps,
   ErrorBoundaryState
 > {
   override state: ErrorBoundaryState = { hasFailed: false };
@@ -29,6 +34,9 @@ export class ErrorBoundary extends Component<
   override render(): ReactNode {
     if (!this.state.hasFailed) {
       return this.props.children;
+    }
+    if (this.props.fallback) {
+      return this.props.fallback;
     }
     return (
       <Screen title={i18n.t('common.appName')}>

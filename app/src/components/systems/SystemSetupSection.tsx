@@ -29,6 +29,8 @@ export const SystemSetupSection: FC<SystemSetupSectionProps> = ({ system }) => {
       }),
     system.startDate &&
       t('systems.details.since', { date: formatDate(system.startDate) }),
+    system.registerUnitId &&
+      t('wizard.register.unitId', { id: system.registerUnitId }),
   ];
   const rows: [WizardStep, IconName, string][] = [
     ['address', 'map-marker', system.address || t('systems.devicePosition')],

@@ -12,6 +12,9 @@ import {
 } from '@/utils/fieldSchemas';
 import { getFormatter } from '@/utils/getFormatter';
 
+import type { LookupValues } from './setupFields';
+import { locationSchema } from './setupFields';
+
 export const WIZARD_STEPS: readonly WizardStep[] = [
   'address',
   'power',
@@ -23,17 +26,19 @@ const SHARE_TOLERANCE_KWP = 0.015;
 /** A limit this many times the system's power was typed in W, not kW. */
 const MAX_LIMIT_TO_KWP_RATIO = 10;
 
-const kwpSchema = createDecimalSchema({
+export const kwpSchema = createDecimalSchema({
   min: 0.05,
   max: MAX_SYSTEM_KWP,
   unit: 'kWp',
 });
 
-const locationSchema = z.object({
-  lat: z.number(),
-  lon: z.number(),
-  origin: z.enum(['address', 'device', 'saved']),
-});
+export const tiltSchema = createDecimalSchema({ min: 0, max: 90, unit: '°' });
+
+export const azimuthSchema = createDecimalSchema({
+  min: 0,
+  max: 360,
+  unit: '°',
+}).transform(azimuthDeg => azimuthDeg % 360);
 
 const addressStepSchema = z.object({
   address: z.string().trim(),
@@ -68,8 +73,8 @@ const powerStepSchema = z
 
 const faceSchema = z.object({
   id: z.string(),
-  tiltDeg: z.number(),
-  azimuthDeg: z.number(),
+  tiltDeg: tiltSchema,
+  azimuthDeg: azimuthSchema,
   /** Empty for a lone face, which takes the system's whole power. */
   kwpShare: allowEmpty(kwpSchema),
   startDate: allowEmpty(dateFieldSchema),
@@ -77,9 +82,14 @@ const faceSchema = z.object({
 });
 
 const roofsStepSchema = z
-  .object({ kwp: kwpSchema, faces: z.array(faceSchema) })
+  .object({
+    kwp: kwpSchema,
+    faces: z
+      .array(faceSchema)
+      .min(1, { error: () => i18n.t('wizard.roofs.noFaces') }),
+  })
   .superRefine(({ kwp, faces }, context) => {
-    if (faces.length === 1) {
+    if (faces.length <= 1) {
       return;
     }
     const emptyIndex = faces.findIndex(face => face.kwpShare === undefined);
@@ -114,7 +124,8 @@ export const STEP_SCHEMAS = {
 
 export type FaceFormValues = z.input<typeof faceSchema>;
 
-export type SystemFormValues = z.input<typeof addressStepSchema> &
+export type SystemFormValues = LookupValues &
+  z.input<typeof addressStepSchema> &
   z.input<typeof powerStepSchema> &
   z.input<typeof roofsStepSchema> &
   z.input<typeof sourceStepSchema>;

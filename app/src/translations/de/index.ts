@@ -2,9 +2,12 @@ import articles from './articles.json' with { type: 'json' };
 import common from './common.json' with { type: 'json' };
 import flow from './flow.json' with { type: 'json' };
 import history from './history.json' with { type: 'json' };
+import house from './house.json' with { type: 'json' };
 import imports from './imports.json' with { type: 'json' };
+import inverter from './inverter.json' with { type: 'json' };
 import meter from './meter.json' with { type: 'json' };
 import overview from './overview.json' with { type: 'json' };
+import report from './report.json' with { type: 'json' };
 import settings from './settings.json' with { type: 'json' };
 import subscription from './subscription.json' with { type: 'json' };
 import systems from './systems.json' with { type: 'json' };
@@ -15,9 +18,12 @@ export const de = {
   common,
   flow,
   history,
+  house,
   imports,
+  inverter,
   meter,
   overview,
+  report,
   settings,
   subscription,
   systems,

@@ -22,6 +22,7 @@ import { MeterReadingsScreen } from './screens/meter/MeterReadingsScreen';
 import { SystemWizardScreen } from './screens/setup/SystemWizardScreen';
 import { WelcomeScreen } from './screens/setup/WelcomeScreen';
 import { PaywallScreen } from './screens/subscription/PaywallScreen';
+import { HouseAndSunScreen } from './screens/systems/HouseAndSunScreen';
 import { SystemDetailsScreen } from './screens/systems/SystemDetailsScreen';
 import { TabNavigator } from './TabNavigator';
 
@@ -55,6 +56,12 @@ export const RootNavigator: FC = () => {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="SystemWizard" component={SystemWizardScreen} />
         <Stack.Screen name="SystemDetails" component={SystemDetailsScreen} />
+        <Stack.Screen
+          name="HouseAndSun"
+          component={HouseAndSunScreen}
+          // A horizontal drag turns the house. Swiping back works from the edge.
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen name="MeterEntry" component={MeterEntryScreen} />
         <Stack.Screen name="MeterReadings" component={MeterReadingsScreen} />
         <Stack.Screen name="YieldImport" component={YieldImportScreen} />

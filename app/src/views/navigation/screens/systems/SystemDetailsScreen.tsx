@@ -49,6 +49,12 @@ export const SystemDetailsScreen: FC<ScreenProps<'SystemDetails'>> = ({
               />
               <ImportExportRows system={system} />
             </ListSection>
+            <ListRow
+              icon="home"
+              title={t('house.title')}
+              description={t('house.summary')}
+              onPress={() => navigation.navigate('HouseAndSun', { systemId })}
+            />
             <SystemSetupSection system={system} />
           </>
         }
