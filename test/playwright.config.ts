@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { getChromiumLaunchOptions } from './support/chromium';
+import { getChromiumLaunchOptions } from '@sonnensoll/dev/server/chromium';
 
 export default defineConfig({
   testDir: 'browser',

@@ -1,6 +1,8 @@
 import { MS_PER_DAY } from '@sonnensoll/core/calendar';
+import type { MeterReading } from '@sonnensoll/core/meter';
 import type { Tier } from '@sonnensoll/core/subscription';
 import { NO_ENTITLEMENT } from '@sonnensoll/core/subscription';
+import type { PvSystem } from '@sonnensoll/core/system';
 
 import type { AppRuntime } from '@/runtime';
 import { getRuntime } from '@/runtime';
@@ -10,12 +12,14 @@ import { refreshAll } from '@/tasks/refreshAll';
 import { savePreferences } from '@/tasks/savePreferences';
 import type { AppServices } from '@/types/services';
 
+import { addMeteredSystem } from './demo/addMeteredSystem';
 import type { DemoHomeName } from './demo/demoHomes';
 import { loadDemoHome } from './demo/loadDemoHome';
 import type { DevSettings } from './devSettings';
 import { updateDevSettings } from './devSettings';
 
 export interface DevControls {
+  addSystem: (system: PvSystem, readings: MeterReading[]) => Promise<void>;
   getRuntime: () => Promise<AppRuntime>;
   loadDemoHome: (name: DemoHomeName) => Promise<void>;
   setPreferences: (changes: Partial<Preferences>) => Promise<void>;
@@ -39,6 +43,8 @@ export const createDevControls = (services: AppServices): DevControls => {
     return runTask(refreshAll({ isForced: 'usesExpectationTable' in changes }));
   };
   return {
+    addSystem: (system, readings) =>
+      runTask(addMeteredSystem(system, readings)),
     getRuntime: () => getRuntime(services),
     loadDemoHome: name => runTask(loadDemoHome(name)),
     setPreferences: changes => runTask(savePreferences(changes)),

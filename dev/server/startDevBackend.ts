@@ -15,6 +15,7 @@ import { importDemoGeodata } from './demoTown/importDemoGeodata';
 import { simulatedInverterRoutes } from './inverters/routes';
 import type { SimulatedInverters } from './inverters/simulatedInverters';
 import { startSimulatedInverters } from './inverters/simulatedInverters';
+import { pdfRoutes } from './pdfRoutes';
 import type { AccountStandIns } from './startAccountStandIns';
 import { startAccountStandIns } from './startAccountStandIns';
 import { createDwdStandIn } from './weather/dwdStandIn';
@@ -104,6 +105,7 @@ export const startDevBackend = async ({
 
   const syncDependencies = { database, dwd, getNowMs, logger };
   await app.register(simulatedInverterRoutes, { simulators });
+  await app.register(pdfRoutes);
   await app.register(accounts.devRoutes, {
     database,
     beforeWakeUp: () => syncRecentWeather(syncDependencies),

@@ -58,6 +58,9 @@ export const createFakeServices = (
   location: { getPosition: () => Promise.resolve('denied') },
   network: { subscribe: () => () => undefined },
   session: new BackendSession(),
+  printer: {
+    printToPdf: html => Promise.resolve(new TextEncoder().encode(html)),
+  },
   storage: {
     open: () => Promise.resolve(keyValueStore),
     erase: () => keyValueStore.getAllKeys().forEach(keyValueStore.remove),

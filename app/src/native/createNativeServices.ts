@@ -6,6 +6,7 @@ import type { AppServices } from '@/types/services';
 
 import { deviceFiles } from './deviceFiles';
 import { deviceLocation } from './deviceLocation';
+import { devicePrinter } from './devicePrinter';
 import { createEncryptedStorage } from './encryptedStorage';
 import { nativeAccountServices } from './nativeAccountServices';
 import { createNetInfoMonitor } from './netInfoMonitor';
@@ -23,5 +24,6 @@ export const createNativeServices = (apiUrl: string): AppServices => ({
   keystore: secureKeystore,
   location: deviceLocation,
   network: createNetInfoMonitor(),
+  printer: devicePrinter,
   storage: createEncryptedStorage(secureKeystore),
 });

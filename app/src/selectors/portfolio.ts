@@ -1,7 +1,7 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import type { IsoDate, IsoMonth } from '@sonnensoll/core/calendar';
-import { listMonths } from '@sonnensoll/core/calendar';
+import { getYearRange, listMonths } from '@sonnensoll/core/calendar';
 import { sumBy } from '@sonnensoll/core/math';
 import type { Tariffs } from '@sonnensoll/core/prices';
 import type { PvSystem } from '@sonnensoll/core/system';
@@ -102,6 +102,12 @@ export const getPortfolio = (
     today,
     ...systems.map(system => getSystemHistory(readSeries, system)),
   );
+
+export const listMonthResults = (
+  { getMonthResult }: Portfolio,
+  year: number,
+): MonthResult[] =>
+  listMonths(getYearRange(year)).map(month => getMonthResult(month));
 
 /** Returns the latest month with a verdict, or else the latest with a yield. */
 export const findDefaultMonth = ({

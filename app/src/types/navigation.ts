@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { IsoDate } from '@sonnensoll/core/calendar';
+import type { IsoDate, IsoMonth } from '@sonnensoll/core/calendar';
 import type { Feature } from '@sonnensoll/core/subscription';
 
 export type TabName = 'Overview' | 'History' | 'Flow' | 'Systems' | 'Settings';
@@ -25,6 +25,7 @@ export type StackParams = {
   MeterReadings: { systemId: string };
   YieldImport: { systemId: string };
   TypedMonths: { systemId: string };
+  MonthDetails: { month: IsoMonth };
   Paywall: { feature?: Feature };
   Article: { name: ArticleName };
   DataSources: undefined;

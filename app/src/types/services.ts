@@ -40,6 +40,11 @@ export interface FileExchange {
   pickFiles: (options: { allowsMultiple: boolean }) => Promise<PickedFile[]>;
 }
 
+export interface PdfPrinter {
+  /** Lays out an HTML document on A4 pages with margins. */
+  printToPdf: (html: string) => Promise<Uint8Array<ArrayBuffer>>;
+}
+
 /** The app's outside world. Each entry point supplies its own. */
 export interface AppServices extends AccountServices {
   /** Absent in a build that bundles none. */
@@ -57,5 +62,6 @@ export interface AppServices extends AccountServices {
   network: NetworkMonitor;
   /** The session that `backend` was created with. */
   session: BackendSession;
+  printer: PdfPrinter;
   storage: DeviceStorage;
 }

@@ -8,6 +8,7 @@ import { createBrowserAccountServices } from './browserAccountServices';
 import { browserFiles } from './browserFiles';
 import { browserKeystore } from './browserKeystore';
 import { browserNetwork } from './browserNetwork';
+import { createBrowserPrinter } from './browserPrinter';
 
 export const createBrowserServices = (apiUrl: string): AppServices => {
   // In a browser, MMKV is localStorage, and cannot encrypt.
@@ -23,6 +24,7 @@ export const createBrowserServices = (apiUrl: string): AppServices => {
     keystore: browserKeystore,
     location: deviceLocation,
     network: browserNetwork,
+    printer: createBrowserPrinter(apiUrl),
     storage: {
       open: () => Promise.resolve(keyValueStore),
       erase: () => keyValueStore.clearAll(),

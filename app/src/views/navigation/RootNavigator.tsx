@@ -11,6 +11,7 @@ import { useStoreSelector } from '@/hooks/useStoreSelector';
 import type { StackParams } from '@/types/navigation';
 
 import { renderScreenLayout } from './renderScreenLayout';
+import { MonthDetailsScreen } from './screens/history/MonthDetailsScreen';
 import { TypedMonthsScreen } from './screens/imports/TypedMonthsScreen';
 import { YieldImportScreen } from './screens/imports/YieldImportScreen';
 import { ArticleScreen } from './screens/information/ArticleScreen';
@@ -66,6 +67,7 @@ export const RootNavigator: FC = () => {
         <Stack.Screen name="MeterReadings" component={MeterReadingsScreen} />
         <Stack.Screen name="YieldImport" component={YieldImportScreen} />
         <Stack.Screen name="TypedMonths" component={TypedMonthsScreen} />
+        <Stack.Screen name="MonthDetails" component={MonthDetailsScreen} />
         <Stack.Screen name="Paywall" component={PaywallScreen} />
         <Stack.Screen name="Article" component={ArticleScreen} />
         <Stack.Screen name="DataSources" component={DataSourcesScreen} />

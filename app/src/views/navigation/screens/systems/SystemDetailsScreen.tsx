@@ -1,6 +1,8 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PurchasePriceRow } from '@/components/history/PurchasePriceRow';
+import { SelfUseShareRow } from '@/components/history/SelfUseShareRow';
 import { ImportExportRows } from '@/components/imports/ImportExportRows';
 import { Columns } from '@/components/layout/Columns';
 import { Screen } from '@/components/layout/Screen';
@@ -63,6 +65,8 @@ export const SystemDetailsScreen: FC<ScreenProps<'SystemDetails'>> = ({
             <ListSection title={t('settings.valuation')}>
               <TariffRow kind="electricity" system={system} />
               <TariffRow kind="feedIn" system={system} />
+              <SelfUseShareRow system={system} />
+              <PurchasePriceRow system={system} />
             </ListSection>
             <DeleteSystemButton system={system} />
           </>
