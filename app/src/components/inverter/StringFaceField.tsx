@@ -1,11 +1,12 @@
 import type { FC } from 'react';
-import { useController, useFormContext, useWatch } from 'react-hook-form';
+import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { FieldMessage } from '@/components/forms/FieldMessage';
 import { PickerField } from '@/components/forms/PickerField';
 import type { SystemFormValues } from '@/components/wizard/systemForm';
+import { STEP_SCHEMAS } from '@/components/wizard/systemForm';
 import { getCompassPoint } from '@/utils/compass';
 
 export interface StringFaceFieldProps {
@@ -15,8 +16,8 @@ export interface StringFaceFieldProps {
 /** Shows nothing on a roof with one face, which every string then gets. */
 export const StringFaceField: FC<StringFaceFieldProps> = ({ index }) => {
   const { t } = useTranslation();
-  const { control } = useFormContext<SystemFormValues>();
-  const faces = useWatch({ control, name: 'faces' });
+  const { control, getValues } = useFormContext<SystemFormValues>();
+  const faces = STEP_SCHEMAS.roofs.safeParse(getValues()).data?.faces ?? [];
   const { field, fieldState } = useController({
     control,
     name: `inverter.inputs.${index}.roofFaceId`,
