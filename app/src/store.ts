@@ -15,6 +15,7 @@ import {
   expectationCacheSchema,
   expectationCacheSlice,
 } from '@/slices/expectationCache';
+import { invertersSlice, invertersStateSchema } from '@/slices/inverters';
 import { preferencesSchema, preferencesSlice } from '@/slices/preferences';
 import { statusSlice } from '@/slices/status';
 import { systemsSlice, systemsStateSchema } from '@/slices/systems';
@@ -43,6 +44,7 @@ const createRootReducer = (storage: SliceStorage) =>
       expectationCacheSlice,
       expectationCacheSchema,
     ),
+    inverters: storage.persist(invertersSlice, invertersStateSchema),
     preferences: storage.persist(preferencesSlice, preferencesSchema),
     status: statusSlice.reducer,
     systems: storage.persist(systemsSlice, systemsStateSchema),

@@ -8,6 +8,7 @@ import { API_URL } from './apiUrl';
 import { createBrowserServices } from './browser/createBrowserServices';
 import { DEMO_AERIAL_IMAGE } from './demo/demoAerialImage';
 import { getDevSettings, updateDevSettings } from './devSettings';
+import { addSimulators } from './inverters/addSimulators';
 import { createLocalBilling } from './localBilling';
 import {
   addOfflineSwitchToBackend,
@@ -28,6 +29,7 @@ export const createDevServices = (): AppServices => {
     ...services,
     aerialImages: [DEMO_AERIAL_IMAGE],
     clock,
+    homeNetwork: addSimulators(services.homeNetwork, clock),
     network: addOfflineSwitchToNetwork(services.network),
     backend: addOfflineSwitchToBackend({
       ...backend,

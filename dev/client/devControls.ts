@@ -15,6 +15,7 @@ import type { AppServices } from '@/types/services';
 import { addMeteredSystem } from './demo/addMeteredSystem';
 import type { DemoHomeName } from './demo/demoHomes';
 import { loadDemoHome } from './demo/loadDemoHome';
+import { loadInverterHome } from './demo/loadInverterHome';
 import type { DevSettings } from './devSettings';
 import { updateDevSettings } from './devSettings';
 
@@ -22,6 +23,7 @@ export interface DevControls {
   addSystem: (system: PvSystem, readings: MeterReading[]) => Promise<void>;
   getRuntime: () => Promise<AppRuntime>;
   loadDemoHome: (name: DemoHomeName) => Promise<void>;
+  loadInverterHome: (simulatorIds: string[]) => Promise<void>;
   setPreferences: (changes: Partial<Preferences>) => Promise<void>;
   setSettings: (changes: Partial<DevSettings>) => Promise<void>;
   setTier: (tier: Tier) => Promise<void>;
@@ -47,6 +49,7 @@ export const createDevControls = (services: AppServices): DevControls => {
       runTask(addMeteredSystem(system, readings)),
     getRuntime: () => getRuntime(services),
     loadDemoHome: name => runTask(loadDemoHome(name)),
+    loadInverterHome: simulatorIds => runTask(loadInverterHome(simulatorIds)),
     setPreferences: changes => runTask(savePreferences(changes)),
     setSettings,
     setTier: tier => {

@@ -6,6 +6,7 @@ import { NO_ENTITLEMENT } from '@sonnensoll/core/subscription';
 export interface DevSettings {
   clockOffsetMs: number;
   isOffline: boolean;
+  isLocalNetworkDenied: boolean;
   /** Serves the fixed table of days instead of asking the backend. */
   usesExpectationTable: boolean;
   entitlement: Entitlement;
@@ -14,6 +15,7 @@ export interface DevSettings {
 const DEFAULT_SETTINGS: DevSettings = {
   clockOffsetMs: 0,
   isOffline: false,
+  isLocalNetworkDenied: false,
   usesExpectationTable: false,
   entitlement: NO_ENTITLEMENT,
 };

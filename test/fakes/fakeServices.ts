@@ -15,6 +15,7 @@ import type { KeyValueStore } from '@/types/storage';
 
 import { createFakeAccountBackend } from './fakeAccountBackend';
 import { fakeAccountServices } from './fakeAccountServices';
+import { createFakeHomeNetwork } from './fakeHomeNetwork';
 import { createMemoryKeystore, createMemoryStore } from './memoryStorage';
 
 const CLOSED_LOOPBACK_URL = 'http://127.0.0.1:1';
@@ -54,6 +55,8 @@ export const createFakeServices = (
     pickFiles: () => Promise.resolve([]),
   },
   getLanguageCodes: () => ['en'],
+  homeNetwork: createFakeHomeNetwork(),
+  isInForeground: () => true,
   keystore: createMemoryKeystore(),
   location: { getPosition: () => Promise.resolve('denied') },
   network: { subscribe: () => () => undefined },
@@ -61,6 +64,7 @@ export const createFakeServices = (
   printer: {
     printToPdf: html => Promise.resolve(new TextEncoder().encode(html)),
   },
+  sleep: () => Promise.resolve(),
   storage: {
     open: () => Promise.resolve(keyValueStore),
     erase: () => keyValueStore.getAllKeys().forEach(keyValueStore.remove),

@@ -1,10 +1,14 @@
+import { AppState } from 'react-native';
+
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 
 import { createBackendServices } from '@/api/backend/createHttpBackend';
 import type { AppServices } from '@/types/services';
+import { sleep } from '@/utils/sleep';
 
 import { deviceFiles } from './deviceFiles';
+import { deviceHomeNetwork } from './deviceHomeNetwork';
 import { deviceLocation } from './deviceLocation';
 import { devicePrinter } from './devicePrinter';
 import { createEncryptedStorage } from './encryptedStorage';
@@ -21,9 +25,12 @@ export const createNativeServices = (apiUrl: string): AppServices => ({
   files: deviceFiles,
   getLanguageCodes: () =>
     getLocales().flatMap(({ languageCode }) => languageCode ?? []),
+  homeNetwork: deviceHomeNetwork,
+  isInForeground: () => AppState.currentState !== 'background',
   keystore: secureKeystore,
   location: deviceLocation,
   network: createNetInfoMonitor(),
   printer: devicePrinter,
+  sleep,
   storage: createEncryptedStorage(secureKeystore),
 });

@@ -25,6 +25,7 @@ import { getOrCreate } from '@/utils/getOrCreate';
 import { mergeRanges } from '@/utils/mergeRanges';
 
 import { getImportSource } from './importSource';
+import { getInverterSource } from './inverterSource';
 import { getMeterSource } from './meterSource';
 import { getTypedMonthSource } from './typedMonthSource';
 
@@ -42,11 +43,18 @@ export interface SystemHistory extends SystemTimeline {
 const listYieldSources = (
   readSeries: ReadSeries,
   system: PvSystem,
-): YieldSource[] => [
-  getMeterSource(readSeries, system.id),
-  getTypedMonthSource(readSeries, system.id),
-  getImportSource(readSeries, system.id),
-];
+): YieldSource[] => {
+  const otherSources = [
+    getMeterSource(readSeries, system.id),
+    getTypedMonthSource(readSeries, system.id),
+    getImportSource(readSeries, system.id),
+  ];
+  const getSystemDay = getExpectationLookup(readSeries, system);
+  return [
+    getInverterSource(readSeries, system, getSystemDay, otherSources),
+    ...otherSources,
+  ];
+};
 
 const createExpectationLookup = weakMapMemoize(
   (system: PvSystem, ...faceSeries: Series<FaceDay>[]): GetSystemDay => {

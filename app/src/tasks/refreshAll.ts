@@ -3,6 +3,7 @@ import { logger } from '@/utils/logger';
 
 import { refreshSession } from './account/session';
 import { syncBackup } from './backup/upload';
+import { syncInverters } from './inverter/syncInverters';
 import { refreshEntitlement } from './subscription';
 import { syncExpectations } from './syncExpectations';
 import { updateClock } from './updateClock';
@@ -10,11 +11,17 @@ import { updateClock } from './updateClock';
 /** Brings everything up to date. Idempotent, and never rejects. */
 export const refreshAll =
   ({ isForced } = { isForced: false }): Task =>
-  async (dispatch, _getState, { flushState }) => {
+  async (dispatch, _getState, { services, flushState }) => {
     dispatch(updateClock());
+    const inverterSync = dispatch(syncInverters());
+    // A background run is short, and only the inverters cannot be read later.
+    if (!services.isInForeground()) {
+      await inverterSync;
+    }
     const steps: Record<string, Task> = {
       entitlement: refreshEntitlement(),
       expectations: syncExpectations({ isForced }),
+      inverters: () => inverterSync,
       session: refreshSession(),
       flush: flushState,
       backup: syncBackup(),

@@ -4,6 +4,7 @@ import { systemRemoved, systemSaved } from '@/slices/systems';
 import { SYSTEM_SERIES } from '@/storage/series/systemSeries';
 import type { Task } from '@/store';
 
+import { deleteInverterSecrets } from './inverter/access';
 import { refreshAll } from './refreshAll';
 
 /** Adds or replaces a system. Rejects if it could not be written. */
@@ -18,6 +19,7 @@ export const saveSystem =
 export const deleteSystem =
   (systemId: string): Task =>
   async (dispatch, _getState, { series, flushState }) => {
+    await dispatch(deleteInverterSecrets(systemId));
     // The system goes first: a crash must not leave it behind without its data.
     dispatch(systemRemoved(systemId));
     await flushState();

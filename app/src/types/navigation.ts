@@ -21,6 +21,7 @@ export type StackParams = {
   SystemWizard: { systemId: string; step: WizardStep } | undefined;
   SystemDetails: { systemId: string };
   HouseAndSun: { systemId: string };
+  Inverter: { systemId: string };
   MeterEntry: { systemId: string; editedDate?: IsoDate };
   MeterReadings: { systemId: string };
   YieldImport: { systemId: string };

@@ -6,6 +6,7 @@ import type { AccountServices } from './accountServices';
 import type { AerialImage } from './aerialImage';
 import type { Backend } from './backend';
 import type { Billing } from './billing';
+import type { HomeNetwork } from './homeNetwork';
 import type { DeviceStorage, Keystore } from './storage';
 
 export interface Clock {
@@ -57,11 +58,15 @@ export interface AppServices extends AccountServices {
   files: FileExchange;
   /** The device's preferred language codes, best first. */
   getLanguageCodes: () => string[];
+  homeNetwork: HomeNetwork;
+  isInForeground: () => boolean;
   keystore: Keystore;
   location: LocationProvider;
   network: NetworkMonitor;
   /** The session that `backend` was created with. */
   session: BackendSession;
   printer: PdfPrinter;
+  /** Pauses between two requests to an inverter. */
+  sleep: (durationMs: number) => Promise<void>;
   storage: DeviceStorage;
 }

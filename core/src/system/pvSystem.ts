@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { inverterSettingsSchema } from '../inverter/inverterSettings';
 import { tariffsSchema } from '../prices';
 import { locationPrecisionSchema, sitePlanSchema } from '../roofs/sitePlan';
 
@@ -42,6 +43,8 @@ export const pvSystemSchema = z.object({
   /** AC limit from the inverter's size or a feed-in cap. */
   powerLimitKw: z.number().positive().optional(),
   source: z.enum(['inverter', 'manual']),
+  /** Stays after a switch to manual entry, so that the owner can switch back. */
+  inverter: inverterSettingsSchema.optional(),
   /** Each schedule that is set overrides the one in the settings. */
   tariffs: tariffsSchema.partial().optional(),
   /** Share of the yield that is used at home, for days without an energy meter. */

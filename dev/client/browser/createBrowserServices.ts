@@ -6,6 +6,7 @@ import type { AppServices } from '@/types/services';
 
 import { createBrowserAccountServices } from './browserAccountServices';
 import { browserFiles } from './browserFiles';
+import { browserHomeNetwork, sleepBriefly } from './browserHomeNetwork';
 import { browserKeystore } from './browserKeystore';
 import { browserNetwork } from './browserNetwork';
 import { createBrowserPrinter } from './browserPrinter';
@@ -21,10 +22,13 @@ export const createBrowserServices = (apiUrl: string): AppServices => {
     files: browserFiles,
     getLanguageCodes: () =>
       navigator.languages.map(tag => new Intl.Locale(tag).language),
+    homeNetwork: browserHomeNetwork,
+    isInForeground: () => !document.hidden,
     keystore: browserKeystore,
     location: deviceLocation,
     network: browserNetwork,
     printer: createBrowserPrinter(apiUrl),
+    sleep: sleepBriefly,
     storage: {
       open: () => Promise.resolve(keyValueStore),
       erase: () => keyValueStore.clearAll(),

@@ -10,6 +10,7 @@ import { useAppTheme } from '@/hooks/useAppTheme';
 import type { DevControls } from '../devControls';
 import { DemoHomeSection } from './DemoHomeSection';
 import { EnvironmentSection } from './EnvironmentSection';
+import { InverterSection } from './InverterSection';
 
 export interface DevPanelProps {
   controls: DevControls;
@@ -37,6 +38,7 @@ export const DevPanel: FC<DevPanelProps> = ({ controls }) => {
         <BaseDialog title="Developer panel" onDismiss={() => setIsOpen(false)}>
           <DemoHomeSection controls={controls} />
           <EnvironmentSection controls={controls} />
+          <InverterSection controls={controls} />
         </BaseDialog>
       )}
     </>

@@ -14,6 +14,8 @@ import { getFormatter } from '@/utils/getFormatter';
 
 import type { LookupValues } from './setupFields';
 import { locationSchema } from './setupFields';
+import type { SourceFormValues } from './sourceForm';
+import { sourceStepSchema } from './sourceForm';
 
 export const WIZARD_STEPS: readonly WizardStep[] = [
   'address',
@@ -113,8 +115,6 @@ const roofsStepSchema = z
     }
   });
 
-const sourceStepSchema = z.object({ source: z.enum(['inverter', 'manual']) });
-
 export const STEP_SCHEMAS = {
   address: addressStepSchema,
   power: powerStepSchema,
@@ -128,4 +128,4 @@ export type SystemFormValues = LookupValues &
   z.input<typeof addressStepSchema> &
   z.input<typeof powerStepSchema> &
   z.input<typeof roofsStepSchema> &
-  z.input<typeof sourceStepSchema>;
+  SourceFormValues;

@@ -10,6 +10,7 @@ import {
   getCurrentSitePlan,
 } from './faceValues';
 import type { SystemFormValues } from './systemForm';
+import { toInverterFormValues } from './sourceFormMapping';
 import { STEP_SCHEMAS } from './systemForm';
 
 export const createEmptyValues = (
@@ -27,6 +28,7 @@ export const createEmptyValues = (
   faces: [createFaceValues(faceId)],
   suggestedFaces: [createFaceValues(faceId)],
   source: 'manual',
+  inverter: toInverterFormValues(),
 });
 
 export const toFormValues = (
@@ -55,6 +57,7 @@ export const toFormValues = (
     startDate: formatDateInput(face.startDate),
   })),
   source: system.source,
+  inverter: toInverterFormValues(system),
 });
 
 /** Throws unless `values` pass every step's schema. */

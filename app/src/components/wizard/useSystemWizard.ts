@@ -11,6 +11,7 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { selectSystem, selectSystems } from '@/selectors/state';
 import { systemSelected } from '@/slices/systems';
+import { saveInverterAccess } from '@/tasks/inverter/access';
 import { saveSystem } from '@/tasks/systems';
 import type { StackParams, WizardStep } from '@/types/navigation';
 import { trySave } from '@/utils/toast';
@@ -79,7 +80,13 @@ export const useSystemWizard = (
       ...stored,
       ...toSystemFields(values),
     };
-    if (!(await trySave(() => store.dispatch(saveSystem(system))))) {
+    const isSaved = await trySave(async () => {
+      await store.dispatch(
+        saveInverterAccess(system, values.inverter.password),
+      );
+      await store.dispatch(saveSystem(system));
+    });
+    if (!isSaved) {
       return;
     }
     isSavedRef.current = true;

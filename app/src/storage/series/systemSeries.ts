@@ -1,6 +1,10 @@
 import type { SeriesDefinition } from '@/storage/Series';
 
 import { excusedDaySeries } from './excusedDays';
+import { inverterCounterSeries } from './inverterCounters';
+import { inverterHourSeries } from './inverterHours';
+import { inverterLogDaySeries } from './inverterLogDays';
+import { inverterSampleSeries } from './inverterSamples';
 import { meterReadingSeries } from './meterReadings';
 import { typedMonthSeries } from './typedMonths';
 import { importedPeriodSeries, yieldImportSeries } from './yieldImports';
@@ -13,4 +17,8 @@ export const SYSTEM_SERIES: readonly SeriesDefinition<unknown>[] = [
   importedPeriodSeries,
   yieldImportSeries,
   excusedDaySeries,
+  inverterLogDaySeries,
+  inverterCounterSeries,
+  inverterHourSeries,
+  inverterSampleSeries,
 ];

@@ -18,6 +18,7 @@ import { ArticleScreen } from './screens/information/ArticleScreen';
 import { DataSourcesScreen } from './screens/information/DataSourcesScreen';
 import { DiagnosticsScreen } from './screens/information/DiagnosticsScreen';
 import { SoftwareLicensesScreen } from './screens/information/SoftwareLicensesScreen';
+import { InverterScreen } from './screens/inverter/InverterScreen';
 import { MeterEntryScreen } from './screens/meter/MeterEntryScreen';
 import { MeterReadingsScreen } from './screens/meter/MeterReadingsScreen';
 import { SystemWizardScreen } from './screens/setup/SystemWizardScreen';
@@ -63,6 +64,7 @@ export const RootNavigator: FC = () => {
           // A horizontal drag turns the house. Swiping back works from the edge.
           options={{ fullScreenGestureEnabled: false }}
         />
+        <Stack.Screen name="Inverter" component={InverterScreen} />
         <Stack.Screen name="MeterEntry" component={MeterEntryScreen} />
         <Stack.Screen name="MeterReadings" component={MeterReadingsScreen} />
         <Stack.Screen name="YieldImport" component={YieldImportScreen} />

@@ -1,6 +1,7 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { InverterOverview } from '@/components/inverter/InverterOverview';
 import { ResultsScreen } from '@/components/layout/ResultsScreen';
 import { MonthOverview } from '@/components/overview/MonthOverview';
 import { AppIconButton } from '@/components/styled/AppIconButton';
@@ -20,6 +21,7 @@ export const OverviewTab: FC = () => {
         />
       }
     >
+      <InverterOverview />
       <MonthOverview />
     </ResultsScreen>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { PurchasePriceRow } from '@/components/history/PurchasePriceRow';
 import { SelfUseShareRow } from '@/components/history/SelfUseShareRow';
 import { ImportExportRows } from '@/components/imports/ImportExportRows';
+import { InverterRow } from '@/components/inverter/InverterRow';
 import { Columns } from '@/components/layout/Columns';
 import { Screen } from '@/components/layout/Screen';
 import { TariffRow } from '@/components/settings/TariffRow';
@@ -35,6 +36,7 @@ export const SystemDetailsScreen: FC<ScreenProps<'SystemDetails'>> = ({
         start={
           <>
             <ListSection title={t('systems.details.yields')}>
+              <InverterRow system={system} />
               <ListRow
                 icon="meter"
                 title={t('meter.listTitle')}
