@@ -1,3 +1,5 @@
+import { yieldToEventLoop } from './yieldToEventLoop';
+
 const TIME_SLICE_MS = 20;
 
 /**
@@ -8,7 +10,7 @@ export const createYielder = (): (() => Promise<void>) => {
   let sliceStartMs = performance.now();
   return async () => {
     if (performance.now() - sliceStartMs >= TIME_SLICE_MS) {
-      await new Promise(resolve => setTimeout(resolve, 0));
+      await yieldToEventLoop();
       sliceStartMs = performance.now();
     }
   };

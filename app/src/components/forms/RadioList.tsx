@@ -1,11 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 
-import { AppText } from '@/components/styled/AppText';
-import { Column, Fill, Row } from '@/components/styled/primitives';
-import { useAppTheme } from '@/hooks/useAppTheme';
-import { CARD_RADIUS, SPACING } from '@/theme/dimensions';
+import { Column } from '@/components/styled/primitives';
+
+import { OptionRow } from './OptionRow';
 
 export interface RadioListProps<Value extends string> {
   /** For screen readers. */
@@ -20,58 +17,17 @@ export const RadioList = <Value extends string>({
   options,
   value,
   onChange,
-}: RadioListProps<Value>): ReactElement => {
-  const { colors } = useAppTheme();
-  return (
-    <Column $gap={0.5} role="radiogroup" aria-label={label}>
-      {options.map(option => {
-        const isChecked = option.value === value;
-        return (
-          <TouchableRipple
-            key={option.value}
-            borderless
-            role="radio"
-            aria-checked={isChecked}
-            onPress={() => onChange(option.value)}
-            style={[
-              styles.option,
-              {
-                backgroundColor: isChecked
-                  ? colors.secondaryContainer
-                  : colors.card,
-              },
-            ]}
-          >
-            <Row $gap={1.5}>
-              <View
-                style={[
-                  styles.radio,
-                  isChecked && styles.checkedRadio,
-                  { borderColor: isChecked ? colors.primary : colors.outline },
-                ]}
-              />
-              <Fill>
-                <AppText variant="titleMedium">{option.label}</AppText>
-                {option.description !== undefined && (
-                  <AppText color="onSurfaceVariant">
-                    {option.description}
-                  </AppText>
-                )}
-              </Fill>
-            </Row>
-          </TouchableRipple>
-        );
-      })}
-    </Column>
-  );
-};
-
-const styles = StyleSheet.create({
-  option: {
-    borderRadius: CARD_RADIUS,
-    paddingHorizontal: 2 * SPACING,
-    paddingVertical: 1.75 * SPACING,
-  },
-  radio: { width: 20, height: 20, borderRadius: 10, borderWidth: 2 },
-  checkedRadio: { borderWidth: 6 },
-});
+}: RadioListProps<Value>): ReactElement => (
+  <Column $gap={0.5} role="radiogroup" aria-label={label}>
+    {options.map(option => (
+      <OptionRow
+        key={option.value}
+        role="radio"
+        label={option.label}
+        description={option.description}
+        isChecked={option.value === value}
+        onPress={() => onChange(option.value)}
+      />
+    ))}
+  </Column>
+);
