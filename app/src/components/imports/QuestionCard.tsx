@@ -22,6 +22,8 @@ const formatParameters = (
 ): object => {
   const { formatDate, formatKwh, formatQuantity } = formatter;
   switch (question.code) {
+    case 'onlyFeedIn':
+      return { columns: question.labels.join(', ') };
     case 'implausiblyHigh':
       return {
         count: question.count,
