@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isAccountRequired } from '@sonnensoll/core/account';
 import type { Entitlement, PaidTier } from '@sonnensoll/core/subscription';
 
 import { selectTier } from '@/selectors/state';
@@ -10,6 +11,7 @@ import { logger } from '@/utils/logger';
 import { showToast } from '@/utils/toast';
 
 import { useRuntime } from './useRuntime';
+import { useSignInGate } from './useSignInGate';
 
 type Operation = PaidTier | 'restore';
 
@@ -25,6 +27,7 @@ export const usePurchases = (
 ): Purchases => {
   const { t } = useTranslation();
   const { store } = useRuntime();
+  const requireSignIn = useSignInGate();
   const [pendingOperation, setPendingOperation] = useState<Operation>();
 
   const runOperation = async (
@@ -58,7 +61,11 @@ export const usePurchases = (
 
   return {
     pendingOperation,
-    purchaseTier: tier => runOperation(tier, () => billing.purchase(tier)),
+    purchaseTier: async tier => {
+      if (!isAccountRequired(tier) || (await requireSignIn('purchase'))) {
+        await runOperation(tier, () => billing.purchase(tier));
+      }
+    },
     restorePurchases: () => runOperation('restore', () => billing.restore()),
   };
 };

@@ -35,3 +35,6 @@ export const selectBackupStatus = (state: StoreState): BackupStatus => {
   }
   return pauseReason ?? lastError ?? uploadState;
 };
+
+export const selectIsRecoveryCodeConfirmed = (state: StoreState): boolean =>
+  state.backup.recoveryCodeState === 'confirmed';

@@ -74,7 +74,8 @@ export const requireSession = (
   context: AccountContext,
 ): void => {
   app.decorateRequest(SESSION_DECORATOR, null);
-  app.addHook('onRequest', async request => {
+  // Runs after all onRequest hooks, so that a 401 carries their headers too.
+  app.addHook('preParsing', async request => {
     const { authorization = '' } = request.headers;
     const sessionToken = /^Bearer (\S+)$/i.exec(authorization)?.[1];
     if (!sessionToken) {

@@ -15,6 +15,10 @@ import {
   getAuthHeaders,
   startAccountServer,
 } from '@sonnensoll/test/support/accountServer';
+import {
+  dumpDatabase,
+  dumpDatabaseText,
+} from '@sonnensoll/test/support/dumpDatabase';
 
 import { purgeExpiredRows } from './accountJobs';
 
@@ -44,36 +48,12 @@ const populateTables = async () => {
   return { session, pendingSignIn, nonce };
 };
 
-/** Returns the rows of every non-empty table, by table name. */
-const dumpDatabase = async () => {
-  const rowsByTable: Record<string, object[]> = {};
-  for (const { name } of await server.database.introspection.getTables()) {
-    const { rows } = await server.pool.query(`TABLE ${name}`);
-    if (rows.length > 0) {
-      rowsByTable[name] = rows;
-    }
-  }
-  return rowsByTable;
-};
-
-const tablesSeededByMigrations = Object.keys(await dumpDatabase());
+const tablesSeededByMigrations = Object.keys(await dumpDatabase(server));
 
 const listNonEmptyTables = async () =>
-  Object.keys(await dumpDatabase())
+  Object.keys(await dumpDatabase(server))
     .filter(tableName => !tablesSeededByMigrations.includes(tableName))
     .sort();
-
-/** Returns every stored value as text, binary ones in three encodings. */
-const dumpDatabaseText = async () =>
-  Object.values(await dumpDatabase())
-    .flat()
-    .flatMap(row => Object.values(row))
-    .flatMap(value =>
-      Buffer.isBuffer(value)
-        ? [value.toString(), value.toString('hex'), value.toString('base64url')]
-        : [String(value)],
-    )
-    .join('\n');
 
 test('the database and the log hold no secret and no client IP', async () => {
   const { apple } = server.standIns;
@@ -81,7 +61,7 @@ test('the database and the log hold no secret and no client IP', async () => {
   const credential = await apple.createCredential({ nonce });
   await server.postJson(APPLE_SIGN_IN_PATH, credential);
 
-  const storedText = (await dumpDatabaseText()) + server.getLogText();
+  const storedText = (await dumpDatabaseText(server)) + server.getLogText();
 
   expect(storedText).toContain(session.account.uid);
   expect(apple.activeRefreshTokens.size).toBe(1);

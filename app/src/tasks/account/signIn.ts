@@ -5,6 +5,7 @@ import { pendingSignInChanged } from '@/slices/account';
 import type { Task } from '@/store';
 import { i18n } from '@/translations/i18n';
 import type { AppleSignIn } from '@/types/accountServices';
+import { logger } from '@/utils/logger';
 
 import { startSession } from './session';
 
@@ -45,7 +46,12 @@ export const signInWithApple =
   (appleSignIn: AppleSignIn): Task =>
   async (dispatch, _getState, { services: { backend } }) => {
     const { nonce } = await backend.account.createAppleNonce();
-    const credential = await appleSignIn.requestCredential(nonce);
+    const credential = await appleSignIn
+      .requestCredential(nonce)
+      .catch((error: unknown) => {
+        logger.warn('Apple returned no credential', error);
+        throw new BackendError('invalid_apple_token', 400);
+      });
     if (credential) {
       const session = await backend.account.signInWithApple(credential);
       await dispatch(startSession(session));

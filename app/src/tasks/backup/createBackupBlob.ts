@@ -1,3 +1,4 @@
+import { selectIsRecoveryCodeConfirmed } from '@/selectors/backup';
 import { selectSystem, selectSystems } from '@/selectors/state';
 import { packBackup } from '@/storage/backup/backupBlob';
 import type { Task } from '@/store';
@@ -11,10 +12,7 @@ export const createBackupBlob =
   async (dispatch, getState, { services, series }) => {
     const recoveryCode = await dispatch(readRecoveryCode());
     const state = getState();
-    if (
-      recoveryCode === null ||
-      state.backup.recoveryCodeState !== 'confirmed'
-    ) {
+    if (recoveryCode === null || !selectIsRecoveryCodeConfirmed(state)) {
       throw new Error('the keystore holds no confirmed recovery code');
     }
     const systems = selectSystems(state);

@@ -1,3 +1,4 @@
+import { selectIsRecoveryCodeConfirmed } from '@/selectors/backup';
 import { selectSystem } from '@/selectors/state';
 import { backupChanged } from '@/slices/backup';
 import { preferencesChanged } from '@/slices/preferences';
@@ -20,6 +21,8 @@ import { BACKUP_LOCK_KEY } from './upload';
 
 export interface OpenedBackup extends Pick<EncryptedBackup, 'metadata'> {
   recoveryCode: string;
+  /** The restore replaces a code that the owner has saved for this phone. */
+  replacesRecoveryCode: boolean;
   contents: BackupContents;
   preview: RestorePreview;
 }
@@ -30,10 +33,14 @@ export const openBackup =
     { blob, metadata }: EncryptedBackup,
     recoveryCode: string,
   ): Task<Promise<OpenedBackup>> =>
-  async (dispatch, _getState, { services }) => {
+  async (dispatch, getState, { services }) => {
     const contents = await unpackBackup(services.cipher, recoveryCode, blob);
     const preview = await dispatch(previewRestore(contents));
-    return { metadata, recoveryCode, contents, preview };
+    const replacesRecoveryCode =
+      metadata !== null &&
+      selectIsRecoveryCodeConfirmed(getState()) &&
+      (await dispatch(readRecoveryCode())) !== recoveryCode;
+    return { metadata, recoveryCode, replacesRecoveryCode, contents, preview };
   };
 
 /** Resolves to null if the owner has to enter the recovery code. */
@@ -99,10 +106,8 @@ export const restoreBackup =
   async (dispatch, getState, { runExclusive, flushState }) => {
     await runExclusive(BACKUP_LOCK_KEY, async () => {
       await dispatch(addContents(contents));
-      if (metadata || getState().backup.recoveryCodeState !== 'confirmed') {
-        await dispatch(storeRecoveryCode(recoveryCode, 'confirmed'));
-      }
       if (metadata) {
+        await dispatch(storeRecoveryCode(recoveryCode, 'confirmed'));
         dispatch(
           backupChanged({
             isEnabled,
@@ -113,6 +118,9 @@ export const restoreBackup =
           }),
         );
         await flushState();
+      } else if (!selectIsRecoveryCodeConfirmed(getState())) {
+        // The owner keeps one code, and confirms it at this phone's first backup.
+        await dispatch(storeRecoveryCode(recoveryCode, 'unconfirmed'));
       }
     });
     void dispatch(refreshAll());

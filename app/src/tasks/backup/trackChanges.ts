@@ -1,3 +1,5 @@
+import { shallowEqual } from 'react-redux';
+
 import { selectSystems } from '@/selectors/state';
 import type { PauseReason } from '@/slices/backup';
 import { backupChanged } from '@/slices/backup';
@@ -47,7 +49,8 @@ export const trackBackupChanges = (
     const state = store.getState();
     const hasChanged =
       selectSystems(state) !== selectSystems(previousState) ||
-      state.preferences !== previousState.preferences;
+      // Every flush of redux-persist replaces the slice's object.
+      !shallowEqual(state.preferences, previousState.preferences);
     previousState = state;
     if (hasChanged) {
       store.dispatch(markUploadPending());

@@ -110,12 +110,17 @@ export const resumeBackup = (): Task => dispatch => {
   return dispatch(backUpNow());
 };
 
-/** Deletes the account's backup if it is still `revision`, and switches backup off. */
+/**
+ * Deletes the account's backup if it is still `revision`, and switches backup
+ * off. `revision` is undefined if the backup is already gone.
+ */
 export const discardBackup =
-  (revision: string): Task =>
+  (revision: string | undefined): Task =>
   (dispatch, _getState, { services, runExclusive, flushState }) =>
     runExclusive(BACKUP_LOCK_KEY, async () => {
-      await services.backend.backup.deleteBlob(revision);
+      if (revision !== undefined) {
+        await services.backend.backup.deleteBlob(revision);
+      }
       dispatch(backupReset());
       await flushState();
     });

@@ -1,0 +1,47 @@
+import type { FC, PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { BackupMetadata } from '@sonnensoll/core/account';
+
+import { IconDisc } from '@/components/account/IconDisc';
+import { AppText } from '@/components/styled/AppText';
+import { Card, Fill, Row } from '@/components/styled/primitives';
+import { useLastBackupText } from '@/hooks/useLastBackupText';
+
+import type { DisplayedStatus } from './statusStyles';
+import { STATUS_STYLES } from './statusStyles';
+
+export interface BackupStatusCardProps extends PropsWithChildren {
+  status: DisplayedStatus;
+  metadata?: BackupMetadata | null;
+}
+
+export const BackupStatusCard: FC<BackupStatusCardProps> = ({
+  status,
+  metadata,
+  children,
+}) => {
+  const { t } = useTranslation();
+  const lastBackupText = useLastBackupText(metadata);
+  return (
+    <Card>
+      <Row $gap={1.5} aria-live="polite">
+        <IconDisc {...STATUS_STYLES[status]} />
+        <Fill>
+          <AppText role="heading" variant="titleLarge">
+            {t(`backup.status.${status}.title`)}
+          </AppText>
+          {lastBackupText !== undefined && (
+            <AppText variant="bodySmall" color="onSurfaceVariant">
+              {lastBackupText}
+            </AppText>
+          )}
+        </Fill>
+      </Row>
+      <AppText color="onSurfaceVariant">
+        {t(`backup.status.${status}.message`)}
+      </AppText>
+      {children}
+    </Card>
+  );
+};
