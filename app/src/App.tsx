@@ -6,6 +6,7 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 
+import { AccountTriggers } from '@/components/account/AccountTriggers';
 import { RuntimeProvider } from '@/components/layout/RuntimeProvider';
 import { ToastHost } from '@/components/layout/ToastHost';
 import { i18n } from '@/translations/i18n';
@@ -24,6 +25,7 @@ export const App: FC<AppProps> = ({ services, children }) => (
         <RuntimeProvider services={services}>
           <RootNavigator />
           <ToastHost />
+          <AccountTriggers />
           {children}
         </RuntimeProvider>
       </I18nextProvider>

@@ -28,6 +28,10 @@ export type StackParams = {
   TypedMonths: { systemId: string };
   MonthDetails: { month: IsoMonth };
   Paywall: { feature?: Feature };
+  SignIn: { reason: 'general' | 'purchase' | 'backup' | 'restore' };
+  Account: undefined;
+  Backup: undefined;
+  Restore: undefined;
   Article: { name: ArticleName };
   DataSources: undefined;
   SoftwareLicenses: undefined;

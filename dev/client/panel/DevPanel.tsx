@@ -10,6 +10,7 @@ import { useAppTheme } from '@/hooks/useAppTheme';
 import type { DevControls } from '../devControls';
 import { DemoHomeSection } from './DemoHomeSection';
 import { EnvironmentSection } from './EnvironmentSection';
+import { InboxSection } from './InboxSection';
 import { InverterSection } from './InverterSection';
 
 export interface DevPanelProps {
@@ -39,6 +40,7 @@ export const DevPanel: FC<DevPanelProps> = ({ controls }) => {
           <DemoHomeSection controls={controls} />
           <EnvironmentSection controls={controls} />
           <InverterSection controls={controls} />
+          <InboxSection />
         </BaseDialog>
       )}
     </>

@@ -1,6 +1,7 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BackupNotice } from '@/components/backup/BackupNotice';
 import { NoticeCard } from '@/components/styled/NoticeCard';
 import { useLastUpdatedText } from '@/hooks/useLastUpdatedText';
 import { useStoreDispatch } from '@/hooks/useStoreDispatch';
@@ -47,6 +48,7 @@ export const StatusNotices: FC = () => {
           onPress={() => dispatch(statusChanged({ hasDamagedData: false }))}
         />
       )}
+      <BackupNotice />
       {connectionProblem && (
         <NoticeCard
           tone="info"

@@ -1,6 +1,8 @@
 import type { de } from '@/translations/de';
 
+import account from './account.json' with { type: 'json' };
 import articles from './articles.json' with { type: 'json' };
+import backup from './backup.json' with { type: 'json' };
 import common from './common.json' with { type: 'json' };
 import flow from './flow.json' with { type: 'json' };
 import history from './history.json' with { type: 'json' };
@@ -16,7 +18,9 @@ import systems from './systems.json' with { type: 'json' };
 import wizard from './wizard.json' with { type: 'json' };
 
 export const en: typeof de = {
+  account,
   articles,
+  backup,
   common,
   flow,
   history,

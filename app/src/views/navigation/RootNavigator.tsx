@@ -11,6 +11,10 @@ import { useStoreSelector } from '@/hooks/useStoreSelector';
 import type { StackParams } from '@/types/navigation';
 
 import { renderScreenLayout } from './renderScreenLayout';
+import { AccountScreen } from './screens/account/AccountScreen';
+import { BackupScreen } from './screens/account/BackupScreen';
+import { RestoreScreen } from './screens/account/RestoreScreen';
+import { SignInScreen } from './screens/account/SignInScreen';
 import { MonthDetailsScreen } from './screens/history/MonthDetailsScreen';
 import { TypedMonthsScreen } from './screens/imports/TypedMonthsScreen';
 import { YieldImportScreen } from './screens/imports/YieldImportScreen';
@@ -71,6 +75,10 @@ export const RootNavigator: FC = () => {
         <Stack.Screen name="TypedMonths" component={TypedMonthsScreen} />
         <Stack.Screen name="MonthDetails" component={MonthDetailsScreen} />
         <Stack.Screen name="Paywall" component={PaywallScreen} />
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="Account" component={AccountScreen} />
+        <Stack.Screen name="Backup" component={BackupScreen} />
+        <Stack.Screen name="Restore" component={RestoreScreen} />
         <Stack.Screen name="Article" component={ArticleScreen} />
         <Stack.Screen name="DataSources" component={DataSourcesScreen} />
         <Stack.Screen

@@ -1,6 +1,8 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AccountRow } from '@/components/account/AccountRow';
+import { BackupRow } from '@/components/backup/BackupRow';
 import { Columns } from '@/components/layout/Columns';
 import { Screen } from '@/components/layout/Screen';
 import { AppearanceSection } from '@/components/settings/AppearanceSection';
@@ -19,6 +21,8 @@ export const SettingsTab: FC = () => {
           <>
             <ListSection title={t('settings.general')}>
               <SubscriptionRow />
+              <AccountRow />
+              <BackupRow />
             </ListSection>
             <ListSection title={t('settings.valuation')}>
               <TariffRow kind="electricity" />

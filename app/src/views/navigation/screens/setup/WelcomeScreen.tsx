@@ -20,10 +20,17 @@ export const WelcomeScreen: FC<ScreenProps<'Welcome'>> = ({ navigation }) => {
   return (
     <Screen
       footer={
-        <AppButton
-          label={t('systems.add')}
-          onPress={() => navigation.navigate('SystemWizard')}
-        />
+        <>
+          <AppButton
+            label={t('systems.add')}
+            onPress={() => navigation.navigate('SystemWizard')}
+          />
+          <AppButton
+            mode="text"
+            label={t('backup.restore.welcome')}
+            onPress={() => navigation.navigate('Restore')}
+          />
+        </>
       }
     >
       <Column
