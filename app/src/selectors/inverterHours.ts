@@ -19,6 +19,8 @@ import type { InverterSource } from './inverterSource';
 import { getInverterSource } from './inverterSource';
 import { getExpectationLookup } from './systemHistory';
 
+const MAX_DARK_HOUR_SHARE = 0.0001;
+
 /** A day's yield up to the latest reading. */
 export interface RunningYield {
   kwh: number;
@@ -43,10 +45,16 @@ export const getEnergyHours = (
 ): EnergyHour[] => {
   const { listShares, getDayProfile } = getSource(readSeries, system);
   const storedHours = readSeries(inverterHourSeries, system.id).get(date);
-  return computeCounterHours(listShares(date), getDayProfile(date)).map(
+  const profile = getDayProfile(date);
+  return computeCounterHours(listShares(date), profile).map(
     (counterHour, hourIndex) => {
       const storedHour = storedHours?.[hourIndex];
-      return storedHour && hasKnownValue(storedHour) ? storedHour : counterHour;
+      if (!storedHour || !hasKnownValue(storedHour)) {
+        return counterHour;
+      }
+      // At night a logger records its meter, but not the sleeping inverter.
+      const isDark = (profile.hourShares[hourIndex] ?? 0) < MAX_DARK_HOUR_SHARE;
+      return { ...storedHour, pvKwh: storedHour.pvKwh ?? (isDark ? 0 : null) };
     },
   );
 };

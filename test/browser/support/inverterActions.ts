@@ -66,4 +66,6 @@ export const loadInverterHome = async (
   await page.evaluate(ids => devControls.loadInverterHome(ids), simulatorIds);
   await page.reload();
   await page.getByRole('tablist').waitFor();
+  // Waits for the reading at start-up, which a later `setTime` must not overtake.
+  await page.evaluate(() => devControls.setSettings({}));
 };

@@ -1,5 +1,6 @@
 import type { SendRequest } from './http';
 import { createRequestSender } from './http';
+import { InverterError } from './InverterError';
 
 /** At most `requestCount` requests within any `windowMs`. */
 export interface RateLimit {
@@ -64,6 +65,31 @@ export const createChannel = (
 };
 
 export type Timestamped<Reading> = Reading & { timestampMs: number };
+
+/** Above what the slowest rate limit and the request timeouts explain. */
+const MAX_READ_DURATION_MS = 180_000;
+const MAX_READ_ATTEMPT_COUNT = 2;
+
+/**
+ * Repeats a read that the app's suspension has interrupted. Its counter may be
+ * days older than its timestamp, which would look like days without yield.
+ */
+export const readWithTimestamp = async <Reading extends object>(
+  read: () => Promise<Reading>,
+  now: () => number,
+): Promise<Timestamped<Reading>> => {
+  for (let attempt = 1; attempt <= MAX_READ_ATTEMPT_COUNT; attempt++) {
+    const startMs = now();
+    const reading = await read();
+    if (Math.abs(now() - startMs) <= MAX_READ_DURATION_MS) {
+      return { ...reading, timestampMs: now() };
+    }
+  }
+  throw new InverterError(
+    'timeout',
+    `The reading took longer than ${MAX_READ_DURATION_MS} ms`,
+  );
+};
 
 /**
  * Concurrent callers share one call of `read`, and its result is reused for

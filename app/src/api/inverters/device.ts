@@ -1,5 +1,5 @@
 import type { Channel, Timestamped } from './channel';
-import { cacheReading, createChannel } from './channel';
+import { cacheReading, createChannel, readWithTimestamp } from './channel';
 import type { InverterDriver, InverterEnvironment } from './driver';
 import type { HistoryPage, HistoryQuery } from './history';
 import { getLogDate, readHistoryPage } from './history';
@@ -70,10 +70,7 @@ export const createConnection = (
     read: () => Promise<Reading>,
   ): (() => Promise<Timestamped<Reading>>) =>
     cacheReading<Reading>(
-      async () => ({
-        ...(await runOperation(liveChannel, read)),
-        timestampMs: now(),
-      }),
+      () => runOperation(liveChannel, () => readWithTimestamp(read, now)),
       driver.descriptor.pollIntervalMs,
       now,
     );

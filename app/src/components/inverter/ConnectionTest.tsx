@@ -19,27 +19,13 @@ export const ConnectionTest: FC = () => {
   const inputCount = useWatch({ control, name: 'inverter.inputs' }).length;
   const { result, isRunning, runTest } = useConnectionTest();
   const success = result && 'snapshot' in result ? result : undefined;
+  const problem = result && 'problem' in result ? result.problem : undefined;
   const powerW = success ? getProductionW(success.snapshot) : null;
 
+  // The result takes the button's place, which is sure to be on screen.
   return (
     <>
-      <AppButton
-        mode="tonal"
-        icon="wifi"
-        label={t(isRunning ? 'inverter.test.running' : 'inverter.test.run')}
-        isLoading={isRunning}
-        onPress={runTest}
-      />
-      {result && 'problem' in result && (
-        <>
-          <ProblemNotice problem={result.problem} />
-          <AppButton
-            mode="text"
-            label={t('inverter.manual.action')}
-            onPress={() => setValue('source', 'manual', { shouldDirty: true })}
-          />
-        </>
-      )}
+      {problem && <ProblemNotice problem={problem} />}
       {success && (
         <NoticeCard
           tone="success"
@@ -52,6 +38,20 @@ export const ConnectionTest: FC = () => {
               ? t('inverter.test.noPower')
               : t('inverter.test.power', { power: formatPower(powerW) })
           }
+        />
+      )}
+      <AppButton
+        mode="tonal"
+        icon="wifi"
+        label={t(isRunning ? 'inverter.test.running' : 'inverter.test.run')}
+        isLoading={isRunning}
+        onPress={runTest}
+      />
+      {problem && (
+        <AppButton
+          mode="text"
+          label={t('inverter.manual.action')}
+          onPress={() => setValue('source', 'manual', { shouldDirty: true })}
         />
       )}
       {success && inputCount === 0 && (

@@ -3,9 +3,9 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ChipSelect } from '@/components/forms/ChipSelect';
 import { FieldMessage } from '@/components/forms/FieldMessage';
 import { NumberField } from '@/components/forms/NumberField';
+import { RadioList } from '@/components/forms/RadioList';
 import { TextField } from '@/components/forms/TextField';
 import { TitledCard } from '@/components/styled/TitledCard';
 import type { SourceFormValues } from '@/components/wizard/sourceForm';
@@ -33,7 +33,7 @@ export const InputEditor: FC<InputEditorProps> = ({ index, label }) => {
         subtitle={usage.value === '' ? t('inverter.inputs.silent') : undefined}
       >
         <View>
-          <ChipSelect
+          <RadioList
             label={label}
             options={[
               { value: 'string', label: t('inverter.inputs.used') },

@@ -7,7 +7,7 @@ import { getFormatter } from '@/utils/getFormatter';
 import type { InputFormValues, SourceFormValues } from './sourceForm';
 
 /** The MPP voltage of a common module in operation. */
-const TYPICAL_MODULE_VOLTAGE_V = 32;
+const TYPICAL_MODULE_VOLTAGE_V = 33;
 
 const createInputValues = (
   inputId: string,
@@ -47,8 +47,23 @@ export const toInverterFormValues = (
   };
 };
 
-const estimateModuleCount = (voltageV: number): number =>
-  Math.max(1, Math.round(voltageV / TYPICAL_MODULE_VOLTAGE_V));
+/**
+ * All inputs get the module voltage of the shortest string. Rounded one by one,
+ * the counts could disagree by a module, which looks like a bypassed one.
+ */
+const estimateModuleCount = (
+  voltageV: number,
+  inputs: readonly KnownInput[],
+): number => {
+  const lowestVoltageV = Math.min(
+    ...inputs.map(input => input.voltageV || voltageV),
+  );
+  const lowestCount = Math.max(
+    1,
+    Math.round(lowestVoltageV / TYPICAL_MODULE_VOLTAGE_V),
+  );
+  return Math.round((lowestCount * voltageV) / lowestVoltageV);
+};
 
 /**
  * Appends the inputs that `rows` lack. Those that have produced are proposed as
@@ -67,7 +82,8 @@ export const appendProposedInputs = (
         rows.length + index,
         hasProduced ? 'string' : '',
       ),
-      moduleCount:
-        voltageV === null ? '' : String(estimateModuleCount(voltageV)),
+      moduleCount: voltageV
+        ? String(estimateModuleCount(voltageV, inputs))
+        : '',
     })),
 ];

@@ -110,8 +110,9 @@ export const readInverter =
     // On another network the address may belong to somebody else's device.
     const wouldExposePassword =
       isAway && system.inverter.hasPassword && !isOwnerRequest;
+    const isOffline = wifi === null && !getState().status.isOnline;
     const outcome: Outcome =
-      wouldExposePassword || !getState().status.isOnline
+      wouldExposePassword || isOffline
         ? { status: 'away' }
         : await dispatch(requestSnapshot(system, isAway));
     if (isStillConfigured(getState(), system)) {
