@@ -27,3 +27,19 @@ test('a cancelled picker gives no files', async () => {
 
   expect(await deviceFiles.pickFiles({ allowsMultiple: true })).toEqual([]);
 });
+
+test("reading a picked file deletes the picker's copy", async () => {
+  const copy = new File(Paths.cache, 'yields.csv');
+  copy.write('a;b');
+  jest
+    .mocked(getDocumentAsync)
+    .mockResolvedValue({
+      canceled: false,
+      assets: [{ name: 'yields.csv', uri: copy.uri, lastModified: 0 }],
+    });
+
+  const [picked] = await deviceFiles.pickFiles({ allowsMultiple: false });
+
+  expect(await picked!.readBytes()).toHaveLength(3);
+  expect(copy.exists).toBe(false);
+});

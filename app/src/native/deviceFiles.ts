@@ -27,7 +27,8 @@ export const deviceFiles: FileExchange = {
       return {
         fileName: name,
         sizeBytes: file.size,
-        readBytes: () => file.bytes(),
+        // The picker's copy is not encrypted, so it must not stay in the cache.
+        readBytes: () => file.bytes().finally(() => file.delete()),
       };
     });
   },

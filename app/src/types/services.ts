@@ -32,6 +32,7 @@ export interface SharedFile {
 export interface PickedFile {
   fileName: string;
   sizeBytes: number;
+  /** May be called once. */
   readBytes: () => Promise<Uint8Array<ArrayBuffer>>;
 }
 
