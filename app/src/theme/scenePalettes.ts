@@ -11,9 +11,9 @@ export const LIGHT_SCENE_PALETTE = {
   ground: '#B4C88A',
   groundEdge: '#C9A97F',
   compass: '#FFF8F0',
-  wall: '#FFF4E2',
+  wall: '#F7E9D6',
   roof: '#C9694A',
-  neighborWall: '#EFE6D8',
+  neighborWall: '#E0D8CC',
   neighborRoof: '#C4B6A4',
   module: '#1D3F6B',
   moduleFrame: '#C5D3E0',
@@ -21,8 +21,8 @@ export const LIGHT_SCENE_PALETTE = {
   sunPath: '#E58500',
   sunlight: '#FFF6E6',
   lowSunlight: '#FFB070',
-  skylight: '#E4ECFF',
-  reflectedLight: '#E8D5BA',
+  skylight: '#E2E8F8',
+  reflectedLight: '#FFF6EA',
 };
 
 export type ScenePalette = typeof LIGHT_SCENE_PALETTE;

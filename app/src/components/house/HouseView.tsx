@@ -20,7 +20,7 @@ import { CARD_RADIUS, SPACING } from '@/theme/dimensions';
 import { CompassLabels } from './CompassLabels';
 import { HouseCanvas } from './HouseCanvas';
 import type { SceneContent } from './scene/HouseRenderer';
-import { createCamera, moveOrbit } from './scene/orbit';
+import { createCamera, createInitialOrbit, moveOrbit } from './scene/orbit';
 import { getSolstices } from './sunDay';
 
 export interface HouseViewProps {
@@ -30,9 +30,6 @@ export interface HouseViewProps {
   timestampMs: number;
 }
 
-/** Shows the first face and a gable, with the sun's path from the side. */
-const INITIAL_AZIMUTH_OFFSET_DEG = 55;
-const INITIAL_ELEVATION_DEG = 24;
 const DEGREES_PER_POINT = 0.45;
 const ROTATION_STEP_DEG = 30;
 const ZOOM_STEP = 1.4;
@@ -49,11 +46,10 @@ export const HouseView: FC<HouseViewProps> = ({
   const palette = useScenePalette();
   const [summerSolstice, winterSolstice] = getSolstices(useToday());
   const [size, handleLayout] = useLayoutSize();
-  const [orbit, changeOrbit] = useReducer(moveOrbit, {
-    azimuthDeg: (system.faces[0]?.azimuthDeg ?? 0) + INITIAL_AZIMUTH_OFFSET_DEG,
-    elevationDeg: INITIAL_ELEVATION_DEG,
-    zoom: 1,
-  });
+  const [orbit, changeOrbit] = useReducer(
+    moveOrbit,
+    createInitialOrbit(system, timestampMs),
+  );
   const aspectRatio = size ? size.width / size.height : 1;
   const camera = useMemo(
     () => createCamera(orbit, aspectRatio),

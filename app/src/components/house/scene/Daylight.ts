@@ -19,8 +19,8 @@ import { toVector3 } from './orbit';
 
 const SUN_RADIUS = 0.055;
 const GLOW_RADIUS = 0.2;
-const SUNLIGHT_INTENSITY = 2.5;
-const DAY_SKYLIGHT_INTENSITY = 1.75;
+const SUNLIGHT_INTENSITY = 2.3;
+const DAY_SKYLIGHT_INTENSITY = 1.65;
 const NIGHT_SKYLIGHT_INTENSITY = 0.6;
 const SHADOW_MAP_SIZE = 1024;
 const LIGHT_DISTANCE = 3;

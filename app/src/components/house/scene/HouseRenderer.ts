@@ -1,6 +1,12 @@
 import type { ExpoWebGLRenderingContext } from 'expo-gl';
 import type { BufferGeometry, Camera, Material } from 'three';
-import { Mesh, MeshBasicMaterial, Scene, WebGLRenderer } from 'three';
+import {
+  DoubleSide,
+  Mesh,
+  MeshBasicMaterial,
+  Scene,
+  WebGLRenderer,
+} from 'three';
 
 import type { IsoDate } from '@sonnensoll/core/calendar';
 import type { Coordinates } from '@sonnensoll/core/location';
@@ -12,7 +18,7 @@ import type { ScenePalette } from '@/theme/scenePalettes';
 import { createBuildings } from './buildings';
 import { Daylight } from './Daylight';
 import { createGround } from './ground';
-import { createArcGeometry } from './sunArc';
+import { createArcBandGeometry, createArcGeometry } from './sunArc';
 
 export interface SceneContent {
   model: HouseModel;
@@ -43,13 +49,15 @@ const createCanvasAdapter = (
 
 /**
  * Draws single frames on request. It uses no image textures and no multisampled
- * render targets, because expo-gl lacks DOM images and that call.
+ * render targets, because expo-gl has neither DOM images nor
+ * `renderbufferStorageMultisample`.
  */
 export class HouseRenderer {
   private readonly renderer: WebGLRenderer;
   private readonly scene = new Scene();
   private readonly daylight: Daylight;
   private readonly arc: Mesh;
+  private readonly arcBand: Mesh;
   private readonly location: Coordinates;
   private arcDate?: IsoDate;
 
@@ -69,9 +77,20 @@ export class HouseRenderer {
       undefined,
       new MeshBasicMaterial({ color: palette.sunPath }),
     );
+    this.arcBand = new Mesh(
+      undefined,
+      new MeshBasicMaterial({
+        color: palette.sun,
+        side: DoubleSide,
+        transparent: true,
+        opacity: 0.16,
+        depthWrite: false,
+      }),
+    );
     this.scene.add(
       this.daylight,
       this.arc,
+      this.arcBand,
       createGround(palette),
       createBuildings(model, palette),
       ...referenceArcs.map(
@@ -88,6 +107,8 @@ export class HouseRenderer {
     if (date !== this.arcDate) {
       this.arc.geometry.dispose();
       this.arc.geometry = createArcGeometry(date, this.location, ARC_RADIUS);
+      this.arcBand.geometry.dispose();
+      this.arcBand.geometry = createArcBandGeometry(date, this.location);
       this.arcDate = date;
     }
     this.daylight.setSunDirection(

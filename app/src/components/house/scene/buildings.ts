@@ -24,6 +24,7 @@ import { toUnitVector } from './orbit';
 
 const MIN_GROUND_RADIUS_M = 11;
 const GROUND_RADIUS_PER_HOUSE_RADIUS = 1.5;
+const MAX_NEIGHBOR_DISTANCE_RATIO = 0.7;
 const QUAD_INDICES = [0, 1, 2, 0, 2, 3];
 const FRAME_SCALE = 0.985;
 const GLASS_SCALE = 0.94;
@@ -103,10 +104,11 @@ export const createBuildings = (
   const neighbors = model.neighborBuildings.filter(building => {
     const { center: neighborCenter, radiusM } = computeBounds([building]);
     return (
-      center.distanceTo(new Vector2(...neighborCenter)) - radiusM / 4 <
-      groundRadiusM
+      center.distanceTo(new Vector2(...neighborCenter)) - radiusM <
+      MAX_NEIGHBOR_DISTANCE_RATIO * groundRadiusM
     );
   });
+  // Keeps a neighbour that reaches past the rim on the ground, as a closed solid.
   const clampToGround = ({ x, y, z }: Vector3): Vector3 => {
     const position = new Vector2(x, y)
       .sub(center)

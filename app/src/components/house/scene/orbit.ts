@@ -1,7 +1,8 @@
 import { MathUtils, PerspectiveCamera, Vector3 } from 'three';
 
 import type { Direction } from '@sonnensoll/core/solar';
-import { computeFaceNormal } from '@sonnensoll/core/solar';
+import { computeFaceNormal, computeSunPosition } from '@sonnensoll/core/solar';
+import type { PvSystem } from '@sonnensoll/core/system';
 
 // Scene coordinates: x is east, y is north, z is up, and the ground has radius 1.
 
@@ -14,11 +15,31 @@ export interface Orbit {
 
 const FIELD_OF_VIEW_DEG = 23;
 const CAMERA_DISTANCE = 5;
-const TARGET_HEIGHT = 0.27;
+const TARGET_HEIGHT = 0.2;
 const MIN_ELEVATION_DEG = 4;
 const MAX_ELEVATION_DEG = 85;
 const MIN_ZOOM = 1;
-const MAX_ZOOM = 3.5;
+const MAX_ZOOM = 2.75;
+
+/** From the south-east or south-west, the sun's paths would be seen edge-on. */
+const EAST_VIEW: Orbit = { azimuthDeg: 112, elevationDeg: 28, zoom: 1 };
+const WEST_VIEW: Orbit = { ...EAST_VIEW, azimuthDeg: 248 };
+
+/** Shows the modules. If both views do, it has the sun behind the house, not in front. */
+export const createInitialOrbit = (
+  system: PvSystem,
+  timestampMs: number,
+): Orbit => {
+  if (system.faces.every(({ azimuthDeg }) => azimuthDeg <= 150)) {
+    return EAST_VIEW;
+  }
+  if (system.faces.every(({ azimuthDeg }) => azimuthDeg >= 210)) {
+    return WEST_VIEW;
+  }
+  return computeSunPosition(timestampMs, system).azimuthDeg < 180
+    ? WEST_VIEW
+    : EAST_VIEW;
+};
 
 export const toVector3 = ({ east, north, up }: Direction): Vector3 =>
   new Vector3(east, north, up);
@@ -50,7 +71,7 @@ export const createCamera = (
     CAMERA_DISTANCE / 2,
     CAMERA_DISTANCE * 2,
   );
-  const target = new Vector3(0, 0, TARGET_HEIGHT / Math.sqrt(zoom));
+  const target = new Vector3(0, 0, TARGET_HEIGHT);
   camera.up.set(0, 0, 1);
   camera.position
     .copy(target)
