@@ -156,3 +156,30 @@ test('the data sources credit the imported files', async ({ page }) => {
     getVisibleText(page, /Bayerische Vermessungsverwaltung/),
   ).toHaveCount(2);
 });
+
+test.describe('with a device position', () => {
+  test.use({
+    permissions: ['geolocation'],
+    geolocation: { latitude: 49.790144, longitude: 9.95 },
+  });
+
+  test('the roof step does not pass while the buildings are loading', async ({
+    page,
+  }) => {
+    await page.route(/\/v1\/area/, () => undefined);
+    await pressButton(page, 'Add system');
+    await pressButton(page, 'Use my position');
+    await getVisibleText(page, 'Your current position is used.').waitFor();
+    await pressButton(page, 'Next');
+    await fillField(page, 'Power (kWp)', '10');
+    await pressButton(page, 'Next');
+    await getVisibleText(page, 'Looking for your roof').waitFor();
+
+    await pressButton(page, 'Next');
+    await pressButton(page, 'Describe the roof myself');
+
+    await expect(
+      page.getByRole('combobox', { name: 'Direction' }),
+    ).toBeVisible();
+  });
+});

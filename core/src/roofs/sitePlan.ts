@@ -84,7 +84,7 @@ export const computePolygonDistanceM = (
 
 /** Returns the roof at `point`, or the nearest within `searchRadiusM`. */
 export const findRoofAt = (
-  { buildings }: SitePlan,
+  { buildings }: Pick<SitePlan, 'buildings'>,
   point: PlanPoint,
   searchRadiusM: number,
 ): { building: Building; faceId: string | null } | undefined =>

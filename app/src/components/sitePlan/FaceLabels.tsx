@@ -1,7 +1,7 @@
 import type { FC } from 'react';
 import { G, Path, Rect, Text } from 'react-native-svg';
 
-import type { DetectedFace } from '@sonnensoll/core/roofs';
+import type { Building, DetectedFace } from '@sonnensoll/core/roofs';
 
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -11,7 +11,7 @@ import type { PlanViewport } from './planLayout';
 import { LABEL_HEIGHT, LABEL_WIDTH, placeLabels } from './planLayout';
 
 export interface FaceLabelsProps {
-  faces: DetectedFace[];
+  building: Building;
   selectedFaceIds: string[];
   viewport: PlanViewport;
 }
@@ -21,7 +21,7 @@ const ANGLE_PATH = 'M-11 3h-9l7-7';
 
 /** Shows each face's azimuth, tilt and area. Selected faces have priority. */
 export const FaceLabels: FC<FaceLabelsProps> = ({
-  faces,
+  building,
   selectedFaceIds,
   viewport,
 }) => {
@@ -29,9 +29,9 @@ export const FaceLabels: FC<FaceLabelsProps> = ({
   const { formatNumber, formatQuantity } = useFormatter();
   const isSelected = ({ id }: DetectedFace): boolean =>
     selectedFaceIds.includes(id);
-  const labels = placeLabels(viewport, [
-    ...faces.filter(isSelected),
-    ...faces.filter(face => !isSelected(face)),
+  const labels = placeLabels(viewport, building, [
+    ...building.faces.filter(isSelected),
+    ...building.faces.filter(face => !isSelected(face)),
   ]);
   const textProps = {
     fontSize: 11.5,

@@ -109,7 +109,7 @@ export const SitePlanView: FC<SitePlanViewProps> = ({
               />
               {activeBuilding && !isZoomedOut && (
                 <FaceLabels
-                  faces={activeBuilding.faces}
+                  building={activeBuilding}
                   selectedFaceIds={selectedFaceIds}
                   viewport={viewport}
                 />

@@ -5,7 +5,7 @@ import type {
   Ring,
   SitePlan,
 } from '@sonnensoll/core/roofs';
-import { computeBounds } from '@sonnensoll/core/roofs';
+import { computeBounds, findRoofAt } from '@sonnensoll/core/roofs';
 
 import type { AerialImage } from '@/types/aerialImage';
 
@@ -27,6 +27,14 @@ export interface FaceLabel {
 
 export const LABEL_WIDTH = 50;
 export const LABEL_HEIGHT = 46;
+
+const LABEL_OFFSETS = [
+  [0, 0],
+  [0, LABEL_WIDTH],
+  [0, -LABEL_WIDTH],
+  [LABEL_WIDTH, 0],
+  [-LABEL_WIDTH, 0],
+] as const;
 
 const MIN_VISIBLE_HEIGHT_M = 18;
 const OVERVIEW_HEIGHT_M = 70;
@@ -68,21 +76,32 @@ export const fromScreenPoint = (
   y: number,
 ): PlanPoint => [(x - originX) / pointsPerM, (originY - y) / pointsPerM];
 
-/** Places a label on each of `faces`, except where it would cover an earlier one. */
+/** Places each label near its face's centre, or omits it if it would cover an earlier one. */
 export const placeLabels = (
   viewport: PlanViewport,
+  building: Building,
   faces: DetectedFace[],
 ): FaceLabel[] => {
   const labels: FaceLabel[] = [];
+  const isFree = ({ x, y }: FaceLabel): boolean =>
+    labels.every(
+      label =>
+        Math.abs(label.x - x) >= LABEL_WIDTH ||
+        Math.abs(label.y - y) >= LABEL_HEIGHT,
+    );
+  const isOnFace = ({ face, x, y }: FaceLabel): boolean =>
+    findRoofAt({ buildings: [building] }, fromScreenPoint(viewport, x, y), 0)
+      ?.faceId === face.id;
+
   for (const face of faces) {
     const [x, y] = toScreenPoint(viewport, face.center);
-    const overlaps = labels.some(
-      label =>
-        Math.abs(label.x - x) < LABEL_WIDTH &&
-        Math.abs(label.y - y) < LABEL_HEIGHT,
-    );
-    if (!overlaps) {
-      labels.push({ face, x, y });
+    const label = LABEL_OFFSETS.map(([offsetX, offsetY]) => ({
+      face,
+      x: x + offsetX,
+      y: y + offsetY,
+    })).find(candidate => isFree(candidate) && isOnFace(candidate));
+    if (label) {
+      labels.push(label);
     }
   }
   return labels;

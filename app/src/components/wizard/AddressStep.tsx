@@ -8,6 +8,7 @@ import { NoticeCard } from '@/components/styled/NoticeCard';
 
 import { AddressSearch } from './AddressSearch';
 import { DevicePositionButton } from './DevicePositionButton';
+import { toDeviceLocation } from './setupFields';
 import type { SystemFormValues } from './systemForm';
 
 export const AddressStep: FC = () => {
@@ -39,13 +40,7 @@ export const AddressStep: FC = () => {
         />
       )}
       <DevicePositionButton
-        onPosition={position =>
-          location.onChange({
-            ...position,
-            origin: 'device',
-            precision: 'house',
-          })
-        }
+        onPosition={position => location.onChange(toDeviceLocation(position))}
       />
       <NoticeCard
         tone="info"

@@ -85,12 +85,19 @@ export const AddressSuggestions: FC<AddressSuggestionsProps> = ({
   if (suggestions.length === 0) {
     return <FieldMessage hint={t('wizard.address.noMatch')} />;
   }
+  // Once a street is selected, the best place is the only alternative worth a row.
+  const bestPlace = suggestions.find(({ street }) => !street);
+  const visibleSuggestions = selected?.street
+    ? suggestions.filter(
+        suggestion => suggestion.street !== null || suggestion === bestPlace,
+      )
+    : suggestions;
   const hasFailed = search.hasFailed || resolved?.hasFailed;
   return (
     <>
       <RadioList
         label={t('wizard.address.suggestions')}
-        options={suggestions.map(toOption)}
+        options={visibleSuggestions.map(toOption)}
         value={selected?.id}
         onChange={selectSuggestion}
       />

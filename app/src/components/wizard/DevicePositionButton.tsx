@@ -2,15 +2,15 @@ import type { FC } from 'react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Coordinates } from '@sonnensoll/core/location';
 import { isInGermany } from '@sonnensoll/core/location';
 
 import { FieldMessage } from '@/components/forms/FieldMessage';
 import { AppButton } from '@/components/styled/AppButton';
 import { useRuntime } from '@/hooks/useRuntime';
+import type { DevicePosition } from '@/types/services';
 
 export interface DevicePositionButtonProps {
-  onPosition: (position: Coordinates) => void;
+  onPosition: (position: DevicePosition) => void;
 }
 
 export const DevicePositionButton: FC<DevicePositionButtonProps> = ({

@@ -29,7 +29,7 @@ export const RoofsStep: FC = () => {
   const { faces } = selection;
   const hasHouse = location?.precision !== 'area';
 
-  if (isLoading && hasHouse) {
+  if (isLoading) {
     return (
       <>
         <LoadingState message={t('wizard.roofs.detecting')} />

@@ -1,7 +1,12 @@
 import { z } from 'zod';
 
 import type { SitePlan } from '@sonnensoll/core/roofs';
-import { locationPrecisionSchema } from '@sonnensoll/core/roofs';
+import {
+  locationPrecisionSchema,
+  SITE_PLAN_RADIUS_M,
+} from '@sonnensoll/core/roofs';
+
+import type { DevicePosition } from '@/types/services';
 
 import type { FaceFormValues } from './systemForm';
 
@@ -16,6 +21,28 @@ export const locationSchema = z.object({
 });
 
 export type FormLocation = z.infer<typeof locationSchema>;
+
+const MAX_HOUSE_ACCURACY_M = 20;
+
+const getDevicePrecision = (
+  accuracyM: number | null,
+): FormLocation['precision'] => {
+  if (accuracyM === null || accuracyM > SITE_PLAN_RADIUS_M) {
+    return 'area';
+  }
+  return accuracyM > MAX_HOUSE_ACCURACY_M ? 'nearby' : 'house';
+};
+
+export const toDeviceLocation = ({
+  lat,
+  lon,
+  accuracyM,
+}: DevicePosition): FormLocation => ({
+  lat,
+  lon,
+  origin: 'device',
+  precision: getDevicePrecision(accuracyM),
+});
 
 export interface PowerTexts {
   kwp: string;

@@ -33,7 +33,8 @@ export const useRoofDetection = (): RoofDetection => {
   const formatter = useFormatter();
   const { loadArea } = useGeodataCache();
   const { createUuid } = useRuntime().services;
-  const { getValues, setValue } = useFormContext<SystemFormValues>();
+  const { getValues, setValue, clearErrors } =
+    useFormContext<SystemFormValues>();
   const [isSkipped, setIsSkipped] = useState(false);
 
   const loadPlan = useCallback(async (): Promise<SitePlan | null> => {
@@ -52,6 +53,9 @@ export const useRoofDetection = (): RoofDetection => {
     reload,
   } = useAsyncValue(loadPlan);
 
+  const isWaiting =
+    isLoading && !isSkipped && getValues('location')?.precision !== 'area';
+
   // Also runs before the plan has loaded, to drop an earlier address's suggestion.
   useEffect(() => {
     if (plan) {
@@ -62,19 +66,30 @@ export const useRoofDetection = (): RoofDetection => {
       return;
     }
     const building = findOwnBuilding(values);
-    const defaultFaces = getCurrentSitePlan(values)
-      ? []
-      : [createFaceValues(createUuid())];
+    // Without faces the step does not pass, so no unseen default is saved.
+    const defaultFaces =
+      isWaiting || getCurrentSitePlan(values)
+        ? []
+        : [createFaceValues(createUuid())];
     const faces = building
       ? suggestBuildingFaces(building, values, formatter)
       : defaultFaces;
     setValue('suggestedFaces', faces);
     setValue('faces', faces);
-  }, [plan, getValues, setValue, createUuid, formatter]);
+    clearErrors('faces');
+  }, [
+    plan,
+    isWaiting,
+    getValues,
+    setValue,
+    clearErrors,
+    createUuid,
+    formatter,
+  ]);
 
   return {
     plan,
-    isLoading: isLoading && !isSkipped,
+    isLoading: isWaiting,
     hasFailed: error !== undefined,
     retry: reload,
     skip: () => setIsSkipped(true),
