@@ -13,10 +13,14 @@ const setPermission = (granted: boolean) =>
 test('a granted permission gives the coordinates', async () => {
   setPermission(true);
   jest.mocked(Location.getCurrentPositionAsync).mockResolvedValue({
-    coords: { latitude: 50.1, longitude: 8.7 },
+    coords: { latitude: 50.1, longitude: 8.7, accuracy: 6 },
   } as Location.LocationObject);
 
-  expect(await deviceLocation.getPosition()).toEqual({ lat: 50.1, lon: 8.7 });
+  expect(await deviceLocation.getPosition()).toEqual({
+    lat: 50.1,
+    lon: 8.7,
+    accuracyM: 6,
+  });
 });
 
 test('a refused permission gives "denied"', async () => {

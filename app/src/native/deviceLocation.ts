@@ -13,7 +13,11 @@ export const deviceLocation: LocationProvider = {
       const { coords } = await Location.getCurrentPositionAsync({
         accuracy: Location.Accuracy.High,
       });
-      return { lat: coords.latitude, lon: coords.longitude };
+      return {
+        lat: coords.latitude,
+        lon: coords.longitude,
+        accuracyM: coords.accuracy,
+      };
     } catch (error) {
       logger.warn('device position is unavailable', error);
       return 'unavailable';

@@ -19,8 +19,13 @@ export interface NetworkMonitor {
   subscribe: (listener: (isOnline: boolean) => void) => () => void;
 }
 
+export interface DevicePosition extends Coordinates {
+  /** Exceeds 1,000 if the owner allows only an approximate position. `null` if unknown. */
+  accuracyM: number | null;
+}
+
 export interface LocationProvider {
-  getPosition: () => Promise<Coordinates | 'denied' | 'unavailable'>;
+  getPosition: () => Promise<DevicePosition | 'denied' | 'unavailable'>;
 }
 
 export interface SharedFile {
