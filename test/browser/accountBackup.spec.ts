@@ -146,3 +146,20 @@ test('an owner without the code can discard the backup and start again', async (
     getVisibleText(newPhone, 'Everything is backed up'),
   ).toBeVisible();
 });
+
+test('a 401 signs out, and the Overview says that backup has stopped', async ({
+  page,
+  stack,
+}) => {
+  await loadDemoHome(page, 'Healthy house', 'none');
+  await signInFromSettings(page, stack);
+  await enableBackup(page);
+  await stack.backend.database.deleteFrom('sessions').execute();
+
+  await pressButton(page, 'Back up now');
+  await pressButton(page, 'Back');
+  await openTab(page, 'Overview');
+
+  await expect(getVisibleText(page, 'Backup has stopped')).toBeVisible();
+  await expect(getVisibleText(page, 'produced in this month')).toBeVisible();
+});
