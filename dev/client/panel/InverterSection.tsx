@@ -3,6 +3,8 @@ import { useState, useSyncExternalStore } from 'react';
 
 import { reloadAppAsync } from 'expo';
 
+import { MS_PER_MINUTE } from '@sonnensoll/core/calendar';
+
 import { ChipSelect } from '@/components/forms/ChipSelect';
 import { SwitchRow } from '@/components/forms/SwitchRow';
 import { AppButton } from '@/components/styled/AppButton';
@@ -51,7 +53,8 @@ export const InverterSection: FC<DevPanelProps> = ({ controls }) => {
     const now = new Date(clock.now()).toISOString();
     const faults = switchFault(simulator.faults, type, isActive, now);
     setChangedSimulators(await setSimulatorFaults(simulatorId, faults, now));
-    await controls.setSettings({});
+    // Without this step, the app would reuse a reading from before the fault.
+    await controls.setTime(clock.now() + MS_PER_MINUTE);
   };
 
   const loadAndRestart = async (): Promise<void> => {
