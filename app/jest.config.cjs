@@ -10,7 +10,7 @@ const createProject = platform => ({
   setupFilesAfterEnv: ['<rootDir>/../test/support/mockNativeModules.ts'],
   // These packages ship Flow, JSX or only ES modules.
   transformIgnorePatterns: [
-    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify|@noble|@scure|@exodus|color|immer|react-redux|standard-navigation))',
+    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify|@noble|@scure|@exodus|color|escape-goat|immer|react-redux|standard-navigation))',
   ],
 });
 

@@ -16,3 +16,6 @@ jest.mock(
 
 // Under Jest, MMKV keeps its data in memory, but still imports its native bridge.
 jest.mock('react-native-nitro-modules', () => ({}));
+
+// Hermes has no Buffer, and libraries that find one take the runtime for Node.
+Reflect.deleteProperty(globalThis, 'Buffer');
