@@ -1,5 +1,9 @@
 import { z } from 'zod';
 
+import { sumBy } from '../math';
+import type { PriceSchedule } from '../prices';
+import { getPriceEurPerKwh } from '../prices';
+
 export const ALERT_TYPES = [
   'underperform',
   'stringFail',
@@ -49,3 +53,13 @@ export type Alert = z.infer<typeof alertSchema>;
 
 export const listCountedDays = (alert: Alert): AlertDay[] =>
   alert.days.filter(day => day.state === 'faulty');
+
+/** Values each day's missing energy at that day's price. */
+export const computeMissingEur = (
+  alert: Alert,
+  prices: PriceSchedule,
+): number =>
+  sumBy(
+    alert.days,
+    day => day.missingKwh * getPriceEurPerKwh(prices, day.date),
+  );

@@ -1,8 +1,11 @@
 export * from './alert';
 export * from './evaluateAlerts';
+export * from './features';
 export * from './inputs';
 export * from './notifications';
 export type { BatteryExport } from './rules/batteryToGrid';
 export { findBatteryExports, isBatteryExporting } from './rules/batteryToGrid';
 export * from './slowDecline';
+export * from './stringCauses';
 export * from './stringStatus';
+export { toYieldDay } from './yieldDay';

@@ -42,11 +42,13 @@ const findDueStage = (
     const isDue = countDaysBetween(notifiedDate, today) >= REMINDER_DELAY_DAYS;
     return isDue ? 'reminder' : undefined;
   }
-  // Notifications that were switched off for months must not deliver old news.
-  const isRecent =
-    countDaysBetween(alert.endDate, today) < SAMPLE_WINDOW_DAY_COUNT;
-  return alert.status === 'closed' && isRecent ? 'closed' : undefined;
+  return alert.status === 'closed' ? 'closed' : undefined;
 };
+
+/** Notifications that were switched off for months must not deliver stale alerts. */
+const hasRecentData = (alert: Alert, today: IsoDate): boolean =>
+  countDaysBetween(alert.days.at(-1)?.date ?? alert.endDate, today) <
+  SAMPLE_WINDOW_DAY_COUNT;
 
 /**
  * Returns the notifications that are due, at most one per alert. Store `alerts`
@@ -58,6 +60,7 @@ export const planNotifications = (
   today: IsoDate,
 ): PlannedNotification[] =>
   alerts
+    .filter(alert => hasRecentData(alert, today))
     .flatMap(alert => {
       const stage = findDueStage(alert, log, today);
       return stage

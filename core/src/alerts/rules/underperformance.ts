@@ -5,7 +5,7 @@ import { appendEvidence, classifyRatio } from '../finding';
 import type { YieldDay } from '../yieldDay';
 import { isProductiveDay, isTotalOutageDay } from '../yieldDay';
 
-const FAULT_RATIO = 0.7;
+export const FAULT_RATIO = 0.7;
 const RECOVERY_RATIO = 0.9;
 const LOW_SPAN_DAYS = 5;
 const LOW_SUNNY_DAY_COUNT = 3;
