@@ -9,6 +9,7 @@ import { combineReducers, configureStore } from '@reduxjs/toolkit';
 import { entitlementSchema } from '@sonnensoll/core/subscription';
 
 import { accountSlice, accountStateSchema } from '@/slices/account';
+import { alertCheckSchema, alertCheckSlice } from '@/slices/alertCheck';
 import { backupSlice, backupStateSchema } from '@/slices/backup';
 import { entitlementSlice } from '@/slices/entitlement';
 import {
@@ -38,6 +39,7 @@ export interface TaskContext {
 const createRootReducer = (storage: SliceStorage) =>
   combineReducers({
     account: storage.persist(accountSlice, accountStateSchema),
+    alertCheck: storage.persist(alertCheckSlice, alertCheckSchema),
     backup: storage.persist(backupSlice, backupStateSchema),
     entitlement: storage.persist(entitlementSlice, entitlementSchema),
     expectationCache: storage.persist(

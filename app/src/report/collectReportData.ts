@@ -8,6 +8,7 @@ import type {
 import { computeAnnualBalance } from '@sonnensoll/core/history';
 import type { PvSystem } from '@sonnensoll/core/system';
 
+import { listAlerts } from '@/selectors/alerts';
 import { loadAllTimeFigures } from '@/selectors/allTimeFigures';
 import { getYearFigures } from '@/selectors/historyYears';
 import type { MonthResult } from '@/selectors/portfolio';
@@ -60,6 +61,6 @@ export const collectReportData = async (
     balance: computeAnnualBalance(months),
     co2KgPerKwh,
     ageing,
-    alerts: [],
+    alerts: systems.flatMap(({ id }) => listAlerts(series.getSnapshot(), id)),
   };
 };

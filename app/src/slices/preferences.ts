@@ -4,11 +4,14 @@ import { z } from 'zod';
 
 import { tariffsSchema } from '@sonnensoll/core/prices';
 
+import { NOTIFICATION_KINDS } from '@/types/notifications';
+
 export const preferencesSchema = z.object({
   tariffs: tariffsSchema,
   co2KgPerKwh: z.number().nonnegative(),
   language: z.enum(['system', 'de', 'en']),
   colorScheme: z.enum(['system', 'light', 'dark']),
+  notifications: z.record(z.enum(NOTIFICATION_KINDS), z.boolean()),
 });
 
 export type Preferences = z.infer<typeof preferencesSchema>;
@@ -21,6 +24,15 @@ export const DEFAULT_PREFERENCES: Preferences = {
   co2KgPerKwh: 0.38,
   language: 'system',
   colorScheme: 'system',
+  notifications: {
+    underperform: true,
+    stringFail: true,
+    stringLow: true,
+    bypass: true,
+    batteryToGrid: true,
+    noContact: true,
+    meterReminder: false,
+  },
 };
 
 export const preferencesSlice = createSlice({

@@ -27,6 +27,12 @@ export type StackParams = {
   YieldImport: { systemId: string };
   TypedMonths: { systemId: string };
   MonthDetails: { month: IsoMonth };
+  Alert: { systemId: string; alertId: string };
+  /** Without parameters, it lists the systems chosen in the switcher. */
+  Alerts: { systemId: string } | undefined;
+  ExcusedDays: { systemId: string };
+  Strings: { systemId: string };
+  NotificationSettings: undefined;
   Paywall: { feature?: Feature };
   SignIn: { reason: 'general' | 'purchase' | 'backup' | 'restore' };
   Account: undefined;
