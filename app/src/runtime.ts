@@ -61,6 +61,11 @@ const createRuntime = async (services: AppServices): Promise<AppRuntime> => {
   const persistor = await rehydrateStore(store);
 
   store.dispatch(statusChanged({ nowMs: services.clock.now() }));
+  try {
+    services.files.deleteSharedFiles?.();
+  } catch (error) {
+    logger.warn('could not delete previously shared files', error);
+  }
   bindLanguage(store, services.getLanguageCodes());
   await initializeAccount(store, context.series);
   return { ...context, store };

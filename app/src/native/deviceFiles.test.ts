@@ -15,9 +15,21 @@ test('a shared file is written to the cache under a name without path separators
     content: 'a;b',
   });
 
-  const file = new File(Paths.cache, 'Haus-Hof.csv');
+  const file = new File(Paths.cache, 'shared', 'Haus-Hof.csv');
   expect(shareAsync).toHaveBeenCalledWith(file.uri, { mimeType: 'text/csv' });
   expect(await file.text()).toBe('a;b');
+});
+
+test('deleteSharedFiles removes what was shared', async () => {
+  await deviceFiles.shareFile({
+    fileName: 'code.txt',
+    mimeType: 'text/plain',
+    content: 'secret',
+  });
+
+  deviceFiles.deleteSharedFiles!();
+
+  expect(new File(Paths.cache, 'shared', 'code.txt').exists).toBe(false);
 });
 
 test('a cancelled picker gives no files', async () => {
@@ -31,12 +43,10 @@ test('a cancelled picker gives no files', async () => {
 test("reading a picked file deletes the picker's copy", async () => {
   const copy = new File(Paths.cache, 'yields.csv');
   copy.write('a;b');
-  jest
-    .mocked(getDocumentAsync)
-    .mockResolvedValue({
-      canceled: false,
-      assets: [{ name: 'yields.csv', uri: copy.uri, lastModified: 0 }],
-    });
+  jest.mocked(getDocumentAsync).mockResolvedValue({
+    canceled: false,
+    assets: [{ name: 'yields.csv', uri: copy.uri, lastModified: 0 }],
+  });
 
   const [picked] = await deviceFiles.pickFiles({ allowsMultiple: false });
 

@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import type { FileExchange } from '@/types/services';
@@ -7,15 +7,24 @@ import type { FileExchange } from '@/types/services';
 // File names include text that the owner typed, such as a system's name.
 const UNSAFE_FILE_NAME_CHARACTERS = /[^\wäöüÄÖÜß.-]+/g;
 
+const SHARE_DIRECTORY_NAME = 'shared';
+
 export const deviceFiles: FileExchange = {
   shareFile: async ({ fileName, mimeType, content }) => {
     const file = new File(
       Paths.cache,
+      SHARE_DIRECTORY_NAME,
       fileName.replace(UNSAFE_FILE_NAME_CHARACTERS, '-'),
     );
-    file.create({ overwrite: true });
+    file.create({ overwrite: true, intermediates: true });
     file.write(content);
     await shareAsync(file.uri, { mimeType });
+  },
+  deleteSharedFiles: () => {
+    const directory = new Directory(Paths.cache, SHARE_DIRECTORY_NAME);
+    if (directory.exists) {
+      directory.delete();
+    }
   },
   pickFiles: async ({ allowsMultiple }) => {
     const { assets } = await getDocumentAsync({

@@ -43,6 +43,8 @@ export interface PickedFile {
 
 export interface FileExchange {
   shareFile: (file: SharedFile) => Promise<void>;
+  /** Called at the next launch, as a receiving app may read after the sheet closes. */
+  deleteSharedFiles?: () => void;
   /** Resolves to no files if the user cancels. */
   pickFiles: (options: { allowsMultiple: boolean }) => Promise<PickedFile[]>;
 }
