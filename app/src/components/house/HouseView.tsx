@@ -48,7 +48,7 @@ export const HouseView: FC<HouseViewProps> = ({
   const [size, handleLayout] = useLayoutSize();
   const [orbit, changeOrbit] = useReducer(
     moveOrbit,
-    createInitialOrbit(system, timestampMs),
+    createInitialOrbit(system.faces),
   );
   const aspectRatio = size ? size.width / size.height : 1;
   const camera = useMemo(

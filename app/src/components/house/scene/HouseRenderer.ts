@@ -1,12 +1,6 @@
 import type { ExpoWebGLRenderingContext } from 'expo-gl';
 import type { BufferGeometry, Camera, Material } from 'three';
-import {
-  DoubleSide,
-  Mesh,
-  MeshBasicMaterial,
-  Scene,
-  WebGLRenderer,
-} from 'three';
+import { Mesh, MeshBasicMaterial, Scene, WebGLRenderer } from 'three';
 
 import type { IsoDate } from '@sonnensoll/core/calendar';
 import type { Coordinates } from '@sonnensoll/core/location';
@@ -18,7 +12,7 @@ import type { ScenePalette } from '@/theme/scenePalettes';
 import { createBuildings } from './buildings';
 import { Daylight } from './Daylight';
 import { createGround } from './ground';
-import { createArcBandGeometry, createArcGeometry } from './sunArc';
+import { createArcGeometry } from './sunArc';
 
 export interface SceneContent {
   model: HouseModel;
@@ -57,7 +51,6 @@ export class HouseRenderer {
   private readonly scene = new Scene();
   private readonly daylight: Daylight;
   private readonly arc: Mesh;
-  private readonly arcBand: Mesh;
   private readonly location: Coordinates;
   private arcDate?: IsoDate;
 
@@ -77,20 +70,9 @@ export class HouseRenderer {
       undefined,
       new MeshBasicMaterial({ color: palette.sunPath }),
     );
-    this.arcBand = new Mesh(
-      undefined,
-      new MeshBasicMaterial({
-        color: palette.sun,
-        side: DoubleSide,
-        transparent: true,
-        opacity: 0.16,
-        depthWrite: false,
-      }),
-    );
     this.scene.add(
       this.daylight,
       this.arc,
-      this.arcBand,
       createGround(palette),
       createBuildings(model, palette),
       ...referenceArcs.map(
@@ -107,8 +89,6 @@ export class HouseRenderer {
     if (date !== this.arcDate) {
       this.arc.geometry.dispose();
       this.arc.geometry = createArcGeometry(date, this.location, ARC_RADIUS);
-      this.arcBand.geometry.dispose();
-      this.arcBand.geometry = createArcBandGeometry(date, this.location);
       this.arcDate = date;
     }
     this.daylight.setSunDirection(

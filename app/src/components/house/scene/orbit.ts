@@ -1,8 +1,8 @@
 import { MathUtils, PerspectiveCamera, Vector3 } from 'three';
 
 import type { Direction } from '@sonnensoll/core/solar';
-import { computeFaceNormal, computeSunPosition } from '@sonnensoll/core/solar';
-import type { PvSystem } from '@sonnensoll/core/system';
+import { computeFaceNormal } from '@sonnensoll/core/solar';
+import type { FaceOrientation } from '@sonnensoll/core/system';
 
 // Scene coordinates: x is east, y is north, z is up, and the ground has radius 1.
 
@@ -15,31 +15,24 @@ export interface Orbit {
 
 const FIELD_OF_VIEW_DEG = 23;
 const CAMERA_DISTANCE = 5;
-const TARGET_HEIGHT = 0.2;
+const TARGET_HEIGHT = 0.28;
 const MIN_ELEVATION_DEG = 4;
 const MAX_ELEVATION_DEG = 85;
 const MIN_ZOOM = 1;
 const MAX_ZOOM = 2.75;
 
-/** From the south-east or south-west, the sun's paths would be seen edge-on. */
-const EAST_VIEW: Orbit = { azimuthDeg: 112, elevationDeg: 28, zoom: 1 };
-const WEST_VIEW: Orbit = { ...EAST_VIEW, azimuthDeg: 248 };
+/** From low in the south, the sun's paths arch over the house. */
+const INITIAL_ELEVATION_DEG = 14;
+const SOUTH_EAST_VIEW_DEG = 153;
+const SOUTH_WEST_VIEW_DEG = 207;
 
-/** Shows the modules. If both views do, it has the sun behind the house, not in front. */
-export const createInitialOrbit = (
-  system: PvSystem,
-  timestampMs: number,
-): Orbit => {
-  if (system.faces.every(({ azimuthDeg }) => azimuthDeg <= 150)) {
-    return EAST_VIEW;
-  }
-  if (system.faces.every(({ azimuthDeg }) => azimuthDeg >= 210)) {
-    return WEST_VIEW;
-  }
-  return computeSunPosition(timestampMs, system).azimuthDeg < 180
-    ? WEST_VIEW
-    : EAST_VIEW;
-};
+export const createInitialOrbit = (faces: FaceOrientation[]): Orbit => ({
+  azimuthDeg: faces.every(({ azimuthDeg }) => azimuthDeg < SOUTH_EAST_VIEW_DEG)
+    ? SOUTH_EAST_VIEW_DEG
+    : SOUTH_WEST_VIEW_DEG,
+  elevationDeg: INITIAL_ELEVATION_DEG,
+  zoom: 1,
+});
 
 export const toVector3 = ({ east, north, up }: Direction): Vector3 =>
   new Vector3(east, north, up);

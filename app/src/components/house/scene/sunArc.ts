@@ -1,5 +1,4 @@
-import type { BufferGeometry } from 'three';
-import { CatmullRomCurve3, PlaneGeometry, TubeGeometry } from 'three';
+import { CatmullRomCurve3, TubeGeometry } from 'three';
 
 import type { IsoDate } from '@sonnensoll/core/calendar';
 import type { Coordinates } from '@sonnensoll/core/location';
@@ -23,16 +22,3 @@ export const createArcGeometry = (
     radius,
     RADIAL_SEGMENT_COUNT,
   );
-
-/** A band from the sun's path down to the ground, which shows the path's height. */
-export const createArcBandGeometry = (
-  date: IsoDate,
-  location: Coordinates,
-): BufferGeometry => {
-  const points = listArcDirections(date, location).map(toVector3);
-  const groundPoints = points.map(point => point.clone().setZ(0));
-  return new PlaneGeometry(1, 1, points.length - 1).setFromPoints([
-    ...points,
-    ...groundPoints,
-  ]);
-};
