@@ -14,6 +14,7 @@ import {
 } from '@sonnensoll/core/history';
 
 import { mergeRanges } from '@/utils/mergeRanges';
+import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 
 import type { HistoryScope } from './historyYears';
 import {
@@ -49,7 +50,7 @@ export const loadAllTimeFigures = async (
   let sliceEndMs = 0;
   const runInSlice = async <Result>(compute: () => Result): Promise<Result> => {
     if (performance.now() >= sliceEndMs) {
-      await new Promise(resolve => setTimeout(resolve, 0));
+      await yieldToEventLoop();
       sliceEndMs = performance.now() + SLICE_DURATION_MS;
     }
     return compute();

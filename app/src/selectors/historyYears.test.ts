@@ -1,13 +1,17 @@
 import { expect, test } from 'vitest';
 
+import { createEnergyHour } from '@sonnensoll/core/inverter';
 import { createFakeServices } from '@sonnensoll/test/fakes/fakeServices';
 import { buildSystem } from '@sonnensoll/test/support/builders';
 
 import { getRuntime } from '@/runtime';
 import { DEFAULT_PREFERENCES } from '@/slices/preferences';
 import { systemSaved } from '@/slices/systems';
+import { inverterHourSeries } from '@/storage/series/inverterHours';
+import { inverterLogDaySeries } from '@/storage/series/inverterLogDays';
 import { meterReadingSeries } from '@/storage/series/meterReadings';
 import { syncExpectations } from '@/tasks/syncExpectations';
+import { importYields, undoYieldImport } from '@/tasks/yieldImports';
 
 import { loadAllTimeFigures } from './allTimeFigures';
 import { getYearFigures } from './historyYears';
@@ -82,4 +86,41 @@ test('the lifetime total is the meter’s difference', async () => {
   const { lifetime } = await loadAllTimeFigures(scope, TODAY);
 
   expect(lifetime.value.kwh).toBeCloseTo(30_000);
+});
+
+test('the inverter’s metered export is the feed-in of its day', async () => {
+  const { scope } = await startApp();
+  const hour = createEnergyHour(
+    channel => (channel === 'pvKwh' ? 1 : 0.25),
+    false,
+  );
+  scope.series.write(inverterHourSeries, system.id, [
+    ['2026-05-01', Array.from({ length: 24 }, () => hour)],
+  ]);
+  scope.series.write(inverterLogDaySeries, system.id, [
+    ['2026-05-01', { kwh: 24, quality: 'measured' }],
+  ]);
+
+  expect(getYearFigures(scope, 2026)).toMatchObject({
+    value: { kwh: 24, feedInKwh: 6 },
+    feedInBasis: 'meter',
+  });
+});
+
+test('an undone import leaves a cached year', async () => {
+  const { store, scope } = await startApp();
+  const period = {
+    from: '2012-06-01',
+    to: '2012-06-01',
+    kwh: 30,
+    quality: 'measured' as const,
+  };
+  const records = store.dispatch(
+    importYields(system, [{ fileName: 'a.csv', periods: [period] }]),
+  );
+  expect(getYearFigures(scope, 2012)?.value.kwh).toBe(30);
+
+  records.forEach(record => store.dispatch(undoYieldImport(system.id, record)));
+
+  expect(getYearFigures(scope, 2012)).toBeUndefined();
 });

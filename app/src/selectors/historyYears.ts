@@ -1,7 +1,8 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
-import { getYear, listYears } from '@sonnensoll/core/calendar';
+import { getYear, isInRange, listYears } from '@sonnensoll/core/calendar';
 import type {
+  HistorySource,
   SystemArchive,
   SystemYear,
   YearFigures,
@@ -9,14 +10,17 @@ import type {
 import {
   computeYearFigures,
   summarizeSystemYear,
+  sumMeteredFeedInKwh,
 } from '@sonnensoll/core/history';
 import type { Tariffs } from '@sonnensoll/core/prices';
 import type { PvSystem } from '@sonnensoll/core/system';
-import type { YieldSpan } from '@sonnensoll/core/yields';
 
-import type { SeriesStore } from '@/storage/SeriesStore';
+import type { ReadSeries, SeriesStore } from '@/storage/SeriesStore';
 
+import { listYieldImports } from './importSource';
+import { getEnergyHourRange, getEnergyHours } from './inverterHours';
 import { getSystemTariffs } from './portfolio';
+import type { SystemHistory } from './systemHistory';
 import { getSystemHistory } from './systemHistory';
 
 /** The selected systems, and what their history is computed from. */
@@ -43,16 +47,30 @@ const getYearCache = weakMapMemoize<
  */
 const getYearVersion = (
   series: SeriesStore,
+  { listSpans, yieldRange }: SystemHistory,
   year: number,
-  spans: readonly YieldSpan[],
 ): string => {
+  const spans = listSpans(year);
   const firstYear = Math.min(year, ...spans.map(({ from }) => getYear(from)));
   const lastYear = Math.max(year, ...spans.map(({ to }) => getYear(to)));
   const revisions = listYears({
     from: `${firstYear - 1}-01-01`,
     to: `${lastYear + 1}-12-31`,
   }).map(relatedYear => series.getYearRevision(relatedYear));
-  return JSON.stringify([revisions, spans]);
+  // The first counter reading after a pause of years fills all of them.
+  const hasLaterYield = yieldRange && getYear(yieldRange.to) > year;
+  return JSON.stringify([revisions, spans, hasLaterYield]);
+};
+
+const createFeedInLookup = (
+  readSeries: ReadSeries,
+  system: PvSystem,
+): HistorySource['getFeedInKwh'] => {
+  const range = getEnergyHourRange(readSeries, system.id);
+  return (date, yieldKwh) =>
+    range && isInRange(date, range)
+      ? sumMeteredFeedInKwh(getEnergyHours(readSeries, system, date), yieldKwh)
+      : undefined;
 };
 
 /** Returns the same object until data of that year changes. */
@@ -63,9 +81,10 @@ export const getSystemYear = (
 ): SystemYear => {
   const readSeries = series.getSnapshot();
   const history = getSystemHistory(readSeries, system);
-  const spans = history.listSpans(year);
-  const version = getYearVersion(series, year, spans);
-  const cache = getYearCache(series, system, tariffs);
+  const version = getYearVersion(series, history, year);
+  // An import's record is stored under today, but switches on any past year.
+  const imports = listYieldImports(readSeries, system.id);
+  const cache = getYearCache(series, system, tariffs, imports);
   const cached = cache.get(year);
   if (cached?.version === version) {
     return cached.systemYear;
@@ -73,9 +92,9 @@ export const getSystemYear = (
   const systemYear = summarizeSystemYear(
     {
       ...history,
-      spans,
+      spans: history.listSpans(year),
       tariffs: getSystemTariffs(system, tariffs),
-      getFeedInKwh: () => undefined,
+      getFeedInKwh: createFeedInLookup(readSeries, system),
     },
     year,
   );

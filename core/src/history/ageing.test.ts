@@ -28,6 +28,7 @@ test('23 months leave one month to wait', () => {
   expect(computeForSystems({ from: '2024-02-01' })).toEqual({
     status: 'pending',
     remainingMonthCount: 1,
+    gridlessMonthCount: 0,
   });
 });
 
@@ -37,6 +38,7 @@ test('months without a grid do not count towards the 24', () => {
 
   expect(computeForSystems({ getWeather })).toMatchObject({
     remainingMonthCount: 2,
+    gridlessMonthCount: 2,
   });
 });
 

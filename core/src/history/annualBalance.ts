@@ -1,6 +1,7 @@
 import { roundToDecimals, sumBy } from '../math';
 import type { Verdict, VerdictState } from '../verdict';
 import { classifyRatio } from '../verdict';
+import { removeFloatError } from './valuation';
 
 /** Less than this is floating-point error, or would be displayed as zero. */
 const MIN_UNCOMPARED_KWH = 0.05;
@@ -73,7 +74,7 @@ export const computeAnnualBalance = (
  */
 export const listBalanceSteps = (balance: AnnualBalance): BalanceStep[] => {
   const roundKwh = (kwh: number): number =>
-    roundToDecimals(kwh, balance.totalKwh < 100 ? 1 : 0);
+    roundToDecimals(removeFloatError(kwh), balance.totalKwh < 100 ? 1 : 0);
   const expectedKwh = roundKwh(balance.expectedKwh);
   const reducedKwh = roundKwh(balance.expectedKwh - balance.shortfallKwh);
   const actualKwh = roundKwh(balance.actualKwh);

@@ -19,8 +19,8 @@ export interface HistorySource extends SystemTimeline {
   system: PvSystem;
   tariffs: Tariffs;
   spans: readonly YieldSpan[];
-  /** Returns undefined unless an energy meter covers the whole day. */
-  getFeedInKwh: (date: IsoDate) => number | undefined;
+  /** Returns undefined unless an energy meter covers the day. */
+  getFeedInKwh: (date: IsoDate, yieldKwh: number) => number | undefined;
 }
 
 /** A day with a yield. */
@@ -55,24 +55,20 @@ export const listHistoryDays = (
     .filter(span => doRangesOverlap(span, range))
     .sort((first, second) => countDays(first) - countDays(second));
 
-  const extendIfEstimated = (date: IsoDate, dayOffset: number): IsoDate => {
-    const adjacentDate = addDays(date, dayOffset);
-    return getDailyYield(adjacentDate)?.quality === 'estimated'
-      ? adjacentDate
-      : date;
-  };
-
   const getSourceRange = (date: IsoDate, day: DailyYield): DateRange => {
-    if (day.quality === 'estimated') {
-      // The adjacent days suffice to tell whether a gap crosses a month's bound.
-      return {
-        from: extendIfEstimated(date, -1),
-        to: extendIfEstimated(date, 1),
-      };
+    if (day.quality === 'measured') {
+      return { from: date, to: date };
     }
     const span =
       day.isSpanShare && spans.find(candidate => isInRange(date, candidate));
-    return span ?? { from: date, to: date };
+    // For a counter gap, the adjacent days tell whether it leaves the month.
+    const getGapBound = (dayOffset: number): IsoDate => {
+      const adjacentDate = addDays(date, dayOffset);
+      return getDailyYield(adjacentDate)?.quality === day.quality
+        ? adjacentDate
+        : date;
+    };
+    return span ?? { from: getGapBound(-1), to: getGapBound(1) };
   };
 
   return listDates(range).flatMap(date => {
@@ -82,7 +78,7 @@ export const listHistoryDays = (
     }
     const { kwh, quality } = day;
     const systemDay = source.getSystemDay(date);
-    const meteredKwh = source.getFeedInKwh(date);
+    const meteredKwh = source.getFeedInKwh(date, kwh);
     // A battery or a second system can export more than this system produced.
     const feedInKwh =
       meteredKwh === undefined

@@ -1,7 +1,9 @@
 export * from './ageing';
 export type { AgeingPeriod } from './ageingPeriods';
 export * from './annualBalance';
+export type { HistorySource } from './historyDay';
 export * from './lifetime';
+export * from './meteredFeedIn';
 export * from './payback';
 export type { Records } from './records';
 export * from './systemYear';

@@ -1,5 +1,5 @@
 import type { IsoDate } from '../calendar';
-import { sumBy } from '../math';
+import { roundToDecimals, sumBy } from '../math';
 import type { Tariffs } from '../prices';
 import { getPriceEurPerKwh } from '../prices';
 import type { PvSystem } from '../system';
@@ -30,10 +30,14 @@ export const valueEnergy = (
   return { kwh, eur: selfUseEur + feedInEur, feedInKwh, feedInEur };
 };
 
+/** Makes a sum of exactly n.5 round the same way in any order of addition. */
+export const removeFloatError = (kwh: number): number =>
+  roundToDecimals(kwh, 6);
+
 export const sumEnergyValues = (
   items: readonly { value: EnergyValue }[],
 ): EnergyValue => ({
-  kwh: sumBy(items, ({ value }) => value.kwh),
+  kwh: removeFloatError(sumBy(items, ({ value }) => value.kwh)),
   eur: sumBy(items, ({ value }) => value.eur),
   feedInKwh: sumBy(items, ({ value }) => value.feedInKwh),
   feedInEur: sumBy(items, ({ value }) => value.feedInEur),

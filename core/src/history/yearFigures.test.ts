@@ -144,16 +144,19 @@ describe('records', () => {
     });
   });
 
-  test('a counter gap across the end of a month excludes both months', () => {
-    const { records } = computeFigures({
-      getYield: date =>
-        ['2025-06-30', '2025-07-01'].includes(date)
-          ? { kwh: 40, quality: 'estimated' }
-          : {},
-    });
+  test.each(['estimated', 'spread'] as const)(
+    'a counter gap of %s days across the end of a month excludes both months',
+    quality => {
+      const { records } = computeFigures({
+        getYield: date =>
+          ['2025-06-30', '2025-07-01'].includes(date)
+            ? { kwh: 40, quality }
+            : {},
+      });
 
-    expect(records.month?.kwh).toBe(310);
-  });
+      expect(records.month?.kwh).toBe(310);
+    },
+  );
 
   test('a month that is cut out of a longer span is no record', () => {
     const { records } = computeFigures({

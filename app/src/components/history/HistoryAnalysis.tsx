@@ -29,7 +29,7 @@ export const HistoryAnalysis: FC<HistoryAnalysisProps> = ({
 }) => {
   const { t } = useTranslation();
   const scope = useHistoryScope();
-  const allTime = useAllTimeFigures();
+  const allTime = useDeferredValue(useAllTimeFigures());
   const deferred = useDeferredValue(
     useMemo(() => ({ scope, year, months }), [scope, year, months]),
     null,

@@ -7,6 +7,7 @@ import type { Lifetime, YearFigures } from '@sonnensoll/core/history';
 
 import type { BarPair } from '@/components/charts/ComparisonBars';
 import { ComparisonBars } from '@/components/charts/ComparisonBars';
+import type { LegendProps } from '@/components/charts/Legend';
 import { Legend } from '@/components/charts/Legend';
 import { TitledCard } from '@/components/styled/TitledCard';
 import { useCo2Formatter } from '@/hooks/useCo2Formatter';
@@ -55,6 +56,16 @@ export const LifetimeCard: FC<LifetimeCardProps> = ({ lifetime, years }) => {
         };
   };
 
+  const legend: LegendProps['entries'] = [
+    { label: t('history.actualKwh'), color: 'chartActual' },
+  ];
+  if (years.some(({ isComplete }) => !isComplete)) {
+    legend.push({
+      label: t('history.coverage.title'),
+      color: 'chartActualMuted',
+    });
+  }
+
   return (
     <TitledCard
       title={t('history.lifetime.title')}
@@ -68,12 +79,7 @@ export const LifetimeCard: FC<LifetimeCardProps> = ({ lifetime, years }) => {
             selectedKey={chosenKey}
             onSelect={setChosenKey}
           />
-          <Legend
-            entries={[
-              { label: t('history.actualKwh'), color: 'chartActual' },
-              { label: t('history.coverage.title'), color: 'chartActualMuted' },
-            ]}
-          />
+          <Legend entries={legend} />
         </>
       )}
       {selected && (

@@ -1,6 +1,7 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { removeFloatError } from '@sonnensoll/core/history';
 import { sumValues } from '@sonnensoll/core/math';
 
 import { Card, Column } from '@/components/styled/primitives';
@@ -32,7 +33,7 @@ export const YearCard: FC<YearCardProps> = ({
     totalsKwh.length === 0
       ? { value: '–', caption: t('history.year.noYield') }
       : {
-          value: formatKwh(sumValues(totalsKwh)),
+          value: formatKwh(removeFloatError(sumValues(totalsKwh))),
           caption: months.every(({ isComplete }) => isComplete)
             ? t('history.year.complete')
             : t('history.year.partial'),
