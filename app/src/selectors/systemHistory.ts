@@ -80,6 +80,13 @@ export const getExpectationLookup = (
     ),
   );
 
+const listSourceSpans = weakMapMemoize(
+  (source: YieldSource, year: number): YieldSpan[] =>
+    source.spans
+      .filter(span => doRangesOverlap(span, getYearRange(year)))
+      .concat(source.loadSpans?.(year) ?? []),
+);
+
 const createSystemHistory = weakMapMemoize(
   (
     system: PvSystem,
@@ -108,11 +115,7 @@ const createSystemHistory = weakMapMemoize(
       system,
       yieldRange: mergeRanges(sources.map(source => source.range)),
       listSpans: year =>
-        sources
-          .flatMap(source =>
-            source.spans.concat(source.loadSpans?.(year) ?? []),
-          )
-          .filter(span => doRangesOverlap(span, getYearRange(year))),
+        sources.flatMap(source => listSourceSpans(source, year)),
       getMonthSummary: weakMapMemoize((month: IsoMonth, today: IsoDate) =>
         summarizeMonth(timeline, month, today),
       ),

@@ -33,13 +33,6 @@ export const countDaysBetween = (start: IsoDate, end: IsoDate): number =>
 export const countDays = ({ from, to }: DateRange): number =>
   countDaysBetween(from, to) + 1;
 
-export const listDates = ({ from, to }: DateRange): IsoDate[] => {
-  const firstEpochDay = toEpochDay(from);
-  return Array.from({ length: countDaysBetween(from, to) + 1 }, (_, index) =>
-    fromEpochDay(firstEpochDay + index),
-  );
-};
-
 export const getYear = (date: IsoDate): number => Number(date.slice(0, 4));
 
 export const getMonth = (date: IsoDate): IsoMonth => date.slice(0, 7);
@@ -88,3 +81,19 @@ export const isInRange = (date: IsoDate, { from, to }: DateRange): boolean =>
 
 export const doRangesOverlap = (first: DateRange, second: DateRange): boolean =>
   first.from <= second.to && second.from <= first.to;
+
+const DAY_SUFFIXES = Array.from(
+  { length: 31 },
+  (_, dayIndex) => `-${String(dayIndex + 1).padStart(2, '0')}`,
+);
+
+/** Appends the days to each month, because formatting a Date per day is slow. */
+export const listDates = (range: DateRange): IsoDate[] =>
+  listMonths(range).flatMap(month => {
+    const lastDay = new Date(
+      Date.UTC(getYear(month), getMonthIndex(month) + 1, 0),
+    );
+    return DAY_SUFFIXES.slice(0, lastDay.getUTCDate())
+      .map(suffix => month + suffix)
+      .filter(date => isInRange(date, range));
+  });

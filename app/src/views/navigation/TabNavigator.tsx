@@ -2,6 +2,7 @@ import type { FC } from 'react';
 
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { HistoryPrefetch } from '@/components/history/HistoryPrefetch';
 import { useIsWide } from '@/hooks/useIsWide';
 import type { TabParams } from '@/types/navigation';
 
@@ -18,20 +19,23 @@ const Tab = createBottomTabNavigator<TabParams>();
 export const TabNavigator: FC = () => {
   const isWide = useIsWide();
   return (
-    <Tab.Navigator
-      tabBar={barProps => <TabBar {...barProps} isRail={isWide} />}
-      screenLayout={renderScreenLayout}
-      screenOptions={{
-        headerShown: false,
-        freezeOnBlur: true,
-        tabBarPosition: isWide ? 'left' : 'bottom',
-      }}
-    >
-      <Tab.Screen name="Overview" component={OverviewTab} />
-      <Tab.Screen name="History" component={HistoryTab} />
-      <Tab.Screen name="Flow" component={FlowTab} />
-      <Tab.Screen name="Systems" component={SystemsTab} />
-      <Tab.Screen name="Settings" component={SettingsTab} />
-    </Tab.Navigator>
+    <>
+      <HistoryPrefetch />
+      <Tab.Navigator
+        tabBar={barProps => <TabBar {...barProps} isRail={isWide} />}
+        screenLayout={renderScreenLayout}
+        screenOptions={{
+          headerShown: false,
+          freezeOnBlur: true,
+          tabBarPosition: isWide ? 'left' : 'bottom',
+        }}
+      >
+        <Tab.Screen name="Overview" component={OverviewTab} />
+        <Tab.Screen name="History" component={HistoryTab} />
+        <Tab.Screen name="Flow" component={FlowTab} />
+        <Tab.Screen name="Systems" component={SystemsTab} />
+        <Tab.Screen name="Settings" component={SettingsTab} />
+      </Tab.Navigator>
+    </>
   );
 };
