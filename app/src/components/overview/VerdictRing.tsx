@@ -2,6 +2,7 @@ import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { getMonth } from '@sonnensoll/core/calendar';
 import type { Verdict } from '@sonnensoll/core/verdict';
 import { isWinterMonth, toDisplayPercent } from '@sonnensoll/core/verdict';
 
@@ -11,6 +12,7 @@ import { NoticeCard } from '@/components/styled/NoticeCard';
 import { StatusPill } from '@/components/styled/StatusPill';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useToday } from '@/hooks/useToday';
 import type { MonthResult } from '@/selectors/portfolio';
 import { VERDICT_STYLES } from '@/theme/tones';
 
@@ -42,6 +44,8 @@ export const VerdictRing: FC<VerdictRingProps> = ({
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { formatEur, formatMonth, formatPercent } = useFormatter();
+  const weatherKey =
+    verdict.month === getMonth(useToday()) ? 'weatherSoFar' : 'weather';
   const { tone, icon, chartColor } = VERDICT_STYLES[verdict.state];
   const state = t(`overview.states.${verdict.state}`);
   const percent = formatPercent(toDisplayPercent(verdict.ratio));
@@ -77,7 +81,7 @@ export const VerdictRing: FC<VerdictRingProps> = ({
       <AppText variant="bodyLarge" align="center">
         {t(`overview.sentence.${verdict.state}`, {
           percent,
-          weather: t(`overview.weather.${classifyWeather(verdict)}`, {
+          weather: t(`overview.${weatherKey}.${classifyWeather(verdict)}`, {
             month: formatMonth(verdict.month, 'MMMM'),
           }),
         })}

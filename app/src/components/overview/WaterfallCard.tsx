@@ -1,6 +1,7 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { countDays, getMonthRange } from '@sonnensoll/core/calendar';
 import { roundToDecimals } from '@sonnensoll/core/math';
 import type { Verdict, WaterfallStep } from '@sonnensoll/core/verdict';
 import { listWaterfallSteps } from '@sonnensoll/core/verdict';
@@ -26,6 +27,14 @@ export const WaterfallCard: FC<WaterfallCardProps> = ({ verdict }) => {
   const steps = listWaterfallSteps(verdict, kwh =>
     roundToDecimals(kwh, decimalCount),
   );
+  const monthName = formatMonth(verdict.month, 'MMMM');
+  const periodName =
+    verdict.countedDayCount < countDays(getMonthRange(verdict.month))
+      ? t('overview.waterfall.partOfMonth', {
+          month: monthName,
+          dayCount: verdict.countedDayCount,
+        })
+      : monthName;
   const axisKwh = Math.max(1, ...steps.map(step => step.endKwh));
   const stepColors: Record<WaterfallStep['kind'], ColorName> = {
     typical: 'chartExpected',
@@ -42,7 +51,7 @@ export const WaterfallCard: FC<WaterfallCardProps> = ({ verdict }) => {
         <RangeBar
           key={kind}
           label={t(`overview.waterfall.${kind}`, {
-            month: formatMonth(verdict.month, 'MMMM'),
+            month: periodName,
           })}
           value={
             (!isTotal && endKwh > startKwh ? '+' : '') +
