@@ -34,11 +34,17 @@ export const useAllTimeFigures = (): AllTimeFigures | undefined => {
       }
     };
     // One load runs at a time, and one that is outdated by its turn is skipped.
-    runExclusive('allTimeFigures', async () => {
+    const loadIfCurrent = async (): Promise<void> => {
       if (isCurrent) {
         storeOutcome({ figures: await loadAllTimeFigures(scope, today) });
       }
-    }).catch((error: unknown) => storeOutcome({ error }));
+    };
+    // The frame with the chosen year's bars comes first.
+    requestAnimationFrame(() => {
+      runExclusive('allTimeFigures', loadIfCurrent).catch((error: unknown) =>
+        storeOutcome({ error }),
+      );
+    });
     return () => {
       isCurrent = false;
     };
