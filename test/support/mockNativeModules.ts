@@ -13,6 +13,9 @@ jest.mock(
       'react-native-safe-area-context/jest/mock',
     ).default,
 );
+jest.mock('react-native-worklets', () =>
+  jest.requireActual('react-native-worklets/lib/module/mock'),
+);
 
 // Under Jest, MMKV keeps its data in memory, but still imports its native bridge.
 jest.mock('react-native-nitro-modules', () => ({}));

@@ -11,6 +11,7 @@ export interface AppIconButtonProps {
   label: string;
   onPress: () => unknown;
   isDisabled?: boolean;
+  isFilled?: boolean;
 }
 
 export const AppIconButton: FC<AppIconButtonProps> = ({
@@ -18,11 +19,14 @@ export const AppIconButton: FC<AppIconButtonProps> = ({
   label,
   onPress,
   isDisabled,
+  isFilled,
 }) => (
   <IconButton
     icon={icon}
     accessibilityLabel={label}
     disabled={isDisabled}
+    mode={isFilled ? 'contained' : undefined}
+    selected={isFilled}
     onPress={() => void onPress()}
     style={styles.button}
   />
