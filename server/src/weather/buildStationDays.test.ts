@@ -74,6 +74,21 @@ test('rejects a day of zeros', () => {
   expect(buildDays(new Array(24).fill(0)).invalidDates).toEqual([DATE]);
 });
 
+test('rejects a winter day above the extraterrestrial irradiation', () => {
+  const date = '2025-12-15';
+  const hours = createHalfClearHours(date).map(whM2 => 4 * whM2);
+
+  expect(buildDays(hours, { date }).invalidDates).toEqual([date]);
+});
+
+test('rejects a day on which the sensor reports only noise', () => {
+  expect(buildDays(new Array(24).fill(2)).invalidDates).toEqual([DATE]);
+});
+
+test('rejects a day on which the sensor is stuck at a daylight value', () => {
+  expect(buildDays(new Array(24).fill(300)).invalidDates).toEqual([DATE]);
+});
+
 test('ignores a day outside the range', () => {
   expect(
     buildDays(createHalfClearHours(), { date: '2026-06-01' }).days,

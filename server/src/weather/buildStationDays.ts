@@ -12,7 +12,7 @@ import { isAtLeast, sumBy, sumValues } from '@sonnensoll/core/math';
 import { computeClearSkyHoursKwhM2 } from '@sonnensoll/core/solar';
 
 import type { ProductFile } from './dwd/parseProductFile';
-import { MAX_DAY_WH_M2 } from './dwd/parseProductFile';
+import { isPlausibleDay } from './isPlausibleDay';
 import type { StationDay } from './tables';
 
 export interface SeriesUpdate {
@@ -63,19 +63,15 @@ const groupByEpochHour = ({
   return buckets;
 };
 
-/** A total of zero is a failed sensor: even the darkest day has some light. */
 const createDay = (
   date: IsoDate,
   totalWhM2: number,
   hourlyWhM2?: number[],
-): DayResult =>
-  totalWhM2 >= 1 && totalWhM2 <= MAX_DAY_WH_M2
-    ? {
-        date,
-        totalWhM2: Math.round(totalWhM2),
-        hourlyWhM2: hourlyWhM2?.map(Math.round) ?? null,
-      }
-    : 'invalid';
+): StationDay => ({
+  date,
+  totalWhM2: Math.round(totalWhM2),
+  hourlyWhM2: hourlyWhM2?.map(Math.round) ?? null,
+});
 
 /** Fills gaps at the clear-sky index of the day's measured part. */
 const buildHourlyDay = (
@@ -151,9 +147,12 @@ export const buildStationDays = (
   const update: SeriesUpdate = { days: [], invalidDates: [] };
   for (const date of dates) {
     const result = buildDay(date);
-    if (result === 'invalid') {
+    if (result === 'partial') {
+      continue;
+    }
+    if (result === 'invalid' || !isPlausibleDay(result, coordinates)) {
       update.invalidDates.push(date);
-    } else if (result !== 'partial') {
+    } else {
       update.days.push(result);
     }
   }

@@ -43,7 +43,7 @@ const importProductFile = async (
     to: getLocalDate(nowMs, GERMAN_TIME_ZONE),
   });
   await saveSeriesUpdate(database, file, update);
-  return `${stationLabel} (${file.product}): ${update.days.length} days since ${FIRST_WEATHER_DATE} stored, ${update.invalidDates.length} with too few values skipped`;
+  return `${stationLabel} (${file.product}): ${update.days.length} days since ${FIRST_WEATHER_DATE} stored, ${update.invalidDates.length} incomplete or implausible days skipped`;
 };
 
 /** Station lists take precedence, so the order of imports does not matter. */

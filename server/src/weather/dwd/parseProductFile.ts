@@ -59,7 +59,7 @@ const PRODUCT_FORMATS: ProductFormat[] = [
 const WH_M2_PER_J_CM2 = 10_000 / 3600;
 const MAX_IRRADIANCE_W_M2 = 1500;
 /** A German midsummer day receives 11.7 kWh/m² above the atmosphere. */
-export const MAX_DAY_WH_M2 = 12_000;
+const MAX_DAY_WH_M2 = 12_000;
 const LINES_PER_EVENT_LOOP_TURN = 5000;
 
 const createTimestampParser = ({
