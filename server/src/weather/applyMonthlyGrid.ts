@@ -56,5 +56,6 @@ export const applyMonthlyGrid = (
         ...day,
         totalKwhM2: day.totalKwhM2 * gridFactor,
         gridFactor: 1,
+        isScaledToGrid: true,
       }));
 };

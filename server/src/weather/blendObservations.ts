@@ -21,6 +21,7 @@ export interface SiteDay {
   /** Each hour's share of the total, if any observation has hours. */
   hourlyShares?: number[];
   gridFactor?: number;
+  isScaledToGrid?: boolean;
 }
 
 /** Locations are rounded to about 1 km, so a smaller distance means nothing. */

@@ -171,6 +171,22 @@ describe('monthly grids', () => {
     expect(day?.gridFactor).toBeUndefined();
   });
 
+  test('a station beyond 150 km distributes the total of the grid cell', async () => {
+    await importDaily(createStation(1, 230), () => 4);
+    await importGrid([[150]]);
+
+    expect(sumBy(await loadDays(), day => day.totalKwhM2)).toBeCloseTo(150);
+  });
+
+  test('a station beyond 150 km is ignored in a month that is not scaled', async () => {
+    await importDaily(createStation(1, 230), date =>
+      date <= '2025-06-20' ? 4 : null,
+    );
+    await importGrid([[150]]);
+
+    expect(await loadDays()).toEqual([]);
+  });
+
   test('a cell without data takes the value of its nearest neighbour', async () => {
     await importDaily(createStation(1, 60), () => 4);
     await importGrid([

@@ -1,5 +1,6 @@
 import type { DateRange, IsoDate } from '@sonnensoll/core/calendar';
 import {
+  getMonth,
   getMonthRange,
   isInRange,
   listDates,
@@ -12,7 +13,7 @@ import type { Observation, Observations, SiteDay } from './blendObservations';
 import { blendObservations } from './blendObservations';
 import { loadGridTotals } from './gridStore';
 import type { RankedSeries, Site } from './rankSeries';
-import { MAX_DISTANCE_KM, rankSeries } from './rankSeries';
+import { rankSeries } from './rankSeries';
 import {
   findLatestWeatherDate,
   listSeriesAround,
@@ -21,6 +22,12 @@ import {
 import { FIRST_WEATHER_DATE } from './tables';
 
 const MAX_OBSERVATIONS_PER_DAY = 3;
+const MAX_DISTANCE_KM = 150;
+/**
+ * For stations that only distribute a grid's monthly total over the days. In
+ * 2005, Düsseldorf had no station within `MAX_DISTANCE_KM`.
+ */
+const MAX_SCALED_DISTANCE_KM = 300;
 
 /** `dates` must be ascending and not empty. */
 const getEnclosingRange = (dates: IsoDate[]): DateRange => ({
@@ -71,6 +78,32 @@ const collectObservations = async (
   return observationsByDate;
 };
 
+/** Takes each date from nearby DUETT points, or else from any other series. */
+const loadObservations = async (
+  database: Database,
+  site: Site,
+  dates: IsoDate[],
+  maxDistanceKm: number,
+): Promise<Map<IsoDate, Observations>> => {
+  if (dates.length === 0) {
+    return new Map();
+  }
+  const allSeries = await listSeriesAround(
+    database,
+    site,
+    maxDistanceKm,
+    getEnclosingRange(dates),
+  );
+  const { primary, fallback } = rankSeries(allSeries, site, maxDistanceKm);
+  const primaryByDate = await collectObservations(database, primary, dates);
+  const fallbackByDate = await collectObservations(
+    database,
+    fallback,
+    dates.filter(date => !primaryByDate.has(date)),
+  );
+  return new Map([...fallbackByDate, ...primaryByDate]);
+};
+
 /** Returns the days of `range` that have weather, in ascending order. */
 export const loadSiteDays = async (
   database: Database,
@@ -94,24 +127,24 @@ export const loadSiteDays = async (
   const dates = [...datesByMonth.values()]
     .flat()
     .filter(date => date <= latestDate);
-  const loadedRange = getEnclosingRange(dates);
 
-  const [allSeries, gridTotals] = await Promise.all([
-    listSeriesAround(database, site, MAX_DISTANCE_KM, loadedRange),
+  const [nearbyByDate, gridTotals] = await Promise.all([
+    loadObservations(database, site, dates, MAX_DISTANCE_KM),
     loadGridTotals(database, site, months),
   ]);
-  const { primary, fallback } = rankSeries(allSeries, site);
-  const primaryByDate = await collectObservations(database, primary, dates);
-  const fallbackByDate = await collectObservations(
+  const distantByDate = await loadObservations(
     database,
-    fallback,
-    dates.filter(date => !primaryByDate.has(date)),
+    site,
+    dates.filter(
+      date => !nearbyByDate.has(date) && gridTotals.has(getMonth(date)),
+    ),
+    MAX_SCALED_DISTANCE_KM,
   );
 
   return [...datesByMonth]
     .flatMap(([month, monthDates]) => {
       const days = monthDates
-        .map(date => primaryByDate.get(date) ?? fallbackByDate.get(date))
+        .map(date => nearbyByDate.get(date) ?? distantByDate.get(date))
         .filter(observations => observations !== undefined)
         .map(blendObservations);
       const totalKwhM2 = gridTotals.get(month);
@@ -119,5 +152,8 @@ export const loadSiteDays = async (
         ? days
         : applyMonthlyGrid(days, { month, coordinates: site, totalKwhM2 });
     })
+    .filter(
+      ({ date, isScaledToGrid }) => nearbyByDate.has(date) || isScaledToGrid,
+    )
     .filter(({ date }) => isInRange(date, range));
 };

@@ -14,7 +14,6 @@ export interface RankedSeries extends Series {
   effectiveDistanceKm: number;
 }
 
-export const MAX_DISTANCE_KM = 150;
 const MAX_PRIMARY_DISTANCE_KM = 50;
 const MAX_SERIES_PER_PRODUCT = 8;
 /** A summit above the fog says little about the valley: 100 m count as 10 km. */
@@ -31,6 +30,7 @@ const isPrimary = ({ product, effectiveDistanceKm }: RankedSeries): boolean =>
 export const rankSeries = (
   allSeries: Series[],
   site: Site,
+  maxDistanceKm: number,
 ): { primary: RankedSeries[]; fallback: RankedSeries[] } => {
   const reachable = allSeries
     .map(series => {
@@ -40,7 +40,7 @@ export const rankSeries = (
       const effectiveDistanceKm = Math.hypot(distanceKm, penaltyKm);
       return { ...series, distanceKm, effectiveDistanceKm };
     })
-    .filter(({ distanceKm }) => distanceKm <= MAX_DISTANCE_KM)
+    .filter(({ distanceKm }) => distanceKm <= maxDistanceKm)
     .sort(compareDistance);
   // The sort is stable, so one station's products keep the order of PRODUCTS.
   const ranked = PRODUCTS.flatMap(product =>
