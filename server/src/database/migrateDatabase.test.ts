@@ -8,7 +8,7 @@ test('migrating twice keeps the data', async () => {
   const { database, pool, drop } = await createTestDatabase();
   onTestFinished(drop);
   await pool.query(
-    "INSERT INTO places (postcode, town, lat, lon) VALUES ('97070', 'Würzburg', 49.79, 9.93)",
+    "INSERT INTO places (postcode, town, state, lat, lon) VALUES ('97070', 'Würzburg', 'Bayern', 49.79, 9.93)",
   );
 
   await migrateDatabase(database);
