@@ -23,3 +23,7 @@ test.each([
 ])('%s is outside Germany', (_name, lat, lon) => {
   expect(isInGermany({ lat, lon })).toBe(false);
 });
+
+test('a position whose rounded location is outside the outline is outside Germany', () => {
+  expect(isInGermany({ lat: 47.8, lon: 13.027 })).toBe(false);
+});

@@ -1,4 +1,5 @@
 import type { Coordinates } from './coordinates';
+import { roundCoordinates } from './coordinates';
 
 // A coarse outline as [lat, lon], clockwise from the North Sea. It runs a few
 // kilometres outside the border, so that rounding never excludes a German roof.
@@ -25,8 +26,12 @@ const OUTLINE: readonly (readonly [number, number])[] = [
   [53.0, 7.12], [53.25, 7.1], [53.35, 6.9], [53.6, 6.5], [54.25, 7.7],
 ];
 
-/** Even-odd test against a coarse outline of Germany. */
-export const isInGermany = ({ lat, lon }: Coordinates): boolean => {
+/**
+ * Even-odd test against a coarse outline of Germany. It rounds `coordinates`
+ * first, so that the phone and the server decide alike.
+ */
+export const isInGermany = (coordinates: Coordinates): boolean => {
+  const { lat, lon } = roundCoordinates(coordinates);
   const crossedEdges = OUTLINE.filter(([endLat, endLon], index) => {
     const [startLat, startLon] = OUTLINE.at(index - 1) ?? [endLat, endLon];
     const spansLatitude = startLat > lat !== endLat > lat;
