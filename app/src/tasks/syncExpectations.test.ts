@@ -1,8 +1,9 @@
 import { expect, test, vi } from 'vitest';
 
+import { listDates } from '@sonnensoll/core/calendar';
 import { createFakeServices } from '@sonnensoll/test/fakes/fakeServices';
 import { createMemoryStore } from '@sonnensoll/test/fakes/memoryStorage';
-import { buildSystem } from '@sonnensoll/test/support/builders';
+import { buildFace, buildSystem } from '@sonnensoll/test/support/builders';
 
 import { BackendError } from '@/api/backend/BackendError';
 import { getRuntime } from '@/runtime';
@@ -13,6 +14,7 @@ import { meterReadingSeries } from '@/storage/series/meterReadings';
 import { syncExpectations } from './syncExpectations';
 
 const system = buildSystem();
+const steeperSystem = buildSystem({ faces: [buildFace({ tiltDeg: 45 })] });
 
 const startApp = async (keyValueStore = createMemoryStore()) => {
   let nowMs = Date.parse('2026-05-10T10:00Z');
@@ -102,5 +104,53 @@ test('a new power limit is never applied to days cached without hours', async ()
     powerLimitKw: 0.8,
   });
 
+  expect(history.getSystemDay('2026-04-01')).toBeUndefined();
+});
+
+test.each([
+  ['without grids is', undefined, true],
+  ['with grids is not', 1.02, false],
+])('a past year %s requested again', async (_title, gridFactor, expected) => {
+  const { syncAt, getDays } = await startApp();
+  getDays.mockImplementation(range =>
+    Promise.resolve({
+      days: listDates(range).map(date => ({
+        date,
+        irradiationKwhM2: 5,
+        longTermMeanKwhM2: 4,
+        clearSkyKwhM2: 6,
+        typicalKwhPerKwp: 3.2,
+        source: 'duett',
+        gridFactor,
+      })),
+    }),
+  );
+  await syncAt('2026-05-10T10:00Z');
+
+  const ranges = await syncAt('2026-05-10T11:00Z');
+
+  expect(ranges.includes('2025-01-01/2025-12-31')).toBe(expected);
+});
+
+test('an offline edit of the roof keeps the previous expectations', async () => {
+  const { syncAt, getDays, store, series } = await startApp();
+  await syncAt('2026-05-10T10:00Z');
+  getDays.mockRejectedValue(new BackendError('unreachable'));
+
+  store.dispatch(systemSaved(steeperSystem));
+  await syncAt('2026-05-10T10:01Z');
+
+  const history = getSystemHistory(series.getSnapshot(), system);
+  expect(history.getSystemDay('2026-04-01')?.expectedKwh).toBe(24);
+});
+
+test('the previous expectations are deleted once an edited roof has its own', async () => {
+  const { syncAt, store, series } = await startApp();
+  await syncAt('2026-05-10T10:00Z');
+
+  store.dispatch(systemSaved(steeperSystem));
+  await syncAt('2026-05-10T10:01Z');
+
+  const history = getSystemHistory(series.getSnapshot(), system);
   expect(history.getSystemDay('2026-04-01')).toBeUndefined();
 });

@@ -20,8 +20,19 @@ import { updateClock } from './updateClock';
 
 /** The DWD publishes a day within this time, so a later absence is a gap. */
 const WEATHER_LAG_DAYS = 3;
+/** The same for the monthly grid that covers a day. */
+const GRID_LAG_DAYS = 90;
 
 type FaceRequest = KeyedFaceDemand & PlannedRequest;
+
+/**
+ * A backend that is still importing serves days before their grid, and their
+ * values change with it. A row without `source` never gets a grid.
+ */
+const isGridOverdue = (day: ExpectationDay, today: IsoDate): boolean =>
+  day.source !== undefined &&
+  day.gridFactor === undefined &&
+  countDaysBetween(day.date, today) >= GRID_LAG_DAYS;
 
 const countGaps = (
   days: ExpectationDay[],
@@ -31,7 +42,10 @@ const countGaps = (
   const lastPublishedDate = addDays(today, -WEATHER_LAG_DAYS);
   const lastDueDate = to < lastPublishedDate ? to : lastPublishedDate;
   const dueDayCount = Math.max(0, countDaysBetween(from, lastDueDate) + 1);
-  return dueDayCount - days.filter(({ date }) => date <= lastDueDate).length;
+  const completeDays = days.filter(
+    day => day.date <= lastDueDate && !isGridOverdue(day, today),
+  );
+  return dueDayCount - completeDays.length;
 };
 
 const fetchAndStore =
@@ -88,10 +102,15 @@ const omitLostYears = (
   ),
 });
 
+/** Waits until every demanded face is cached, so that an offline edit can be undone. */
 const evictUnusedFaces =
   (demands: KeyedFaceDemand[]): Task<void> =>
   (dispatch, getState, { series }) => {
-    for (const faceKey of Object.keys(getState().expectationCache.faces)) {
+    const { faces } = getState().expectationCache;
+    if (!demands.every(({ faceKey }) => faceKey in faces)) {
+      return;
+    }
+    for (const faceKey of Object.keys(faces)) {
       if (!demands.some(demand => demand.faceKey === faceKey)) {
         series.remove(faceDaySeries, faceKey);
         dispatch(faceEvicted(faceKey));
@@ -165,7 +184,6 @@ export const syncExpectations =
         selectSystems(state),
         selectToday(state),
       );
-      dispatch(evictUnusedFaces(demands));
       // After a failure, only a new request can show that the backend is back.
       const requests = dispatch(
         planRequests(
@@ -177,4 +195,5 @@ export const syncExpectations =
       dispatch(statusChanged({ isSyncingExpectations: requests.length > 0 }));
       await dispatch(sendRequests(requests));
       dispatch(statusChanged({ isSyncingExpectations: false }));
+      dispatch(evictUnusedFaces(demands));
     });
