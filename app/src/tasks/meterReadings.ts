@@ -1,6 +1,9 @@
 import type { IsoDate } from '@sonnensoll/core/calendar';
 import type { MeterReading } from '@sonnensoll/core/meter';
-import { findExchangeSuccessor } from '@sonnensoll/core/meter';
+import {
+  findExchangeSuccessor,
+  hasReadingBetween,
+} from '@sonnensoll/core/meter';
 
 import { listMeterReadings } from '@/selectors/meterSource';
 import { meterReadingSeries } from '@/storage/series/meterReadings';
@@ -8,20 +11,34 @@ import type { Task } from '@/store';
 
 import { syncExpectations } from './syncExpectations';
 
-type Changes = Map<IsoDate, MeterReading | undefined>;
+type Change = [date: IsoDate, reading: MeterReading | undefined];
+
+const listRemovalChanges = (
+  readings: readonly MeterReading[],
+  removed: MeterReading,
+): Change[] => {
+  const successor = findExchangeSuccessor(readings, removed);
+  const removal: Change = [removed.date, undefined];
+  return successor ? [[successor.date, successor], removal] : [removal];
+};
 
 /** Stores `reading` at once, with or without a network. Throws if storage is full. */
 export const saveMeterReading =
   (
     systemId: string,
     reading: MeterReading,
-    replacedDate?: IsoDate,
+    replaced?: MeterReading,
   ): Task<void> =>
   (dispatch, _getState, { series }) => {
     // The new entry goes first, so that a crash between two chunks loses nothing.
-    const changes: Changes = new Map([[reading.date, reading]]);
-    if (replacedDate !== undefined && replacedDate !== reading.date) {
-      changes.set(replacedDate, undefined);
+    const changes: Change[] = [[reading.date, reading]];
+    if (replaced && replaced.date !== reading.date) {
+      const readings = listMeterReadings(series.getSnapshot(), systemId);
+      if (hasReadingBetween(readings, replaced.date, reading.date)) {
+        changes.push(...listRemovalChanges(readings, replaced));
+      } else {
+        changes.push([replaced.date, undefined]);
+      }
     }
     series.write(meterReadingSeries, systemId, changes);
     void dispatch(syncExpectations());
@@ -30,13 +47,10 @@ export const saveMeterReading =
 export const deleteMeterReading =
   (systemId: string, reading: MeterReading): Task<void> =>
   (_dispatch, _getState, { series }) => {
-    const successor = findExchangeSuccessor(
-      listMeterReadings(series.getSnapshot(), systemId),
-      reading,
+    const readings = listMeterReadings(series.getSnapshot(), systemId);
+    series.write(
+      meterReadingSeries,
+      systemId,
+      listRemovalChanges(readings, reading),
     );
-    const changes: Changes = new Map(
-      successor ? [[successor.date, successor]] : [],
-    );
-    changes.set(reading.date, undefined);
-    series.write(meterReadingSeries, systemId, changes);
   };

@@ -49,3 +49,15 @@ export const findExchangeSuccessor = (
     removed.exchange && next && { ...next, exchange: { oldCounterKwh: null } }
   );
 };
+
+/** Both bounds are exclusive, and may be given in either order. */
+export const hasReadingBetween = (
+  readings: readonly MeterReading[],
+  firstDate: IsoDate,
+  secondDate: IsoDate,
+): boolean =>
+  readings.some(
+    ({ date }) =>
+      (firstDate < date && date < secondDate) ||
+      (secondDate < date && date < firstDate),
+  );

@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
+import { buildFace, buildSystem } from '@sonnensoll/test/support/builders';
+
 import { addDays } from '../calendar';
 import type { MeterReading } from './meterReading';
 import { validateMeterReading } from './validateMeterReading';
@@ -10,7 +12,7 @@ const context = {
     { date: '2025-03-01', counterKwh: 10_000 },
     { date: '2025-05-01', counterKwh: 11_000 },
   ],
-  kwp: 6,
+  system: buildSystem(),
   today: '2026-06-01',
 };
 
@@ -40,6 +42,27 @@ test('a new meter may start below the previous reading', () => {
     exchange: { oldCounterKwh: 11_700 },
   };
   expect(validateMeterReading(reading, context)).toBeUndefined();
+});
+
+test('a later extension does not raise the plausible yield', () => {
+  const system = buildSystem({
+    faces: [
+      buildFace({ kwpShare: 2 }),
+      buildFace({ id: 'extension', kwpShare: 4, startDate: '2026-01-01' }),
+    ],
+  });
+  const reading = { date: '2025-06-01', counterKwh: 11_700 };
+  expect(validateMeterReading(reading, { ...context, system })?.type).toBe(
+    'implausible',
+  );
+});
+
+test('the yield of a whole month is implausible for a system that started late in it', () => {
+  const system = buildSystem({ startDate: '2025-05-24' });
+  const reading = { date: '2025-06-01', counterKwh: 11_700 };
+  expect(validateMeterReading(reading, { ...context, system })?.type).toBe(
+    'implausible',
+  );
 });
 
 test('accepted readings never decrease, in any order of entry', () => {

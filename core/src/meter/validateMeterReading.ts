@@ -1,6 +1,8 @@
 import type { IsoDate } from '../calendar';
 import { countDaysBetween, listDates } from '../calendar';
+import { listActiveFaces } from '../expectation';
 import { sumBy } from '../math';
+import type { PvSystem } from '../system';
 import {
   estimateCloudlessKwhPerKwp,
   estimateTypicalKwhPerKwp,
@@ -26,7 +28,7 @@ export type MeterReadingProblem =
 export interface MeterReadingContext {
   /** In ascending order of date, without the reading being edited. */
   otherReadings: readonly MeterReading[];
-  kwp: number;
+  system: PvSystem;
   today: IsoDate;
 }
 
@@ -43,10 +45,25 @@ export const estimateMaxKwhPerKwp = (
   );
 };
 
+/** Counts each face only from its own and the system's start date. */
+const estimateMaxKwh = (
+  system: PvSystem,
+  startDate: IsoDate,
+  endDate: IsoDate,
+): number =>
+  sumBy(system.faces, face => {
+    const firstActiveDate = listDates({ from: startDate, to: endDate }).find(
+      date => listActiveFaces(system, date).includes(face),
+    );
+    return firstActiveDate === undefined
+      ? 0
+      : face.kwpShare * estimateMaxKwhPerKwp(firstActiveDate, endDate);
+  });
+
 const checkAgainstNeighbour = (
   reading: MeterReading,
   neighbour: MeterReading,
-  kwp: number,
+  system: PvSystem,
 ): MeterReadingProblem | undefined => {
   const isNeighbourEarlier = neighbour.date < reading.date;
   const [earlier, later] = isNeighbourEarlier
@@ -64,10 +81,10 @@ const checkAgainstNeighbour = (
     };
   }
   const yearCount = countDaysBetween(earlier.date, later.date) / DAYS_PER_YEAR;
-  if (energyKwh > MAX_KWH_PER_KWP_AND_YEAR * kwp * yearCount) {
+  if (energyKwh > MAX_KWH_PER_KWP_AND_YEAR * system.kwp * yearCount) {
     return { type: 'impossible', neighbour, energyKwh };
   }
-  if (energyKwh > kwp * estimateMaxKwhPerKwp(earlier.date, later.date)) {
+  if (energyKwh > estimateMaxKwh(system, earlier.date, later.date)) {
     return { type: 'implausible', neighbour, energyKwh };
   }
   return undefined;
@@ -76,7 +93,7 @@ const checkAgainstNeighbour = (
 /** Checks `reading` against both neighbours and returns the worst problem. */
 export const validateMeterReading = (
   reading: MeterReading,
-  { otherReadings, kwp, today }: MeterReadingContext,
+  { otherReadings, system, today }: MeterReadingContext,
 ): MeterReadingProblem | undefined => {
   if (reading.date > today) {
     return { type: 'futureDate' };
@@ -90,7 +107,8 @@ export const validateMeterReading = (
   const next = otherReadings.find(({ date }) => date > reading.date);
   const problems = [previous, next]
     .map(
-      neighbour => neighbour && checkAgainstNeighbour(reading, neighbour, kwp),
+      neighbour =>
+        neighbour && checkAgainstNeighbour(reading, neighbour, system),
     )
     .filter(problem => problem !== undefined);
   return problems.find(({ type }) => type !== 'implausible') ?? problems[0];

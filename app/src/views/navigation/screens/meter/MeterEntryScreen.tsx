@@ -73,12 +73,12 @@ export const MeterEntryScreen: FC<ScreenProps<'MeterEntry'>> = ({
     const otherReadings = readings.filter(other => other !== edited);
     const problem = validateMeterReading(reading, {
       otherReadings,
-      kwp: system.kwp,
+      system,
       today,
     });
     const saveReading = (): Promise<void> =>
       commitAndLeave(
-        saveMeterReading(systemId, reading, editedDate),
+        saveMeterReading(systemId, reading, edited),
         t('meter.saved'),
       );
     if (!problem) {
