@@ -3,12 +3,14 @@ import { roundToDecimals } from '@sonnensoll/core/math';
 
 import type { SeriesDefinition } from '@/storage/Series';
 
-/** Only the hours from the first to the last light are stored. */
+import { packIntegers, unpackIntegers } from './packedIntegers';
+
 type HoursRow = [
   hourCount: number,
-  firstHourIndex: number,
-  expectedWhPerKwp: number[],
-  clearSkyIndexPct: (number | null)[],
+  expectedWhPerKwp: string,
+  /** The clear-sky index is null at night, so it is stored from dawn on. */
+  dawnHourIndex: number,
+  clearSkyIndexPct: string,
 ];
 
 type Row = [
@@ -25,39 +27,39 @@ const encodeHours = ({
   expectedKwhPerKwp,
   clearSkyIndex,
 }: FaceHours): HoursRow => {
-  const hasLight = expectedKwhPerKwp.map(
-    (kwh, hourIndex) => kwh > 0 || clearSkyIndex[hourIndex] !== null,
+  const dawnHourIndex = Math.max(
+    0,
+    clearSkyIndex.findIndex(ratio => ratio !== null),
   );
-  const startIndex = Math.max(0, hasLight.indexOf(true));
-  const endIndex = hasLight.lastIndexOf(true) + 1;
   return [
-    hasLight.length,
-    startIndex,
-    expectedKwhPerKwp
-      .slice(startIndex, endIndex)
-      .map(kwh => Math.round(kwh * 1000)),
-    clearSkyIndex
-      .slice(startIndex, endIndex)
-      .map(ratio => (ratio === null ? null : Math.round(ratio * 100))),
+    expectedKwhPerKwp.length,
+    packIntegers(expectedKwhPerKwp.map(kwh => Math.round(kwh * 1000))),
+    dawnHourIndex,
+    packIntegers(
+      clearSkyIndex
+        .slice(dawnHourIndex)
+        .map(ratio => (ratio === null ? null : Math.round(ratio * 100))),
+    ),
   ];
 };
 
 const decodeHours = ([
   hourCount,
-  firstHourIndex,
   expectedWhPerKwp,
+  dawnHourIndex,
   clearSkyIndexPct,
-]: HoursRow): FaceHours => {
-  const expectedKwhPerKwp = new Array<number>(hourCount).fill(0);
-  const clearSkyIndex = new Array<number | null>(hourCount).fill(null);
-  expectedWhPerKwp.forEach((wh, offset) => {
-    const percent = clearSkyIndexPct[offset] ?? null;
-    expectedKwhPerKwp[firstHourIndex + offset] = wh / 1000;
-    clearSkyIndex[firstHourIndex + offset] =
-      percent === null ? null : percent / 100;
-  });
-  return { expectedKwhPerKwp, clearSkyIndex };
-};
+]: HoursRow): FaceHours => ({
+  expectedKwhPerKwp: unpackIntegers(expectedWhPerKwp, hourCount).map(
+    wh => (wh ?? 0) / 1000,
+  ),
+  clearSkyIndex: new Array<number | null>(dawnHourIndex)
+    .fill(null)
+    .concat(
+      unpackIntegers(clearSkyIndexPct, hourCount - dawnHourIndex).map(
+        percent => (percent === null ? null : percent / 100),
+      ),
+    ),
+});
 
 /** The cache of the backend's expectations. Owner: `getFaceKey(...)`. */
 export const faceDaySeries: SeriesDefinition<FaceDay, Row> = {

@@ -4,10 +4,10 @@ import { createEnergyHour, HOUR_CHANNELS } from '@sonnensoll/core/inverter';
 
 import type { SeriesDefinition } from '@/storage/Series';
 
-/** One channel's hours. -n stands for n zeros, and trailing nulls are omitted. */
-type Column = (number | null)[];
+import { packIntegers, unpackIntegers } from './packedIntegers';
 
-type Row = [isEstimated: 0 | 1, ...columns: Column[]];
+/** One packed column per channel. */
+type Row = [isEstimated: 0 | 1, ...columns: string[]];
 
 const UNITS_PER_KWH = 100;
 
@@ -21,33 +21,14 @@ const toEnergyUnits = (valuesKwh: (number | null)[]): (number | null)[] => {
   });
 };
 
-const encodeColumn = (hours: EnergyHour[], channel: HourChannel): Column => {
+const encodeColumn = (hours: EnergyHour[], channel: HourChannel): string => {
   const values = hours.map(hour => hour[channel]);
   const integers =
     channel === 'socPct'
       ? values.map(socPct => (socPct === null ? null : Math.round(socPct)))
       : toEnergyUnits(values);
-  const column: Column = [];
-  for (const integer of integers) {
-    const lastEntry = column.at(-1) ?? 0;
-    if (integer === null || integer > 0) {
-      column.push(integer);
-    } else if (lastEntry < 0) {
-      column[column.length - 1] = lastEntry - 1;
-    } else {
-      column.push(-1);
-    }
-  }
-  while (column.at(-1) === null) {
-    column.pop();
-  }
-  return column;
+  return packIntegers(integers);
 };
-
-const expandZeros = (column: Column): (number | null)[] =>
-  column.flatMap(entry =>
-    entry !== null && entry < 0 ? new Array<number>(-entry).fill(0) : [entry],
-  );
 
 /** Each day's 23 to 25 hours, for the replay. Owner: a system's id. */
 export const inverterHourSeries: SeriesDefinition<EnergyHour[], Row> = {
@@ -58,12 +39,12 @@ export const inverterHourSeries: SeriesDefinition<EnergyHour[], Row> = {
     ...HOUR_CHANNELS.map(channel => encodeColumn(hours, channel)),
   ],
   decode: ([isEstimated, ...columns], date) => {
-    const expandedColumns = columns.map(expandZeros);
     const hourCount = countHoursInDay(date, GERMAN_TIME_ZONE);
+    const integerColumns = columns.map(text => unpackIntegers(text, hourCount));
     return Array.from({ length: hourCount }, (_, hourIndex) =>
       createEnergyHour(channel => {
         const integer =
-          expandedColumns[HOUR_CHANNELS.indexOf(channel)]?.[hourIndex] ?? null;
+          integerColumns[HOUR_CHANNELS.indexOf(channel)]?.[hourIndex] ?? null;
         return integer === null || channel === 'socPct'
           ? integer
           : integer / UNITS_PER_KWH;
