@@ -29,6 +29,7 @@ const USER_MESSAGES: Record<InverterErrorReason, string> = {
   httpsRequired:
     'The inverter insists on HTTPS with its own certificate. Enter readings by hand instead.',
   unsupportedDevice: 'This device is not supported. Check the make.',
+  otherDevice: 'A different device answers at this address.',
   busy: 'The inverter is busy or restarting. Try again in a few minutes.',
   noData: 'The device answers, but has no values from the inverter.',
   invalidReply:

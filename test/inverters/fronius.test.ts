@@ -11,8 +11,9 @@ const wrapData = (Data: object) => ({
   Head: { Status: { Code: 0 } },
 });
 
-const serveGen24 = (inverter = {}, site = {}) =>
+const serveGen24 = (inverter = {}, site = {}, otherReplies = {}) =>
   serveFixedReplies({
+    ...otherReplies,
     [POWER_FLOW_PATH]: wrapData({
       Inverters: { 1: { DT: 1, P: 900, E_Total: 5_000_000, ...inverter } },
       Site: { P_PV: 950, ...site },
@@ -45,6 +46,26 @@ test('a GEN24 total that rises from the battery alone is marked as including it'
     yieldCounters: [{ kind: 'acWithBattery' }],
   });
 });
+
+test.each(['/api/components/readable', '/components/readable'])(
+  'a GEN24 with a battery yields the tracker counters from %s',
+  async path => {
+    const channels = {
+      PV_ENERGYACTIVE_ACTIVE_SUM_01_U64: 3000 * 3_600_000,
+      PV_ENERGYACTIVE_ACTIVE_SUM_02_U64: 1500 * 3_600_000,
+      BAT_ENERGYACTIVE_ACTIVECHARGE_SUM_01_U64: 900 * 3_600_000,
+    };
+    const components = wrapData({ 0: { channels: {} }, 393216: { channels } });
+    const { connection } = await connectFakeInverter(
+      'fronius',
+      serveGen24({ SOC: 60 }, {}, { [path]: components }),
+    );
+
+    const { yieldCounters } = await connection.readSnapshot();
+
+    expect(yieldCounters).toMatchObject([{ kind: 'pv', lifetimeKwh: 4500 }]);
+  },
+);
 
 test('a new GEN24 with the API off is reported as such', async () => {
   const { connection } = await connectWithApiOff();

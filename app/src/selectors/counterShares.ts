@@ -12,6 +12,7 @@ import {
 import type {
   CounterReading,
   CounterSegment,
+  PvSite,
   SegmentShare,
   SpreadContext,
 } from '@sonnensoll/core/inverter';
@@ -22,7 +23,7 @@ import type { Series } from '@/storage/Series';
 /** Returns a lookup that loads only a date's month and the months next to it. */
 export const createShareLookup = (
   counters: Series<CounterReading[]>,
-  kwp: number,
+  site: PvSite,
   context: SpreadContext,
 ): ((date: IsoDate) => SegmentShare[]) => {
   const range = counters.getRange();
@@ -58,7 +59,7 @@ export const createShareLookup = (
         ...listReadings(month),
         ...listAdjacentReadings(month, 1),
       ],
-      kwp,
+      site,
     ),
   );
 

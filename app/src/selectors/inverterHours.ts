@@ -4,7 +4,9 @@ import {
   computeCounterDay,
   computeCounterHours,
   computeShareHourKwh,
+  createEnergyHour,
   hasKnownValue,
+  hasPvValue,
 } from '@sonnensoll/core/inverter';
 import { sumBy, sumValues } from '@sonnensoll/core/math';
 import type { PvSystem } from '@sonnensoll/core/system';
@@ -46,11 +48,19 @@ export const getEnergyHours = (
   const { listShares, getDayProfile } = getSource(readSeries, system);
   const storedHours = readSeries(inverterHourSeries, system.id).get(date);
   const profile = getDayProfile(date);
+  const hasStoredPv = storedHours?.some(hasPvValue);
   return computeCounterHours(listShares(date), profile).map(
     (counterHour, hourIndex) => {
       const storedHour = storedHours?.[hourIndex];
       if (!storedHour || !hasKnownValue(storedHour)) {
         return counterHour;
+      }
+      // The log of a hybrid may have only its meter.
+      if (!hasStoredPv && hasPvValue(counterHour)) {
+        return createEnergyHour(
+          channel => storedHour[channel] ?? counterHour[channel],
+          true,
+        );
       }
       // At night a logger records its meter, but not the sleeping inverter.
       const isDark = (profile.hourShares[hourIndex] ?? 0) < MAX_DARK_HOUR_SHARE;

@@ -80,7 +80,8 @@ const createInverterSource = weakMapMemoize(
     const getDayProfile = weakMapMemoize((date: IsoDate) =>
       computeDayProfile(date, getSystemDay(date), system, GERMAN_TIME_ZONE),
     );
-    const listShares = createShareLookup(counters, system.kwp, {
+    const listShares = createShareLookup(counters, system, {
+      kwp: system.kwp,
       timeZone: GERMAN_TIME_ZONE,
       getSystemDay,
       getDayProfile,

@@ -14,6 +14,7 @@ export const invertersStateSchema = z.object({
 export const INITIAL_INVERTER_STATE: InverterState = {
   status: 'pending',
   snapshot: null,
+  deviceIds: [],
   equipment: { hasMeter: false, hasBattery: false, meterId: null },
   homeWifi: null,
   inputs: [],

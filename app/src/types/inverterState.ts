@@ -30,6 +30,7 @@ const snapshotSchema: z.ZodType<Timestamped<Snapshot>> = z.object({
       kind: z.enum(['pv', 'ac', 'acWithBattery']),
       lifetimeKwh: measurementSchema,
       isStale: z.boolean().optional(),
+      mayHaveBattery: z.boolean().optional(),
     }),
   ),
   meter: z
@@ -98,6 +99,8 @@ export const inverterStateSchema = z.object({
   status: connectionStatusSchema,
   /** The latest successful reading. */
   snapshot: snapshotSchema.nullable(),
+  /** Every inverter that has been accepted as the owner's. */
+  deviceIds: z.array(z.string()),
   /** Unlike `snapshot`, it does not lose a device that sleeps at night. */
   equipment: z.object({
     hasMeter: z.boolean(),

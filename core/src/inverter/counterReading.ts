@@ -1,10 +1,10 @@
-import { MS_PER_DAY, MS_PER_HOUR } from '../calendar';
+import { MS_PER_HOUR } from '../calendar';
+import type { PvSite } from './yieldLimits';
+import { computeMaxYieldKwh } from './yieldLimits';
 
-// Well above what modules can deliver, so that only a counter fault exceeds them.
-const MAX_KWH_PER_KWP_AND_DAY = 10;
-const MAX_KWH_PER_KWP_AND_HOUR = 1.5;
 /** Some counters advance only every five minutes, or in steps of 0.1 kWh. */
 const COUNTER_STEP_KWH_PER_KWP = 0.25;
+const ASSUMED_BATTERY_KWH_PER_KWP = 3;
 
 /** The lifetime counters behind one address at one instant. */
 export interface CounterReading {
@@ -14,59 +14,95 @@ export interface CounterReading {
   counterCount: number;
   /** The sum of the yield counters. */
   totalKwh: number;
-  /** Whether stored energy reaches `totalKwh` only when it is discharged. */
-  isBehindBattery: boolean;
+  /**
+   * Whether stored energy reaches `totalKwh` only when it is discharged. Null
+   * if the device cannot tell whether a battery feeds it.
+   */
+  isBehindBattery: boolean | null;
   socPct: number | null;
   batteryCapacityKwh: number | null;
   gridImportKwh: number | null;
   gridExportKwh: number | null;
 }
 
-export const computeMaxYieldKwh = (kwp: number, durationMs: number): number => {
-  const wholeDayCount = Math.floor(durationMs / MS_PER_DAY);
-  const remainingHours = (durationMs % MS_PER_DAY) / MS_PER_HOUR;
-  const remainderKwhPerKwp = Math.min(
-    MAX_KWH_PER_KWP_AND_DAY,
-    remainingHours * MAX_KWH_PER_KWP_AND_HOUR + COUNTER_STEP_KWH_PER_KWP,
-  );
-  return kwp * (wholeDayCount * MAX_KWH_PER_KWP_AND_DAY + remainderKwhPerKwp);
-};
+/** Returns an upper bound of what a battery adds to the counter in one night. */
+export const computeMaxDischargeKwh = (
+  { isBehindBattery, batteryCapacityKwh }: CounterReading,
+  kwp: number,
+): number =>
+  isBehindBattery === false
+    ? 0
+    : Math.max(batteryCapacityKwh ?? 0, ASSUMED_BATTERY_KWH_PER_KWP * kwp);
 
 /** False after a reset, a wrap, a leap or a change of the devices. */
 export const isContinuous = (
   earlier: CounterReading,
   later: CounterReading,
-  kwp: number,
+  site: PvSite,
 ): boolean => {
   const increaseKwh = later.totalKwh - earlier.totalKwh;
-  const durationMs = later.timestampMs - earlier.timestampMs;
   return (
     earlier.counterSetId === later.counterSetId &&
     increaseKwh >= 0 &&
-    increaseKwh <= computeMaxYieldKwh(kwp, durationMs)
+    increaseKwh <=
+      computeMaxYieldKwh(site, earlier.timestampMs, later.timestampMs) +
+        computeMaxDischargeKwh(later, site.kwp) +
+        COUNTER_STEP_KWH_PER_KWP * site.kwp
+  );
+};
+
+const isAtDiscontinuity = (
+  readings: readonly CounterReading[],
+  index: number,
+  site: PvSite,
+): boolean =>
+  [index - 1, index].some(earlierIndex => {
+    const earlier = readings[earlierIndex];
+    const later = readings[earlierIndex + 1];
+    return earlier && later && !isContinuous(earlier, later, site);
+  });
+
+/**
+ * Keeps the first reading of each hour, the last reading, and both sides of
+ * each discontinuity. `readings` must be in ascending time order.
+ */
+export const thinCounterReadings = (
+  readings: readonly CounterReading[],
+  site: PvSite,
+): CounterReading[] => {
+  const hourIndexes = readings.map(({ timestampMs }) =>
+    Math.floor(timestampMs / MS_PER_HOUR),
+  );
+  return readings.filter(
+    (_, index) =>
+      hourIndexes[index] !== hourIndexes[index - 1] ||
+      index === readings.length - 1 ||
+      isAtDiscontinuity(readings, index, site),
   );
 };
 
 /**
- * Keeps the first reading of each `intervalMs`, the last reading, and both
- * sides of each discontinuity. `readings` must be in ascending time order.
+ * Reduces one day's readings to the two that enclose its daylight most closely,
+ * and both sides of each discontinuity. Each night then stays its own segment.
  */
-export const thinCounterReadings = (
+export const compactCounterReadings = (
   readings: readonly CounterReading[],
-  intervalMs: number,
-  kwp: number,
+  site: PvSite,
 ): CounterReading[] => {
-  const getIntervalIndex = ({ timestampMs }: CounterReading): number =>
-    Math.floor(timestampMs / intervalMs);
-  return readings.filter((reading, index) => {
-    const previous = readings[index - 1];
-    const next = readings[index + 1];
-    return (
-      !previous ||
-      !next ||
-      getIntervalIndex(previous) !== getIntervalIndex(reading) ||
-      !isContinuous(previous, reading, kwp) ||
-      !isContinuous(reading, next, kwp)
-    );
-  });
+  const followsDaylight = readings.map(
+    ({ timestampMs }, index) =>
+      computeMaxYieldKwh(
+        site,
+        readings[index - 1]?.timestampMs ?? timestampMs,
+        timestampMs,
+      ) > 0,
+  );
+  const dawnIndex = Math.max(0, followsDaylight.indexOf(true) - 1);
+  const duskIndex = followsDaylight.lastIndexOf(true);
+  return readings.filter(
+    (_, index) =>
+      index === dawnIndex ||
+      index === duskIndex ||
+      isAtDiscontinuity(readings, index, site),
+  );
 };

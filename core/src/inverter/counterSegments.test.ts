@@ -5,18 +5,19 @@ import { buildReading } from '@sonnensoll/test/support/buildReading';
 
 import { MS_PER_DAY, MS_PER_HOUR } from '../calendar';
 import { sumBy, sumValues } from '../math';
-import { thinCounterReadings } from './counterReading';
+import { compactCounterReadings } from './counterReading';
 import { listCounterSegments } from './counterSegments';
 
-const KWP = 6;
+const SITE = { kwp: 6, lat: 50, lon: 10 };
+const JUNE_NOON_MS = Date.parse('2026-06-01T12:00Z');
 
 const listDailyReadings = (totalsKwh: number[]) =>
   totalsKwh.map((totalKwh, index) =>
-    buildReading(index * MS_PER_DAY, totalKwh),
+    buildReading(JUNE_NOON_MS + index * MS_PER_DAY, totalKwh),
   );
 
 const listSegmentKwh = (readings: ReturnType<typeof listDailyReadings>) =>
-  listCounterSegments(readings, KWP).map(({ kwh }) => kwh);
+  listCounterSegments(readings, SITE).map(({ kwh }) => kwh);
 
 test.each([
   ['one low value', [9000, 9020, 3, 9060], [20, 40]],
@@ -59,15 +60,77 @@ test('a battery that only discharges gives no yield', () => {
   ).toEqual([0]);
 });
 
+test.each([
+  ['overnight', '06-01T22:30+02:00', '06-02T04:30+02:00', 3],
+  ['within five minutes', '06-01T12:00+02:00', '06-01T12:05+02:00', 3],
+  ['on a December day', '12-15T06:00+01:00', '12-15T20:00+01:00', 40],
+])('a leap %s does not become yield', (_name, start, end, leapKwh) => {
+  expect(
+    listSegmentKwh([
+      buildReading(Date.parse(`2026-${start}`), 9000),
+      buildReading(Date.parse(`2026-${end}`), 9000 + leapKwh),
+    ]),
+  ).toEqual([]);
+});
+
+test.each([
+  ['12-15', 4.8],
+  ['03-20', 7.6],
+  ['06-21', 8.5],
+])('a record day on %s of %f kWh per kWp is yield', (monthDay, kwhPerKwp) => {
+  expect(
+    listSegmentKwh([
+      buildReading(Date.parse(`2026-${monthDay}T00:00Z`), 0),
+      buildReading(Date.parse(`2026-${monthDay}T22:00Z`), 6 * kwhPerKwp),
+    ]),
+  ).toEqual([6 * kwhPerKwp]);
+});
+
+test('the night output of a battery that the inverter cannot see is yield', () => {
+  const microInverter = { isBehindBattery: null };
+
+  expect(
+    listSegmentKwh([
+      buildReading(Date.parse('2026-03-01T20:00Z'), 9000, microInverter),
+      buildReading(Date.parse('2026-03-02T04:00Z'), 9004, microInverter),
+    ]),
+  ).toEqual([4]);
+});
+
+/** Charges 8 kWh from the grid before dawn, then yields 3 kWh. */
+const GRID_CHARGING_DAY = [
+  { time: '00:00', totalKwh: 9000, socPct: 10 },
+  { time: '06:00', totalKwh: 9000, socPct: 90 },
+  { time: '12:00', totalKwh: 9002, socPct: 85 },
+  { time: '18:00', totalKwh: 9005, socPct: 70 },
+  { time: '23:00', totalKwh: 9008, socPct: 35 },
+].map(({ time, totalKwh, socPct }) =>
+  buildReading(Date.parse(`2026-12-15T${time}+01:00`), totalKwh, {
+    isBehindBattery: true,
+    batteryCapacityKwh: 10,
+    socPct,
+  }),
+);
+
+test('charging from the grid at night is not yield', () => {
+  expect(sumValues(listSegmentKwh(GRID_CHARGING_DAY))).toBeCloseTo(3);
+});
+
+test('compaction keeps charging from the grid out of the day', () => {
+  expect(
+    listSegmentKwh(compactCounterReadings(GRID_CHARGING_DAY, SITE)),
+  ).toEqual([3]);
+});
+
 const increasesArbitrary = fc.array(fc.integer({ min: 0, max: 5 }), {
   minLength: 5,
-  maxLength: 60,
+  maxLength: 15,
 });
 
 const listHourlyReadings = (increasesKwh: number[]) =>
   increasesKwh.map((_, index) =>
     buildReading(
-      index * MS_PER_HOUR,
+      JUNE_NOON_MS + (index - 8) * MS_PER_HOUR,
       9000 + sumValues(increasesKwh.slice(1, index + 1)),
     ),
   );
@@ -95,7 +158,7 @@ test('no wrong value between two readings adds energy', () => {
   );
 });
 
-test('thinning keeps the energy on both sides of a reset', () => {
+test('compaction keeps the energy on both sides of a reset', () => {
   fc.assert(
     fc.property(increasesArbitrary, fc.nat(60), (increasesKwh, resetIndex) => {
       const readings = listHourlyReadings(increasesKwh).map((reading, index) =>
@@ -103,12 +166,12 @@ test('thinning keeps the energy on both sides of a reset', () => {
           ? reading
           : { ...reading, totalKwh: reading.totalKwh - 8990 },
       );
-      const thinned = thinCounterReadings(readings, Infinity, KWP);
+      const compacted = compactCounterReadings(readings, SITE);
 
-      expect(thinned.length).toBeLessThanOrEqual(4);
-      expect(sumBy(listCounterSegments(thinned, KWP), ({ kwh }) => kwh)).toBe(
-        sumValues(listSegmentKwh(readings)),
-      );
+      expect(compacted.length).toBeLessThanOrEqual(4);
+      expect(
+        sumBy(listCounterSegments(compacted, SITE), ({ kwh }) => kwh),
+      ).toBe(sumValues(listSegmentKwh(readings)));
     }),
   );
 });

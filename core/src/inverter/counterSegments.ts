@@ -1,6 +1,8 @@
 import { MS_PER_DAY } from '../calendar';
 import type { CounterReading } from './counterReading';
 import { isContinuous } from './counterReading';
+import type { PvSite } from './yieldLimits';
+import { computeMaxYieldKwh } from './yieldLimits';
 
 /** Readings that deviate for longer than this count as a lasting change. */
 const MAX_BRIDGED_MS = 7 * MS_PER_DAY;
@@ -9,7 +11,7 @@ const MAX_BRIDGED_MS = 7 * MS_PER_DAY;
 export interface CounterSegment {
   start: CounterReading;
   end: CounterReading;
-  /** Slightly negative in a night with battery losses. */
+  /** Slightly negative if battery losses exceed the yield. */
   kwh: number;
   /** The change in the battery's charge; null if it is unknown. */
   storedKwh: number | null;
@@ -30,22 +32,27 @@ const computeStoredKwh = (
 const createSegment = (
   start: CounterReading,
   end: CounterReading,
+  site: PvSite,
 ): CounterSegment => {
   const storedKwh = computeStoredKwh(start, end);
-  const correctionKwh = end.isBehindBattery ? (storedKwh ?? 0) : 0;
-  return {
-    start,
-    end,
-    kwh: end.totalKwh - start.totalKwh + correctionKwh,
-    storedKwh,
-    isTimeShifted: end.isBehindBattery && storedKwh === null,
-  };
+  const kwh = end.totalKwh - start.totalKwh;
+  const segment = { start, end, kwh, storedKwh, isTimeShifted: false };
+  if (!end.isBehindBattery) {
+    return segment;
+  }
+  if (storedKwh === null) {
+    return { ...segment, isTimeShifted: true };
+  }
+  // At night the balance holds only battery losses and charging from the grid.
+  const isNight =
+    computeMaxYieldKwh(site, start.timestampMs, end.timestampMs) === 0;
+  return { ...segment, kwh: isNight ? 0 : kwh + storedKwh };
 };
 
 /** Drops each reading whose value is not between those of consistent neighbours. */
 const removeOutliers = (
   readings: readonly CounterReading[],
-  kwp: number,
+  site: PvSite,
 ): CounterReading[] =>
   readings.filter(({ counterSetId, totalKwh }, index) => {
     const previous = readings[index - 1];
@@ -53,8 +60,8 @@ const removeOutliers = (
     const isOutlier =
       previous?.counterSetId === counterSetId &&
       next !== undefined &&
-      isContinuous(previous, next, kwp) &&
-      (totalKwh < previous.totalKwh || totalKwh > next.totalKwh);
+      (totalKwh < previous.totalKwh || totalKwh > next.totalKwh) &&
+      isContinuous(previous, next, site);
     return !isOutlier;
   });
 
@@ -62,7 +69,7 @@ const removeOutliers = (
 const findSegmentEnd = (
   start: CounterReading,
   laterReadings: readonly CounterReading[],
-  kwp: number,
+  site: PvSite,
 ): CounterReading | undefined => {
   let skipped: CounterReading | undefined;
   for (const reading of laterReadings) {
@@ -73,8 +80,8 @@ const findSegmentEnd = (
       return undefined;
     }
     // After enough time, a counter that has leapt would look plausible again.
-    const continuesSkipped = skipped && isContinuous(skipped, reading, kwp);
-    if (isContinuous(start, reading, kwp) && !continuesSkipped) {
+    const continuesSkipped = skipped && isContinuous(skipped, reading, site);
+    if (isContinuous(start, reading, site) && !continuesSkipped) {
       return reading;
     }
     skipped = reading;
@@ -88,18 +95,18 @@ const findSegmentEnd = (
  */
 export const listCounterSegments = (
   readings: readonly CounterReading[],
-  kwp: number,
+  site: PvSite,
 ): CounterSegment[] => {
-  const validReadings = removeOutliers(readings, kwp);
+  const validReadings = removeOutliers(readings, site);
   const segments: CounterSegment[] = [];
   let coveredUntilMs = -Infinity;
   for (const [index, start] of validReadings.entries()) {
     if (start.timestampMs < coveredUntilMs) {
       continue;
     }
-    const end = findSegmentEnd(start, validReadings.slice(index + 1), kwp);
+    const end = findSegmentEnd(start, validReadings.slice(index + 1), site);
     if (end) {
-      segments.push(createSegment(start, end));
+      segments.push(createSegment(start, end, site));
       coveredUntilMs = end.timestampMs;
     }
   }

@@ -30,3 +30,5 @@ export const createEnergyHour = (
 
 export const hasKnownValue = (hour: EnergyHour): boolean =>
   HOUR_CHANNELS.some(channel => hour[channel] !== null);
+
+export const hasPvValue = ({ pvKwh }: EnergyHour): boolean => pvKwh !== null;

@@ -7,3 +7,4 @@ export * from './homeNetwork';
 export * from './inverterSettings';
 export * from './spreadSegment';
 export * from './thinSamples';
+export * from './yieldLimits';

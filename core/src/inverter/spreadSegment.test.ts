@@ -13,11 +13,14 @@ import { listCounterSegments } from './counterSegments';
 import type { SpreadContext } from './spreadSegment';
 import { computeDayProfile, spreadSegment } from './spreadSegment';
 
+const SITE = { kwp: 6, lat: 50, lon: 10 };
+
 const CONTEXT: SpreadContext = {
+  kwp: SITE.kwp,
   timeZone: GERMAN_TIME_ZONE,
   getSystemDay: () => buildSystemDay(),
   getDayProfile: date =>
-    computeDayProfile(date, undefined, { lat: 50, lon: 10 }, GERMAN_TIME_ZONE),
+    computeDayProfile(date, undefined, SITE, GERMAN_TIME_ZONE),
   getFinerKwh: () => undefined,
 };
 
@@ -33,7 +36,7 @@ const listShares = (
   date: string,
   overrides?: Partial<SpreadContext>,
 ) =>
-  listCounterSegments(readings, 6).flatMap(
+  listCounterSegments(readings, SITE).flatMap(
     segment =>
       spreadSegment(segment, { ...CONTEXT, ...overrides }).get(date) ?? [],
   );
@@ -70,6 +73,18 @@ test('a split day is provisional until its neighbour has weather', () => {
     date < '2026-06-03' ? buildSystemDay() : undefined;
 
   expect(getDay(NOON_READINGS, '2026-06-02', { getSystemDay })?.quality).toBe(
+    'provisional',
+  );
+});
+
+test('an increase far above what the weather allowed counts for no record or verdict', () => {
+  const readings = [
+    buildJuneReading('01T22:00', 100),
+    buildJuneReading('02T22:00', 140),
+  ];
+  const getSystemDay = () => buildSystemDay({ expectedKwh: 5 });
+
+  expect(getDay(readings, '2026-06-02', { getSystemDay })?.quality).toBe(
     'provisional',
   );
 });
@@ -156,14 +171,14 @@ test("a segment's shares add up to its energy", () => {
         const [segment] = listCounterSegments(
           [
             buildReading(startMs, 100),
-            buildReading(startMs + durationHours * MS_PER_HOUR, 105),
+            buildReading(startMs + durationHours * MS_PER_HOUR, 101),
           ],
-          6,
+          SITE,
         );
 
         const shares = [...spreadSegment(segment!, CONTEXT).values()];
 
-        expect(sumBy(shares, ({ kwh }) => kwh)).toBeCloseTo(5);
+        expect(sumBy(shares, ({ kwh }) => kwh)).toBeCloseTo(1);
       },
     ),
   );

@@ -11,10 +11,14 @@ import { isAtLeast, sumBy, sumValues } from '../math';
 import { computeClearSkyHoursKwhM2 } from '../solar';
 import type { YieldQuality } from '../yields';
 import { computeSpanWeights } from '../yields';
+import { computeMaxDischargeKwh } from './counterReading';
 import type { CounterSegment } from './counterSegments';
 
 const MAX_ESTIMATED_GAP_DAYS = 7;
 const MIN_WEATHER_COVERAGE = 0.9;
+// Wide enough for a roof in the sun while its weather station is under clouds.
+const MAX_PLAUSIBLE_RATIO = 3;
+const PLAUSIBILITY_MARGIN_KWH_PER_KWP = 1;
 /** A share of a day's light that is too small to matter. */
 export const NEGLIGIBLE_DAY_SHARE = 0.02;
 /** Keeps weights positive, so that a segment at night is split by time. */
@@ -28,6 +32,7 @@ export interface DayProfile {
 }
 
 export interface SpreadContext {
+  kwp: number;
   timeZone: string;
   getSystemDay: GetSystemDay;
   getDayProfile: (date: IsoDate) => DayProfile;
@@ -95,13 +100,24 @@ const getGapQuality = (
   return gapDayCount <= MAX_ESTIMATED_GAP_DAYS ? 'estimated' : 'spread';
 };
 
+/** False if the weather makes a counter leap more likely than yield. */
+const isPlausibleYield = (
+  { kwh, storedKwh, end }: CounterSegment,
+  expectedKwh: number,
+  kwp: number,
+): boolean =>
+  kwh <=
+  MAX_PLAUSIBLE_RATIO * expectedKwh +
+    PLAUSIBILITY_MARGIN_KWH_PER_KWP * kwp +
+    (storedKwh === null ? computeMaxDischargeKwh(end, kwp) : 0);
+
 /**
  * Splits a segment's energy between its dates in proportion to the expectation.
  * Whole days that a finer source knows are subtracted first.
  */
 export const spreadSegment = (
   segment: CounterSegment,
-  { timeZone, getSystemDay, getDayProfile, getFinerKwh }: SpreadContext,
+  { kwp, timeZone, getSystemDay, getDayProfile, getFinerKwh }: SpreadContext,
 ): Map<IsoDate, SegmentShare> => {
   const from = getLocalDate(segment.start.timestampMs, timeZone);
   const to = getLocalDate(segment.end.timestampMs, timeZone);
@@ -137,20 +153,23 @@ export const spreadSegment = (
   const weatherCoverage =
     sumBy(days, day => (getSystemDay(day.date) ? day.dayCoverage : 0)) /
     sumBy(days, day => day.dayCoverage);
+  const hasWeather = isAtLeast(weatherCoverage, MIN_WEATHER_COVERAGE);
   // No weather can change the shares of a counter that stood still.
-  const isWeatherPending =
-    segment.kwh > 0 && !isAtLeast(weatherCoverage, MIN_WEATHER_COVERAGE);
+  const isWeatherPending = segment.kwh > 0 && !hasWeather;
   const gapQuality = getGapQuality(gapDayCount, isWeatherPending);
+  const isPlausible =
+    !hasWeather || isPlausibleYield(segment, totalWeight, kwp);
 
   return new Map(
     days.map(({ date, dayCoverage, dayWeight, weight, finerKwh }) => {
       const uncertainWeight = Math.min(weight, totalWeight - weight);
       const isExact = uncertainWeight <= NEGLIGIBLE_DAY_SHARE * dayWeight;
+      const quality = isExact ? 'measured' : gapQuality;
       const share: SegmentShare = {
         segment,
         kwh: finerKwh ?? weight * kwhPerWeight,
         dayCoverage,
-        quality: isExact ? 'measured' : gapQuality,
+        quality: isPlausible ? quality : 'provisional',
         isSuperseded: finerKwh !== undefined,
       };
       return [date, share];

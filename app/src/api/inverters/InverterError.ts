@@ -15,6 +15,8 @@ export const INVERTER_ERROR_REASONS = [
   'httpsRequired',
   /** Another make, or a model or endpoint that the driver does not know. */
   'unsupportedDevice',
+  /** The device at the address is not the one that was read before. */
+  'otherDevice',
   /** A temporary failure inside the device, such as HTTP 429 or 5xx. */
   'busy',
   /** A well-formed reply without any measurement. */

@@ -1,5 +1,7 @@
 import type { Channel, Timestamped } from './channel';
 import { cacheReading, createChannel, readWithTimestamp } from './channel';
+import type { IdentityCheck } from './deviceIdentity';
+import { createIdentityCheck, NO_IDENTITY_CHECK } from './deviceIdentity';
 import type { InverterDriver, InverterEnvironment } from './driver';
 import type { HistoryPage, HistoryQuery } from './history';
 import { getLogDate, readHistoryPage } from './history';
@@ -7,7 +9,7 @@ import { hashText, runUnlessRejected } from './passwordGuard';
 import type { PowerFlow, Snapshot } from './readings';
 
 /** Holds no session between reads, so it needs no closing. */
-export interface InverterConnection {
+export interface InverterConnection extends IdentityCheck {
   readSnapshot: () => Promise<Timestamped<Snapshot>>;
   /** The powers alone, with as few requests as possible: for live views. */
   readPowerFlow: () => Promise<Timestamped<PowerFlow>>;
@@ -50,6 +52,7 @@ export const createConnection = (
   const keyPrefix = `inverter.${hashText(driver.descriptor.displayName + origin)}`;
   const secretKey = `${keyPrefix}.secret`;
   const rejectionKey = `${keyPrefix}.rejected`;
+  const identityKey = `${keyPrefix}.identity`;
   const reader = driver.createReader({
     ...environment,
     sendRequest: liveChannel.sendRequest,
@@ -77,7 +80,21 @@ export const createConnection = (
 
   const readSnapshot = limitPolling(reader.readSnapshot);
 
+  const { readIdentity } = driver;
+  const identityCheck =
+    password !== null && readIdentity
+      ? createIdentityCheck(
+          () =>
+            liveChannel.runExclusive(() =>
+              readIdentity(liveChannel.sendRequest),
+            ),
+          secretStore,
+          identityKey,
+        )
+      : NO_IDENTITY_CHECK;
+
   return {
+    ...identityCheck,
     readSnapshot,
     readPowerFlow: reader.readPowerFlow
       ? limitPolling(reader.readPowerFlow)
@@ -97,6 +114,7 @@ export const createConnection = (
     deleteSecrets: async () => {
       await secretStore.deleteItem(secretKey);
       await secretStore.deleteItem(rejectionKey);
+      await secretStore.deleteItem(identityKey);
     },
   };
 };

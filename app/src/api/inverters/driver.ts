@@ -73,5 +73,10 @@ export interface InverterDriver {
   descriptor: DriverDescriptor;
   /** Tells without a password whether the device is of this make. */
   probeDevice: (sendRequest: SendRequest) => Promise<boolean>;
+  /**
+   * Returns what distinguishes the device without a password, or null for
+   * another make. Every make that takes a password must have it.
+   */
+  readIdentity?: (sendRequest: SendRequest) => Promise<string | null>;
   createReader: (context: DriverContext) => DeviceReader;
 }

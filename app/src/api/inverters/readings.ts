@@ -45,6 +45,8 @@ export interface YieldCounter {
   lifetimeKwh: number | null;
   /** A gateway repeats the last value of an inverter that it cannot reach. */
   isStale?: boolean;
+  /** Set if a battery at the DC inputs would be invisible to the device. */
+  mayHaveBattery?: boolean;
 }
 
 /** Lifetime counters at the grid connection point. */

@@ -12,7 +12,7 @@ type ReadingRow = [
   counterSetId: string,
   counterCount: number,
   totalKwh: number,
-  isBehindBattery: 0 | 1,
+  isBehindBattery: number | null,
   /** Import, export, state of charge and capacity. Empty if all are unknown. */
   ...equipmentValues: (number | null)[],
 ];
@@ -29,7 +29,7 @@ const encodeReading = (reading: CounterReading): ReadingRow => {
     reading.counterSetId,
     reading.counterCount,
     roundToDecimals(reading.totalKwh, 2),
-    reading.isBehindBattery ? 1 : 0,
+    reading.isBehindBattery === null ? null : Number(reading.isBehindBattery),
     ...(equipmentValues.some(value => value !== null) ? equipmentValues : []),
   ];
 };
@@ -52,7 +52,7 @@ const decodeReading = (
   counterSetId,
   counterCount,
   totalKwh,
-  isBehindBattery: isBehindBattery === 1,
+  isBehindBattery: isBehindBattery === null ? null : isBehindBattery === 1,
   gridImportKwh,
   gridExportKwh,
   socPct,

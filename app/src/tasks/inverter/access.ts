@@ -49,9 +49,15 @@ export const isStillConfigured = (
   );
 };
 
-/** Sends nothing. Rejects with `passwordRequired` if the keystore lacks it. */
+/**
+ * Rejects with `passwordRequired` if the keystore lacks the password, and with
+ * `otherDevice` if the device at the address must not receive it.
+ */
 export const getInverterConnection =
-  ({ id, inverter }: InverterSystem): Task<Promise<InverterConnection>> =>
+  (
+    { id, inverter }: InverterSystem,
+    { acceptsNewDevice } = { acceptsNewDevice: false },
+  ): Task<Promise<InverterConnection>> =>
   async (_dispatch, _getState, { services }) => {
     const { make, address, hasPassword } = inverter;
     if (!isInverterMake(make)) {
@@ -67,7 +73,11 @@ export const getInverterConnection =
       );
     }
     const client = getInverterClient(services);
-    return client.getConnection({ make, address, password });
+    const connection = client.getConnection({ make, address, password });
+    await (acceptsNewDevice
+      ? connection.verifyMake()
+      : connection.verifyDevice());
+    return connection;
   };
 
 const deleteDeviceSecrets = async (
@@ -92,7 +102,7 @@ export const deleteInverterSecrets =
 
 /**
  * Run it before `system` is saved. An empty `password` keeps the stored one.
- * New access data may open another log, so the back-fill starts again.
+ * Another address has another log, so the back-fill starts again.
  */
 export const saveInverterAccess =
   (system: PvSystem, password: string): Task =>
@@ -110,7 +120,17 @@ export const saveInverterAccess =
     if (previous && !isSameDevice(previous, inverter)) {
       await deleteDeviceSecrets(services, previous);
     }
-    if (password !== '' || !isSameDevice(previous, inverter)) {
+    if (!isSameDevice(previous, inverter)) {
       dispatch(inverterStateChanged({ systemId, ...INITIAL_INVERTER_STATE }));
+    } else if (password !== '') {
+      // A password may open the log, and the owner may be on a new Wi-Fi.
+      dispatch(
+        inverterStateChanged({
+          systemId,
+          status: 'pending',
+          homeWifi: null,
+          hasLog: null,
+        }),
+      );
     }
   };

@@ -75,21 +75,31 @@ const readLogPage =
     if (!isStillConfigured(getState(), system) || firstJob !== job) {
       return;
     }
-    if (page) {
-      dispatch(storeLogPage(system, page));
+    if (!page) {
+      // If a password opens the log later, all of it is still to be read.
+      dispatch(
+        inverterStateChanged({
+          systemId: system.id,
+          hasLog: false,
+          logPlannedAtMs: null,
+          logJobs: [],
+        }),
+      );
+      return flushState();
     }
+    dispatch(storeLogPage(system, page));
     // The cursor moves after the write, so a crash repeats the page.
     dispatch(
       inverterStateChanged({
         systemId: system.id,
-        hasLog: page !== null,
-        logJobs: page?.nextCursor
+        hasLog: true,
+        logJobs: page.nextCursor
           ? [{ ...job, cursor: page.nextCursor }, ...olderJobs]
           : olderJobs,
       }),
     );
     await flushState();
-    if (page && getYear(page.range.from) < getYear(today)) {
+    if (getYear(page.range.from) < getYear(today)) {
       void dispatch(syncExpectations());
     }
   };
@@ -106,9 +116,13 @@ const readPendingPages =
   async (dispatch, getState, { services }) => {
     for (;;) {
       const system = selectSystem(getState(), systemId);
+      const { hasLog, status } = selectInverterState(getState(), systemId);
       if (
         !isInverterSystem(system) ||
-        selectInverterState(getState(), systemId).hasLog === false ||
+        hasLog === false ||
+        // The address may now lead to a stranger's log.
+        status === 'away' ||
+        status === 'otherDevice' ||
         !(services.isInForeground() || canReadInBackground(system))
       ) {
         return;

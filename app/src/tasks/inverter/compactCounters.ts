@@ -1,6 +1,7 @@
 import type { IsoDate } from '@sonnensoll/core/calendar';
 import { addDays } from '@sonnensoll/core/calendar';
-import { thinCounterReadings } from '@sonnensoll/core/inverter';
+import type { CounterReading } from '@sonnensoll/core/inverter';
+import { compactCounterReadings, hasPvValue } from '@sonnensoll/core/inverter';
 import type { PvSystem } from '@sonnensoll/core/system';
 
 import { getEnergyHours } from '@/selectors/inverterHours';
@@ -9,7 +10,9 @@ import { inverterHourSeries } from '@/storage/series/inverterHours';
 import type { Task } from '@/store';
 
 /** By this age a day's weather has arrived, so its hours no longer change. */
-const COMPACTION_AGE_DAYS = 4;
+const FINAL_HOURS_AGE_DAYS = 4;
+/** The first hours of the next day still need a day's last reading. */
+const COMPACTION_AGE_DAYS = FINAL_HOURS_AGE_DAYS + 1;
 
 /**
  * Reduces the days that have aged since `lastReadDate` to the readings that
@@ -18,19 +21,21 @@ const COMPACTION_AGE_DAYS = 4;
 export const compactCounters =
   (system: PvSystem, lastReadDate: IsoDate, today: IsoDate): Task<void> =>
   (_dispatch, _getState, { series }) => {
-    const days = series
-      .read(inverterCounterSeries, system.id)
-      .listEntries({
-        from: addDays(lastReadDate, 1 - COMPACTION_AGE_DAYS),
-        to: addDays(today, -COMPACTION_AGE_DAYS),
-      })
-      .filter(([, readings]) => readings.length > 2);
+    const listAgedDays = (ageDays: number): [IsoDate, CounterReading[]][] =>
+      series
+        .read(inverterCounterSeries, system.id)
+        .listEntries({
+          from: addDays(lastReadDate, 1 - ageDays),
+          to: addDays(today, -ageDays),
+        })
+        .filter(([, readings]) => readings.length > 2);
+
     const storedHours = series.read(inverterHourSeries, system.id);
     series.write(
       inverterHourSeries,
       system.id,
-      days
-        .filter(([date]) => storedHours.get(date) === undefined)
+      listAgedDays(FINAL_HOURS_AGE_DAYS)
+        .filter(([date]) => !storedHours.get(date)?.some(hasPvValue))
         .map(([date]) => [
           date,
           getEnergyHours(series.getSnapshot(), system, date),
@@ -39,9 +44,9 @@ export const compactCounters =
     series.write(
       inverterCounterSeries,
       system.id,
-      days.map(([date, readings]) => [
+      listAgedDays(COMPACTION_AGE_DAYS).map(([date, readings]) => [
         date,
-        thinCounterReadings(readings, Infinity, system.kwp),
+        compactCounterReadings(readings, system),
       ]),
     );
   };

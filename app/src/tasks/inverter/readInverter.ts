@@ -3,6 +3,7 @@ import { classifyNetwork, isSunLow } from '@sonnensoll/core/inverter';
 
 import type { Timestamped } from '@/api/inverters/channel';
 import { getLogDate } from '@/api/inverters/history';
+import { hasReason } from '@/api/inverters/InverterError';
 import type { Snapshot } from '@/api/inverters/readings';
 import type { InverterSystem } from '@/selectors/inverterState';
 import {
@@ -16,6 +17,7 @@ import type { Task } from '@/store';
 import type { ConnectionStatus } from '@/types/inverterState';
 
 import { getInverterConnection, isStillConfigured } from './access';
+import { assertKnownDevice } from './deviceIds';
 import { diagnoseFailure } from './diagnoseFailure';
 import { storeSamples } from './samples';
 import { storeSnapshot } from './storeSnapshot';
@@ -28,6 +30,8 @@ const SLEEP_SYMPTOMS: readonly ConnectionStatus[] = [
   'noData',
   'noCounter',
   'invalidReply',
+  // A broken reply fails the identity check too.
+  'otherDevice',
 ];
 
 interface Outcome {
@@ -47,16 +51,30 @@ const getSnapshotStatus = ({ yieldCounters }: Snapshot): ConnectionStatus => {
 };
 
 const requestSnapshot =
-  (system: InverterSystem, isAway: boolean): Task<Promise<Outcome>> =>
-  async (dispatch, _getState, { services }) => {
+  (
+    system: InverterSystem,
+    { isAway, isOwnerRequest }: { isAway: boolean; isOwnerRequest: boolean },
+  ): Task<Promise<Outcome>> =>
+  async (dispatch, getState, { services }) => {
+    const { status, deviceIds } = selectInverterState(getState(), system.id);
+    // The owner confirms a replacement by asking again after the warning.
+    const acceptsNewDevice = isOwnerRequest && status === 'otherDevice';
     try {
-      const connection = await dispatch(getInverterConnection(system));
+      const connection = await dispatch(
+        getInverterConnection(system, { acceptsNewDevice }),
+      );
       const snapshot = await connection.readSnapshot();
+      if (acceptsNewDevice) {
+        await connection.rememberDevice();
+      } else {
+        assertKnownDevice(snapshot, deviceIds);
+      }
       return { status: getSnapshotStatus(snapshot), snapshot };
     } catch (error) {
-      return {
-        status: isAway ? 'away' : await diagnoseFailure(error, services),
-      };
+      const needsWarning = isOwnerRequest && hasReason(error, 'otherDevice');
+      return isAway && !needsWarning
+        ? { status: 'away' }
+        : { status: await diagnoseFailure(error, services) };
     }
   };
 
@@ -114,7 +132,7 @@ export const readInverter =
     const outcome: Outcome =
       wouldExposePassword || isOffline
         ? { status: 'away' }
-        : await dispatch(requestSnapshot(system, isAway));
+        : await dispatch(requestSnapshot(system, { isAway, isOwnerRequest }));
     if (isStillConfigured(getState(), system)) {
       dispatch(storeOutcome(system, outcome, wifi));
     }

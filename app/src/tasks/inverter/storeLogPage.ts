@@ -1,16 +1,18 @@
 import type { IsoDate } from '@sonnensoll/core/calendar';
-import { MS_PER_DAY, MS_PER_HOUR } from '@sonnensoll/core/calendar';
+import { MS_PER_HOUR } from '@sonnensoll/core/calendar';
 import type { EnergyHour } from '@sonnensoll/core/inverter';
 import {
   computeMaxYieldKwh,
   createEnergyHour,
+  hasKnownValue,
+  hasPvValue,
 } from '@sonnensoll/core/inverter';
 import { sumBy } from '@sonnensoll/core/math';
 import type { PvSystem } from '@sonnensoll/core/system';
 import type { DailyYield } from '@sonnensoll/core/yields';
 
 import type { HistoryPage } from '@/api/inverters/history';
-import { getRangeBounds } from '@/api/inverters/history';
+import { getLogDate, getRangeBounds } from '@/api/inverters/history';
 import { sumKnown } from '@/api/inverters/nullableMath';
 import type { LogDay, LogInterval, YieldKind } from '@/api/inverters/readings';
 import { selectInverterState } from '@/selectors/inverterState';
@@ -91,15 +93,34 @@ const canReplace = (day: LogDay, stored: DailyYield | undefined): boolean =>
   (stored.quality === 'provisional' &&
     day.yieldKwh >= stored.kwh - ROUNDING_TOLERANCE_KWH);
 
+const isPossibleYield = (
+  { date, yieldKwh }: LogDay,
+  system: PvSystem,
+): boolean => {
+  const { startMs, endMs } = getRangeBounds({ from: date, to: date });
+  return yieldKwh <= computeMaxYieldKwh(system, startMs, endMs);
+};
+
+/** A hybrid's output follows the house load, so its hours are not PV yield. */
+const listPvIntervals = ({
+  intervals,
+  yieldKind,
+}: HistoryPage): LogInterval[] =>
+  yieldKind === 'acWithBattery'
+    ? intervals.map(interval => ({ ...interval, yieldKwh: null }))
+    : intervals;
+
 /** Idempotent. Throws if storage is full. */
 export const storeLogPage =
   (system: PvSystem, page: HistoryPage): Task<void> =>
-  (dispatch, getState, { series }) => {
+  (dispatch, getState, { series, services }) => {
     const storedDays = series.read(inverterLogDaySeries, system.id);
-    const maxDayKwh = computeMaxYieldKwh(system.kwp, MS_PER_DAY);
-    const intervalsByHour = groupByHour(page.intervals);
+    const storedHours = series.read(inverterHourSeries, system.id);
+    const isHybridOutput = page.yieldKind === 'acWithBattery';
+    const today = getLogDate(services.clock.now());
+    const intervalsByHour = groupByHour(listPvIntervals(page));
     const days = page.days
-      .filter(({ yieldKwh }) => yieldKwh <= maxDayKwh)
+      .filter(day => isPossibleYield(day, system))
       .filter(day => canReplace(day, storedDays.get(day.date)))
       .map(day => ({
         ...day,
@@ -112,10 +133,17 @@ export const storeLogPage =
     series.write(
       inverterHourSeries,
       system.id,
-      detailedDays.map(({ date, hourIntervals, isPartial }) => [
-        date,
-        hourIntervals.map(intervals => toEnergyHour(intervals, isPartial)),
-      ]),
+      detailedDays
+        // Hours that were stored from the counters have the PV yield that this log lacks.
+        .filter(
+          ({ date }) =>
+            !isHybridOutput || !storedHours.get(date)?.some(hasPvValue),
+        )
+        .map(({ date, hourIntervals, isPartial }): [IsoDate, EnergyHour[]] => [
+          date,
+          hourIntervals.map(intervals => toEnergyHour(intervals, isPartial)),
+        ])
+        .filter(([, hours]) => hours.some(hasKnownValue)),
     );
     // No log shows a discharge into the grid, so battery samples are live only.
     for (const { date, hourIntervals } of detailedDays) {
@@ -129,7 +157,10 @@ export const storeLogPage =
     series.write(
       inverterLogDaySeries,
       system.id,
-      days.map(day => [day.date, toDailyYield(day, page.yieldKind)]),
+      days
+        // A hybrid's output since midnight includes yesterday's yield.
+        .filter(({ date }) => !isHybridOutput || date < today)
+        .map(day => [day.date, toDailyYield(day, page.yieldKind)]),
     );
     const inputs = mergeKnownInputs(
       selectInverterState(getState(), system.id).inputs,

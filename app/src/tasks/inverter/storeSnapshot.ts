@@ -1,4 +1,3 @@
-import { MS_PER_HOUR } from '@sonnensoll/core/calendar';
 import {
   isSunLow,
   mergeByTimestamp,
@@ -16,6 +15,7 @@ import type { Task } from '@/store';
 import type { InverterState } from '@/types/inverterState';
 
 import { compactCounters } from './compactCounters';
+import { listDeviceIds } from './deviceIds';
 import { mergeKnownInputs } from './mergeKnownInputs';
 import { storeSamples, toBatterySamples, toStringSamples } from './samples';
 import { toCounterReading } from './toCounterReading';
@@ -39,7 +39,7 @@ const storeCounterReading =
     }
     const readings = mergeByTimestamp(counters.get(date), [reading]);
     series.write(inverterCounterSeries, system.id, [
-      [date, thinCounterReadings(readings, MS_PER_HOUR, system.kwp)],
+      [date, thinCounterReadings(readings, system)],
     ]);
     dispatch(compactCounters(system, lastReadDate, date));
   };
@@ -58,7 +58,10 @@ export const storeSnapshot =
   (system: PvSystem, snapshot: Timestamped<Snapshot>): Task<void> =>
   (dispatch, getState) => {
     const { timestampMs, dcInputs } = snapshot;
-    const { equipment, inputs } = selectInverterState(getState(), system.id);
+    const { deviceIds, equipment, inputs } = selectInverterState(
+      getState(),
+      system.id,
+    );
     dispatch(storeCounterReading(system, snapshot));
     dispatch(
       storeSamples(system.id, getLogDate(timestampMs), {
@@ -70,6 +73,7 @@ export const storeSnapshot =
       inverterStateChanged({
         systemId: system.id,
         snapshot,
+        deviceIds: [...new Set([...deviceIds, ...listDeviceIds(snapshot)])],
         // A sleeping device may omit its meter and its battery.
         equipment: getEquipment(
           snapshot,

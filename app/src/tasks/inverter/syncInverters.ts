@@ -8,6 +8,7 @@ import type { Task } from '@/store';
 import { logger } from '@/utils/logger';
 
 import { backfillLog } from './backfillLog';
+import { listDeviceIds } from './deviceIds';
 import { readInverter } from './readInverter';
 
 /** iOS grants a background run about 30 seconds. */
@@ -24,8 +25,12 @@ export const syncInverter =
       logger.error('could not store the inverter reading', error);
       dispatch(statusChanged({ hasUnsavedChanges: true }));
     }
-    const { snapshot } = selectInverterState(getState(), systemId);
-    if (snapshot !== null && snapshot !== previous) {
+    const { snapshot, deviceIds } = selectInverterState(getState(), systemId);
+    if (snapshot === null || snapshot === previous) {
+      return;
+    }
+    // A logger whose inverters sleep cannot be told from a stranger's.
+    if (deviceIds.length === 0 || listDeviceIds(snapshot).length > 0) {
       void dispatch(backfillLog(systemId));
     }
   };

@@ -41,7 +41,9 @@ export const testConnection =
           : test.password;
       const connection = client.getConnection({ make, address, password });
       await connection.allowPasswordRetry();
-      return { make, snapshot: await connection.readSnapshot() };
+      const snapshot = await connection.readSnapshot();
+      await connection.rememberDevice();
+      return { make, snapshot };
     } catch (error) {
       return { make, problem: await diagnoseFailure(error, services) };
     }

@@ -32,6 +32,11 @@ const isCurrent = (
   );
 };
 
+const isBehindBattery = (counters: YieldCounter[]): boolean | null =>
+  counters.some(counter => counter.mayHaveBattery)
+    ? null
+    : counters.some(({ kind }) => kind === 'acWithBattery');
+
 /** Returns null if the snapshot's counters do not give a usable total. */
 export const toCounterReading = (
   snapshot: Timestamped<Snapshot>,
@@ -59,7 +64,7 @@ export const toCounterReading = (
     ),
     counterCount: counters.length,
     totalKwh,
-    isBehindBattery: counters.some(({ kind }) => kind === 'acWithBattery'),
+    isBehindBattery: isBehindBattery(counters),
     socPct: snapshot.socPct,
     batteryCapacityKwh: snapshot.battery?.capacityKwh ?? null,
     gridImportKwh: snapshot.meter?.importKwh ?? null,

@@ -17,11 +17,8 @@ import {
   YIELD_CHANNEL,
 } from './archiveEntries';
 import { listNonGridMeterSerials } from './components';
-import { hasBattery, readSiteData, toPowerFlow } from './powerFlow';
+import { hasBattery, isGen24, readSiteData, toPowerFlow } from './powerFlow';
 import { callSolarApi } from './solarApi';
-
-/** GEN24, Tauro and Verto, which have no archive. */
-const GEN24_DEVICE_TYPE = 1;
 
 /** A call may span 16 days, which includes a day on each side of the page. */
 const PAGE_DAY_COUNT = 14;
@@ -46,8 +43,7 @@ export const findArchiveReader = async ({
     ['unsupportedDevice'],
     readSiteData(sendRequest),
   );
-  const inverters = Object.values(site?.Inverters ?? {});
-  if (inverters.some(({ DT }) => DT === GEN24_DEVICE_TYPE)) {
+  if (site && isGen24(site)) {
     return null;
   }
   const yieldKind =

@@ -9,6 +9,9 @@ import { optionalNumberSchema } from '@/api/inverters/replies';
 
 import { callSolarApi } from './solarApi';
 
+/** GEN24, Tauro and Verto, which have no archive. */
+const GEN24_DEVICE_TYPE = 1;
+
 const siteSchema = z.object({
   Site: z.object({
     P_PV: optionalNumberSchema,
@@ -58,6 +61,9 @@ export const toPowerFlow = ({ Site, Inverters }: SiteData): PowerFlow => {
     socPct: divideValue(sumAll(socValues), socValues.length),
   };
 };
+
+export const isGen24 = ({ Inverters }: SiteData): boolean =>
+  Object.values(Inverters).some(({ DT }) => DT === GEN24_DEVICE_TYPE);
 
 export const hasBattery = ({ batteryW, socPct }: PowerFlow): boolean =>
   batteryW !== null || socPct !== null;

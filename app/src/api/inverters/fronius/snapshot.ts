@@ -17,7 +17,8 @@ import { optionalNumberSchema } from '@/api/inverters/replies';
 
 import { readBattery, readMeter } from './components';
 import type { SiteData } from './powerFlow';
-import { hasBattery, readSiteData, toPowerFlow } from './powerFlow';
+import { hasBattery, isGen24, readSiteData, toPowerFlow } from './powerFlow';
+import { readPvCounterKwh } from './pvCounter';
 import { callSolarApi } from './solarApi';
 
 const DEFAULT_BUS_NUMBER = '1';
@@ -93,6 +94,12 @@ const readSiteSnapshot = async (
     readings.push({ busNumber, values, lifetimeWh });
   }
   const info = await readInverterInfo(sendRequest);
+  // A GEN24 answers only for itself, so this counter belongs to the one reading.
+  const pvCounterKwh =
+    isGen24(site) && hasBattery(flow)
+      ? await readPvCounterKwh(sendRequest)
+      : null;
+  const acKind = hasBattery(flow) ? 'acWithBattery' : 'ac';
 
   return {
     ...flow,
@@ -101,8 +108,8 @@ const readSiteSnapshot = async (
     ),
     yieldCounters: readings.map(({ busNumber, lifetimeWh }) => ({
       deviceId: getDeviceId(info, busNumber),
-      kind: hasBattery(flow) ? 'acWithBattery' : 'ac',
-      lifetimeKwh: toCounterKwh(lifetimeWh, WH_PER_KWH),
+      kind: pvCounterKwh === null ? acKind : 'pv',
+      lifetimeKwh: pvCounterKwh ?? toCounterKwh(lifetimeWh, WH_PER_KWH),
     })),
     meter: flow.gridW === null ? null : await readMeter(sendRequest),
     battery: hasBattery(flow) ? await readBattery(sendRequest) : null,

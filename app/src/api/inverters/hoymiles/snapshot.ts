@@ -108,6 +108,7 @@ const toTotalSnapshot = ({ inverters, total }: Status): Snapshot => {
         deviceId: inverters.map(({ serial }) => serial).join('+'),
         kind: 'ac',
         lifetimeKwh: toCounterKwh(total?.YieldTotal, 1),
+        mayHaveBattery: true,
       },
     ],
   };
@@ -134,6 +135,7 @@ const toSnapshot = ({ inverters, total }: Status): Snapshot => {
       kind: 'ac',
       lifetimeKwh: getLifetimeKwh(inverter),
       isStale: !inverter.reachable,
+      mayHaveBattery: true,
     })),
   };
 };

@@ -3,7 +3,10 @@ import { z } from 'zod';
 import { DEFAULT_RATE_LIMIT } from '@/api/inverters/channel';
 import type { DriverContext, InverterDriver } from '@/api/inverters/driver';
 import type { SendRequest } from '@/api/inverters/http';
-import { InverterError } from '@/api/inverters/InverterError';
+import {
+  ignoreUnsupported,
+  InverterError,
+} from '@/api/inverters/InverterError';
 import type { Snapshot } from '@/api/inverters/readings';
 import { isSupported, requestJson } from '@/api/inverters/replies';
 
@@ -25,11 +28,17 @@ const SNAPSHOT_READERS: Record<
   pikoMp: ({ sendRequest }) => readPikoMpSnapshot(sendRequest),
 };
 
-const readPlenticoreVersion = (sendRequest: SendRequest): Promise<unknown> =>
+const readPlenticoreVersion = (
+  sendRequest: SendRequest,
+): Promise<{ hostname: string }> =>
   requestJson(
     sendRequest,
     { path: '/api/v1/info/version' },
-    z.object({ name: z.string(), sw_version: z.string() }),
+    z.object({
+      name: z.string(),
+      sw_version: z.string(),
+      hostname: z.string().default(''),
+    }),
   );
 
 const detectFamily = async (
@@ -42,6 +51,14 @@ const detectFamily = async (
     return 'piko';
   }
   return (await isSupported(readPikoMpSnapshot(sendRequest))) ? 'pikoMp' : null;
+};
+
+/** A Plenticore tells its host name without a login, but not its serial. */
+const readIdentity = async (
+  sendRequest: SendRequest,
+): Promise<string | null> => {
+  const version = await ignoreUnsupported(readPlenticoreVersion(sendRequest));
+  return version ? `plenticore ${version.hostname}` : detectFamily(sendRequest);
 };
 
 export const kostalDriver: InverterDriver = {
@@ -59,6 +76,8 @@ export const kostalDriver: InverterDriver = {
   },
 
   probeDevice: async sendRequest => (await detectFamily(sendRequest)) !== null,
+
+  readIdentity,
 
   createReader: context => {
     let detectedFamily: Family | null = null;

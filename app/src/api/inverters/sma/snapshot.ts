@@ -66,6 +66,14 @@ export const DASHBOARD_REQUEST = createJsonPost('/dyn/getDashValues.json', {
   keys: [],
 });
 
+export const readDashboard = (sendRequest: SendRequest): Promise<Devices> =>
+  callWebConnect(sendRequest, DASHBOARD_REQUEST, devicesSchema, {
+    401: 'passwordRequired',
+    403: 'passwordRequired',
+    404: 'httpsRequired',
+    503: 'sessionsFull',
+  });
+
 /** The public dashboard has power and yield, but no DC inputs. */
 const readDevices = async ({
   sendRequest,
@@ -78,14 +86,7 @@ const readDevices = async ({
           ['unsupportedDevice'],
           runInSession(sendRequest, password, readValues),
         );
-  return (
-    devices ??
-    callWebConnect(sendRequest, DASHBOARD_REQUEST, devicesSchema, {
-      401: 'passwordRequired',
-      403: 'passwordRequired',
-      404: 'httpsRequired',
-    })
-  );
+  return devices ?? readDashboard(sendRequest);
 };
 
 export const hasBattery = (values: DeviceValues): boolean =>

@@ -1,8 +1,12 @@
 import type { InverterDriver } from '@/api/inverters/driver';
-import type { HttpRequest } from '@/api/inverters/http';
+import type { HttpRequest, SendRequest } from '@/api/inverters/http';
+import { InverterError } from '@/api/inverters/InverterError';
 import { isSupported, requestJson } from '@/api/inverters/replies';
 
 import { realTimeDataSchema, toSnapshot } from './snapshot';
+
+/** A dongle refuses with a few bytes, where a web server sends a page. */
+const MAX_REFUSAL_LENGTH = 100;
 
 const createDataRequest = (password: string | null): HttpRequest => ({
   path: '/',
@@ -13,6 +17,24 @@ const createDataRequest = (password: string | null): HttpRequest => ({
     'X-Forwarded-For': '5.8.8.8',
   },
 });
+
+/** A locked dongle has no public value, so its refusal is its identity. */
+const readIdentity = async (
+  sendRequest: SendRequest,
+): Promise<string | null> => {
+  const reply = await sendRequest(createDataRequest(null));
+  if (reply.status === 405) {
+    throw new InverterError('httpsRequired', '/ answered HTTP 405');
+  }
+  if (reply.text.includes('"Data"')) {
+    return 'unlocked';
+  }
+  const isRefusal =
+    [200, 401, 403].includes(reply.status) &&
+    reply.text.length <= MAX_REFUSAL_LENGTH &&
+    !reply.text.includes('<');
+  return isRefusal ? `${reply.status} ${reply.text}` : null;
+};
 
 export const solaxDriver: InverterDriver = {
   descriptor: {
@@ -30,6 +52,8 @@ export const solaxDriver: InverterDriver = {
     isSupported(
       requestJson(sendRequest, createDataRequest(null), realTimeDataSchema),
     ),
+
+  readIdentity,
 
   createReader: ({ sendRequest, password }) => ({
     readSnapshot: async () => {
