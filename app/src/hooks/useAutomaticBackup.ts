@@ -2,8 +2,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { selectUploadDueAtMs } from '@/selectors/backup';
-import { syncBackup } from '@/tasks/backup/upload';
-import { logger } from '@/utils/logger';
+import { startBackupSync } from '@/tasks/backup/upload';
 
 import { useRuntime } from './useRuntime';
 import { useStoreSelector } from './useStoreSelector';
@@ -22,11 +21,7 @@ export const useAutomaticBackup = (): void => {
     if (dueAtMs === null) {
       return;
     }
-    const startSync = (): void => {
-      store
-        .dispatch(syncBackup())
-        .catch((error: unknown) => logger.warn('backup sync failed', error));
-    };
+    const startSync = (): void => void store.dispatch(startBackupSync());
     const delayMs = Math.max(0, dueAtMs - services.clock.now()) + DEBOUNCE_MS;
     const timer = setTimeout(startSync, delayMs);
     // Timers stop in the background, and owners often leave right after a reading.

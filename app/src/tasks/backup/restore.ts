@@ -10,6 +10,7 @@ import { readHeader } from '@/storage/backup/envelope';
 import { mergeChunk, mergePreferences } from '@/storage/backup/merge';
 import { SYSTEM_SERIES } from '@/storage/series/systemSeries';
 import type { Task } from '@/store';
+import { resumeBackfill } from '@/tasks/inverter/resumeBackfill';
 import { refreshAll } from '@/tasks/refreshAll';
 import { createYielder } from '@/utils/createYielder';
 
@@ -86,7 +87,10 @@ const addContents =
       }
       throw error;
     }
-    newSystems.forEach(system => dispatch(systemSaved(system)));
+    for (const system of newSystems) {
+      await dispatch(resumeBackfill(system.id));
+      dispatch(systemSaved(system));
+    }
     dispatch(
       preferencesChanged(mergePreferences(getState().preferences, preferences)),
     );

@@ -7,6 +7,9 @@ import { SYSTEM_SERIES } from '@/storage/series/systemSeries';
 import type { SeriesStore } from '@/storage/SeriesStore';
 import type { AppStore, Task } from '@/store';
 
+/** The mirror is read only if the first copy is unusable. */
+const PREFERENCES_MIRROR_KEY = 'state/preferences.mirror';
+
 /** Keeps the existing backup from being replaced until the owner decides. */
 const protectBackup =
   (reason: PauseReason): Task<void> =>
@@ -28,6 +31,7 @@ export const pauseBackupOnDamage =
   (storageKey: string): Task<void> =>
   dispatch => {
     if (
+      storageKey === PREFERENCES_MIRROR_KEY ||
       SYSTEM_SERIES.some(({ name }) => storageKey.startsWith(`series/${name}/`))
     ) {
       dispatch(protectBackup('damagedData'));

@@ -13,6 +13,9 @@ import { createBackupBlob } from './createBackupBlob';
 /** Serializes uploads, discards and restores. */
 export const BACKUP_LOCK_KEY = 'backup';
 
+/** Packing this much takes about 2 s of a background run's 30 s. */
+const MAX_BACKGROUND_BYTES = 1_000_000;
+
 const hasDataToUpload = (state: StoreState): boolean =>
   selectCanUpload(state) && selectSystems(state).length > 0;
 
@@ -81,11 +84,18 @@ const uploadBackup = (): Task => async (dispatch, getState) => {
   }
 };
 
-/** Uploads pending changes once they are due. Failures go to the backup state. */
+/**
+ * Uploads pending changes once they are due. A large backup waits until the app
+ * is open. Failures go to the backup state.
+ */
 export const syncBackup =
   (): Task =>
-  (dispatch, getState, { services, runExclusive, flushState }) =>
-    runExclusive(BACKUP_LOCK_KEY, async () => {
+  async (dispatch, getState, { services, runExclusive, flushState }) => {
+    const sizeBytes = getState().backup.lastBackup?.sizeBytes ?? 0;
+    if (!services.isInForeground() && sizeBytes > MAX_BACKGROUND_BYTES) {
+      return;
+    }
+    await runExclusive(BACKUP_LOCK_KEY, async () => {
       const dueAtMs = selectUploadDueAtMs(getState());
       const nowMs = services.clock.now();
       const wasClockSetBack = nowMs < getState().backup.uploadedAtMs;
@@ -94,6 +104,15 @@ export const syncBackup =
         await flushState();
       }
     });
+  };
+
+/** Starts `syncBackup` without waiting for it. Never rejects. */
+export const startBackupSync = (): Task => dispatch => {
+  dispatch(syncBackup()).catch((error: unknown) =>
+    logger.warn('backup sync failed', error),
+  );
+  return Promise.resolve();
+};
 
 /** Switches automatic backup on and uploads at once, unless it is paused. */
 export const backUpNow =
