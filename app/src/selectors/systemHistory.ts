@@ -96,10 +96,12 @@ const createSystemHistory = weakMapMemoize(
   ): SystemHistory => {
     const isActiveOn = (date: IsoDate): boolean =>
       listActiveFaces(system, date).length > 0;
+    const isExcused = (date: IsoDate): boolean =>
+      excusedDays.get(date) !== undefined;
     const timeline: SystemTimeline = {
       getSystemDay,
       isActiveOn,
-      isExcused: date => excusedDays.get(date) !== undefined,
+      isExcused,
       getDailyYield: createYieldLedger({
         getRecordedDay: date =>
           pickBestYield(sources.map(source => source.getRecordedDay?.(date))),
@@ -108,6 +110,7 @@ const createSystemHistory = weakMapMemoize(
           sources.flatMap(source => source.loadSpans?.(year) ?? []),
         getSystemDay,
         isActiveOn,
+        isExcused,
       }),
     };
     return {

@@ -1,6 +1,6 @@
 import type { IsoDate } from '../calendar';
 import type { GetSystemDay } from '../expectation';
-import { isAtLeast } from '../math';
+import { isAtLeast, sumValues } from '../math';
 import { estimateTypicalKwhPerKwp } from './seasonalYield';
 
 const MIN_WEATHER_COVERAGE = 0.9;
@@ -48,4 +48,26 @@ export const computeSpanWeights = (
       MIN_WEATHER_COVERAGE,
     ),
   };
+};
+
+/**
+ * Assigns a span's shortfall to its excused days first. Spread evenly, the loss
+ * of those days would lower all others, and excusing them would change nothing.
+ */
+export const reduceExcusedWeights = (
+  weightsKwh: readonly number[],
+  isExcusedByIndex: readonly boolean[],
+  actualKwh: number,
+): readonly number[] => {
+  const excusedKwh = sumValues(
+    weightsKwh.filter((_, index) => isExcusedByIndex[index]),
+  );
+  const shortfallKwh = sumValues(weightsKwh) - actualKwh;
+  if (excusedKwh === 0 || shortfallKwh <= 0) {
+    return weightsKwh;
+  }
+  const scale = Math.max(0, 1 - shortfallKwh / excusedKwh);
+  return weightsKwh.map((kwh, index) =>
+    isExcusedByIndex[index] ? kwh * scale : kwh,
+  );
 };

@@ -79,6 +79,21 @@ test('days before the start date get no energy', () => {
   expect(getDay(span.to)?.kwh).toBeCloseTo(20);
 });
 
+test.each([
+  [35, 5],
+  [80, 10],
+  [120, 12],
+])(
+  'with 3 of 10 days excused, a span of %i kWh gives the other days %i kWh',
+  (kwh, expected) => {
+    const getDay = createLedger({
+      spans: [{ ...span, kwh }],
+      isExcused: date => date <= '2026-04-03',
+    });
+    expect(getDay(span.to)?.kwh).toBeCloseTo(expected);
+  },
+);
+
 test('spreading conserves energy for any weather', () => {
   fc.assert(
     fc.property(

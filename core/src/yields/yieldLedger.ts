@@ -14,7 +14,7 @@ import type {
   GetDailyYield,
   YieldSpan,
 } from './dailyYield';
-import { computeSpanWeights } from './spanWeights';
+import { computeSpanWeights, reduceExcusedWeights } from './spanWeights';
 
 export interface YieldSources {
   /** Days from an inverter or an imported file. */
@@ -25,6 +25,7 @@ export interface YieldSources {
   loadSpans?: (year: number) => readonly YieldSpan[];
   getSystemDay: GetSystemDay;
   isActiveOn: (date: IsoDate) => boolean;
+  isExcused?: (date: IsoDate) => boolean;
 }
 
 interface RankedSpan extends YieldSpan {
@@ -50,6 +51,7 @@ export const createYieldLedger = ({
   loadSpans,
   getSystemDay,
   isActiveOn,
+  isExcused = () => false,
 }: YieldSources): GetDailyYield => {
   const spansByYear = new Map<number, RankedSpan[]>();
   const sharesByRank = new Map<number, DailyYields>();
@@ -79,9 +81,14 @@ export const createYieldLedger = ({
     }
     const activeDates = openDates.filter(isActiveOn);
     const dates = activeDates.length > 0 ? activeDates : openDates;
-    const { weights, hasEnoughWeather } = computeSpanWeights(
+    const { weights: expectedWeights, hasEnoughWeather } = computeSpanWeights(
       dates,
       getSystemDay,
+    );
+    const weights = reduceExcusedWeights(
+      expectedWeights,
+      dates.map(isExcused),
+      remainingKwh,
     );
     const totalWeight = sumValues(weights);
     const getShare = (index: number): number =>
