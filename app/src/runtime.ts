@@ -38,7 +38,8 @@ const createRuntime = async (services: AppServices): Promise<AppRuntime> => {
       // Chunks load while React renders, when a dispatch is not allowed.
       queueMicrotask(() => {
         store.dispatch(statusChanged({ hasDamagedData: true }));
-        store.dispatch(pauseBackupOnDamage(key));
+        // A damaged slice is reported before the backup's state has loaded.
+        void rehydration.then(() => store.dispatch(pauseBackupOnDamage(key)));
       });
     },
   };
@@ -58,7 +59,8 @@ const createRuntime = async (services: AppServices): Promise<AppRuntime> => {
     },
   };
   const store: AppStore = createAppStore(sliceStorage, context);
-  const persistor = await rehydrateStore(store);
+  const rehydration = rehydrateStore(store);
+  const persistor = await rehydration;
 
   store.dispatch(statusChanged({ nowMs: services.clock.now() }));
   try {

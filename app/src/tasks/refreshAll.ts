@@ -2,7 +2,7 @@ import type { Task } from '@/store';
 import { logger } from '@/utils/logger';
 
 import { refreshSession } from './account/session';
-import { syncBackup } from './backup/upload';
+import { startBackupSync, syncBackup } from './backup/upload';
 import { syncInverters } from './inverter/syncInverters';
 import { refreshEntitlement } from './subscription';
 import { syncExpectations } from './syncExpectations';
@@ -24,7 +24,8 @@ export const refreshAll =
       inverters: () => inverterSync,
       session: refreshSession(),
       flush: flushState,
-      backup: syncBackup(),
+      // The owner waits for a forced refresh, and an upload can take minutes.
+      backup: isForced ? startBackupSync() : syncBackup(),
     };
     for (const [name, step] of Object.entries(steps)) {
       await dispatch(step).catch((error: unknown) =>
