@@ -1,7 +1,12 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { classifyRatio, computeVerdict, toDisplayPercent } from './verdict';
+import {
+  classifyRatio,
+  computeVerdict,
+  isImplausiblyHigh,
+  toDisplayPercent,
+} from './verdict';
 import { listWaterfallSteps } from './waterfall';
 
 const buildComparison = (
@@ -83,3 +88,15 @@ test('the waterfall shows clipping as a step of its own', () => {
     ['actual', 400],
   ]);
 });
+
+test.each([
+  ['2026-06', 1.2, false],
+  ['2026-06', 1.4, true],
+  ['2026-12', 1.4, false],
+  ['2026-12', 2, true],
+])(
+  'isImplausiblyHigh in %s at a ratio of %f is %s',
+  (month, ratio, expected) => {
+    expect(isImplausiblyHigh({ month, ratio })).toBe(expected);
+  },
+);

@@ -7,6 +7,8 @@ import type { MonthComparison } from './monthSummary';
 
 export const NORMAL_MIN_RATIO = 0.9;
 export const WATCH_MIN_RATIO = 0.8;
+const MAX_PLAUSIBLE_RATIO = 1.3;
+const MAX_PLAUSIBLE_WINTER_RATIO = 1.6;
 
 export type VerdictState = 'normal' | 'watch' | 'conspicuous';
 
@@ -43,6 +45,14 @@ export const toDisplayPercent = (ratio: number): number => {
 /** November to February, when snow and low sun often explain a low ratio. */
 export const isWinterMonth = (month: IsoMonth): boolean =>
   [10, 11, 0, 1].includes(getMonthIndex(month));
+
+/** A ratio this high points to wrong input, which would also hide a fault. */
+export const isImplausiblyHigh = ({
+  month,
+  ratio,
+}: Pick<Verdict, 'month' | 'ratio'>): boolean =>
+  ratio >
+  (isWinterMonth(month) ? MAX_PLAUSIBLE_WINTER_RATIO : MAX_PLAUSIBLE_RATIO);
 
 const getShortfallKwh = ({ comparison }: SystemComparison): number =>
   Math.max(0, comparison.expectedKwh - comparison.actualKwh);

@@ -4,7 +4,11 @@ import { View } from 'react-native';
 
 import { getMonth } from '@sonnensoll/core/calendar';
 import type { Verdict } from '@sonnensoll/core/verdict';
-import { isWinterMonth, toDisplayPercent } from '@sonnensoll/core/verdict';
+import {
+  isImplausiblyHigh,
+  isWinterMonth,
+  toDisplayPercent,
+} from '@sonnensoll/core/verdict';
 
 import { RayRing } from '@/components/charts/RayRing';
 import { AppText } from '@/components/styled/AppText';
@@ -91,6 +95,13 @@ export const VerdictRing: FC<VerdictRingProps> = ({
           tone="info"
           icon="snow"
           message={t('overview.winterHint')}
+        />
+      )}
+      {isImplausiblyHigh(verdict) && (
+        <NoticeCard
+          tone="info"
+          icon="info"
+          message={t('overview.highRatioHint')}
         />
       )}
       {omittedSystems.length > 0 && (
