@@ -16,6 +16,7 @@ import { buildSystem } from '@sonnensoll/test/support/builders';
 
 import { BackendError } from '@/api/backend/BackendError';
 import { selectBackupStatus } from '@/selectors/backup';
+import { backupChanged } from '@/slices/backup';
 import { signOut, startSession } from '@/tasks/account/session';
 import { refreshAll } from '@/tasks/refreshAll';
 import { deleteSystem, saveSystem } from '@/tasks/systems';
@@ -195,6 +196,49 @@ test('damage found before a restart keeps the good backup', async () => {
   await (await restartPhone(damagedPhone)).store.dispatch(backUpNow());
 
   expect(await listBackedUpCounters(phone)).toEqual([100, 200]);
+});
+
+test.each([
+  [['state/preferences'], 'upToDate'],
+  [['state/preferences', 'state/preferences.mirror'], 'damagedData'],
+])('damage to %j leaves the backup %s', async (keys, expectedStatus) => {
+  const phone = await startBackedUpPhone();
+  keys.forEach(key => phone.keyValueStore.set(key, '{"tar'));
+  const damagedPhone = await restartPhone(phone);
+
+  await damagedPhone.store.dispatch(backUpNow());
+
+  expect(getStatus(damagedPhone)).toBe(expectedStatus);
+});
+
+test.each([
+  [900_000, 'upToDate'],
+  [4_500_000, 'pending'],
+])(
+  'a background run leaves a backup of %i bytes %s',
+  async (sizeBytes, expectedStatus) => {
+    const phone = await startBackedUpPhone();
+    const { lastBackup } = phone.store.getState().backup;
+    phone.store.dispatch(
+      backupChanged({ lastBackup: { ...lastBackup!, sizeBytes } }),
+    );
+    phone.services.isInForeground = () => false;
+
+    await addReadingAndRefresh(phone);
+
+    expect(getStatus(phone)).toBe(expectedStatus);
+  },
+);
+
+test('pull-to-refresh does not wait for the upload', async () => {
+  const phone = await startBackedUpPhone();
+  spyOnUpload(phone).mockReturnValue(new Promise(() => undefined));
+  writeReading(phone, '2026-02-01', 300);
+  phone.advanceClock(MS_PER_DAY);
+
+  await phone.store.dispatch(refreshAll({ isForced: true }));
+
+  await expect.poll(() => getStatus(phone)).toBe('uploading');
 });
 
 test('a restore repairs the damage and resumes the backup', async () => {
