@@ -41,7 +41,7 @@ export const getMonthPriceEurPerKwh = (
   return sumBy(dates, date => getPriceEurPerKwh(schedule, date)) / dates.length;
 };
 
-/** Sets the price from `fromDate` onwards, or for all time if that is unset. */
+/** Sets the price from `fromDate` until the next change, or for all time if unset. */
 export const applyPrice = (
   schedule: PriceSchedule,
   eurPerKwh: number,
@@ -54,5 +54,14 @@ export const applyPrice = (
         changes: [
           ...schedule.changes.filter(change => change.fromDate < fromDate),
           { fromDate, eurPerKwh },
+          ...schedule.changes.filter(change => change.fromDate > fromDate),
         ],
       };
+
+export const removePriceChange = (
+  schedule: PriceSchedule,
+  fromDate: IsoDate,
+): PriceSchedule => ({
+  ...schedule,
+  changes: schedule.changes.filter(change => change.fromDate !== fromDate),
+});

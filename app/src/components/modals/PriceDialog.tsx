@@ -11,7 +11,6 @@ import { applyPrice, getPriceEurPerKwh } from '@sonnensoll/core/prices';
 
 import { DateField } from '@/components/forms/DateField';
 import { NumberField } from '@/components/forms/NumberField';
-import { AppText } from '@/components/styled/AppText';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useToday';
 import {
@@ -22,6 +21,7 @@ import {
 
 import type { BaseDialogProps } from './BaseDialog';
 import { BaseDialog } from './BaseDialog';
+import { PriceHistory } from './PriceHistory';
 
 export interface PriceDialogProps extends Omit<BaseDialogProps, 'confirm'> {
   schedule: PriceSchedule;
@@ -44,8 +44,7 @@ export const PriceDialog: FC<PriceDialogProps> = ({
   ...dialogProps
 }) => {
   const { t } = useTranslation();
-  const { formatDate, formatDateInput, formatInput, formatQuantity } =
-    useFormatter();
+  const { formatDateInput, formatInput } = useFormatter();
   const today = useToday();
   const form = useForm({
     resolver: zodResolver(priceFormSchema),
@@ -57,17 +56,6 @@ export const PriceDialog: FC<PriceDialogProps> = ({
   const submitPrice = form.handleSubmit(({ eurPerKwh, fromDate }) =>
     onSave(applyPrice(schedule, eurPerKwh, fromDate)),
   );
-  const historyLines = [
-    t('settings.tariffs.initialPrice', {
-      price: formatQuantity(schedule.initialEurPerKwh, UNIT, 4),
-    }),
-    ...schedule.changes.map(({ fromDate, eurPerKwh }) =>
-      t('settings.tariffs.datedPrice', {
-        date: formatDate(fromDate),
-        price: formatQuantity(eurPerKwh, UNIT, 4),
-      }),
-    ),
-  ];
 
   return (
     <BaseDialog
@@ -90,7 +78,7 @@ export const PriceDialog: FC<PriceDialogProps> = ({
         />
       </FormProvider>
       {schedule.changes.length > 0 && (
-        <AppText color="onSurfaceVariant">{historyLines.join('\n')}</AppText>
+        <PriceHistory schedule={schedule} onChange={onSave} />
       )}
       {children}
     </BaseDialog>
