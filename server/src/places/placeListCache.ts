@@ -4,6 +4,7 @@ import type { PlacesResponse } from '@sonnensoll/core/places';
 import { encodePlaces } from '@sonnensoll/core/places';
 
 import type { Database } from '../database/database';
+import { HttpError } from '../http/HttpError';
 
 interface PlaceList {
   etag: string;
@@ -27,15 +28,23 @@ const loadPlaceList = async (database: Database): Promise<PlaceList> => {
 export const createPlaceListCache = (
   database: Database,
 ): (() => Promise<PlaceList>) => {
-  let cache: { importedAtMs?: number; placeList: PlaceList } | undefined;
+  let cache: { importedAtMs: number; placeList: PlaceList } | undefined;
   return async () => {
     const lastImport = await database
       .selectFrom('attributions')
       .select('importedAt')
       .where('kind', '=', 'postcodes')
       .executeTakeFirst();
-    const importedAtMs = lastImport?.importedAt.getTime();
-    if (!cache || cache.importedAtMs !== importedAtMs) {
+    // With an empty list, the app would report every address as unknown.
+    if (!lastImport) {
+      throw new HttpError(
+        503,
+        'places_not_imported',
+        'No postcodes are imported',
+      );
+    }
+    const importedAtMs = lastImport.importedAt.getTime();
+    if (cache?.importedAtMs !== importedAtMs) {
       cache = { importedAtMs, placeList: await loadPlaceList(database) };
     }
     return cache.placeList;

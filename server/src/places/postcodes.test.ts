@@ -1,4 +1,11 @@
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import {
+  afterAll,
+  beforeAll,
+  describe,
+  expect,
+  it,
+  onTestFinished,
+} from 'vitest';
 
 import {
   createPlaceIndex,
@@ -37,6 +44,13 @@ const findPlaces = async (text: string) => {
 };
 
 describe('postcode import', () => {
+  it('answers 503 before the first import', async () => {
+    const emptyServer = await createGeodataServer();
+    onTestFinished(() => emptyServer.close());
+
+    expect((await emptyServer.app.inject(PLACES_PATH)).statusCode).toBe(503);
+  });
+
   it('serves an imported place with the German name of its state', async () => {
     await importRows(formatRow('97001', 'Ahornfeld'));
 
