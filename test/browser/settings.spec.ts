@@ -27,6 +27,29 @@ test('doubling the electricity price doubles the shortfall', async ({
   expect(await readFigure(page, 'Shortfall')).toBeCloseTo(2 * shortfallEur, 1);
 });
 
+test('deleting the latest price restores the one before it', async ({
+  page,
+}) => {
+  await openTab(page, 'Settings');
+  for (const [price, date] of [
+    ['0,31', '01.01.2025'],
+    ['0,44', '01.01.2023'],
+  ] as const) {
+    await pressButton(page, /^Electricity price/);
+    await fillField(page, 'Price (€/kWh)', price);
+    await fillField(page, 'Valid from', date);
+    await pressButton(page, 'Save');
+  }
+  await pressButton(page, /^Electricity price/);
+  await auditScreen(page, 'price-history');
+
+  await pressButton(page, /^Delete the price from.*2025/);
+
+  await expect(
+    page.getByRole('button', { name: /^Electricity price/ }),
+  ).toContainText('0.44');
+});
+
 test('the chosen language survives a restart', async ({ page }) => {
   await openTab(page, 'Settings');
   await auditScreen(page, 'settings');
