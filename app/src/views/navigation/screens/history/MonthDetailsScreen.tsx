@@ -7,14 +7,11 @@ import { getUncomparedKwh } from '@sonnensoll/core/history';
 import { Columns } from '@/components/layout/Columns';
 import { Screen } from '@/components/layout/Screen';
 import { StatusNotices } from '@/components/layout/StatusNotices';
-import { RawYield } from '@/components/overview/RawYield';
+import { MonthCard } from '@/components/overview/MonthCard';
 import { VerdictFigures } from '@/components/overview/VerdictFigures';
-import { VerdictRing } from '@/components/overview/VerdictRing';
 import { WaterfallCard } from '@/components/overview/WaterfallCard';
 import { PaywallCard } from '@/components/paywall/PaywallCard';
 import { NoticeCard } from '@/components/styled/NoticeCard';
-import { Card } from '@/components/styled/primitives';
-import { Stepper } from '@/components/styled/Stepper';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIsUnlocked } from '@/hooks/useIsUnlocked';
 import { usePortfolio } from '@/hooks/usePortfolio';
@@ -28,7 +25,7 @@ export const MonthDetailsScreen: FC<ScreenProps<'MonthDetails'>> = ({
   },
 }) => {
   const { t } = useTranslation();
-  const { formatKwh, formatMonth } = useFormatter();
+  const { formatKwh } = useFormatter();
   const { histories, months, getMonthResult } = usePortfolio();
   const isUnlocked = useIsUnlocked('verdict');
   const result = getMonthResult(month);
@@ -43,26 +40,13 @@ export const MonthDetailsScreen: FC<ScreenProps<'MonthDetails'>> = ({
       <StatusNotices />
       <Columns
         start={
-          <Card>
-            <Stepper
-              title={formatMonth(month)}
-              previousLabel={t('overview.previousMonth')}
-              nextLabel={t('overview.nextMonth')}
-              hasPrevious={months.some(candidate => candidate < month)}
-              hasNext={months.some(candidate => candidate > month)}
-              onStep={offset =>
-                navigation.setParams({ month: addMonths(month, offset) })
-              }
-            />
-            {verdict ? (
-              <VerdictRing
-                verdict={verdict}
-                omittedSystems={result.omittedSystems}
-              />
-            ) : (
-              <RawYield result={result} />
-            )}
-          </Card>
+          <MonthCard
+            result={result}
+            selectableMonths={months}
+            onStep={offset =>
+              navigation.setParams({ month: addMonths(month, offset) })
+            }
+          />
         }
         end={
           <>
