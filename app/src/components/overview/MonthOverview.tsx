@@ -1,6 +1,5 @@
 import type { FC } from 'react';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { IsoMonth } from '@sonnensoll/core/calendar';
 import { addMonths } from '@sonnensoll/core/calendar';
@@ -8,23 +7,17 @@ import { addMonths } from '@sonnensoll/core/calendar';
 import { Columns } from '@/components/layout/Columns';
 import { AddReadingButton } from '@/components/meter/AddReadingButton';
 import { PaywallCard } from '@/components/paywall/PaywallCard';
-import { Card } from '@/components/styled/primitives';
-import { Stepper } from '@/components/styled/Stepper';
-import { useFormatter } from '@/hooks/useFormatter';
 import { useIsUnlocked } from '@/hooks/useIsUnlocked';
 import { usePortfolio } from '@/hooks/usePortfolio';
 import { findDefaultMonth } from '@/selectors/portfolio';
 
+import { MonthCard } from './MonthCard';
 import { NoYieldState } from './NoYieldState';
 import { OverviewFootnote } from './OverviewFootnote';
-import { RawYield } from './RawYield';
 import { VerdictFigures } from './VerdictFigures';
-import { VerdictRing } from './VerdictRing';
 import { WaterfallCard } from './WaterfallCard';
 
 export const MonthOverview: FC = () => {
-  const { t } = useTranslation();
-  const { formatMonth } = useFormatter();
   const portfolio = usePortfolio();
   const isUnlocked = useIsUnlocked('verdict');
   const [chosenMonth, setChosenMonth] = useState<IsoMonth>();
@@ -50,24 +43,11 @@ export const MonthOverview: FC = () => {
       <Columns
         start={
           <>
-            <Card>
-              <Stepper
-                title={formatMonth(month)}
-                previousLabel={t('overview.previousMonth')}
-                nextLabel={t('overview.nextMonth')}
-                hasPrevious={month !== months[0]}
-                hasNext={month !== months.at(-1)}
-                onStep={stepMonth}
-              />
-              {verdict ? (
-                <VerdictRing
-                  verdict={verdict}
-                  omittedSystems={result.omittedSystems}
-                />
-              ) : (
-                <RawYield result={result} />
-              )}
-            </Card>
+            <MonthCard
+              result={result}
+              selectableMonths={months}
+              onStep={stepMonth}
+            />
             <AddReadingButton />
           </>
         }
