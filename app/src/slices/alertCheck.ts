@@ -6,7 +6,7 @@ import { notificationPermissionSchema } from '@/types/notifications';
 
 export const alertCheckSchema = z.object({
   checkedAtMs: z.number().nullable(),
-  /** The notification permission as last read; null before the first reading. */
+  /** The notification permission as last read; null if unknown. */
   permission: notificationPermissionSchema.nullable(),
 });
 

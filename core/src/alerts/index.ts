@@ -1,4 +1,5 @@
 export * from './alert';
+export * from './dayComparison';
 export * from './evaluateAlerts';
 export * from './features';
 export * from './inputs';

@@ -1,0 +1,76 @@
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Divider } from 'react-native-paper';
+
+import { RangeBar } from '@/components/charts/RangeBar';
+import { AppButton } from '@/components/styled/AppButton';
+import { Column, Row } from '@/components/styled/primitives';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useStackNavigation } from '@/hooks/useStackNavigation';
+import type { StringReading } from '@/selectors/stringReadings';
+
+import { StringColumns } from './StringColumns';
+import { StringStatusPill } from './StringStatusPill';
+
+export interface StringTableRowProps {
+  reading: StringReading;
+  /** The highest power per module among the strings, which fills the bar. */
+  maxModulePowerW: number;
+}
+
+const UNKNOWN_VALUE = '–';
+
+export const StringTableRow: FC<StringTableRowProps> = ({
+  reading,
+  maxModulePowerW,
+}) => {
+  const { t } = useTranslation();
+  const { formatPower, formatQuantity } = useFormatter();
+  const navigation = useStackNavigation();
+  const { name, powerW, voltageV, moduleCount, status, openAlert } = reading;
+  return (
+    <Column $gap={1} role="group" aria-label={name}>
+      <Divider />
+      <StringColumns
+        variant="titleMedium"
+        name={name}
+        power={powerW === null ? UNKNOWN_VALUE : formatPower(powerW)}
+        voltage={
+          voltageV === null ? UNKNOWN_VALUE : formatQuantity(voltageV, 'V')
+        }
+      />
+      {powerW !== null && maxModulePowerW > 0 && (
+        <RangeBar
+          label={t('strings.modules', { count: moduleCount })}
+          value={t('strings.perModule', {
+            power: formatPower(powerW / moduleCount),
+          })}
+          color="chartActual"
+          startShare={0}
+          endShare={powerW / moduleCount / maxModulePowerW}
+        />
+      )}
+      <Row style={styles.status}>
+        <StringStatusPill status={status} />
+        {openAlert && (
+          <AppButton
+            mode="text"
+            label={t('strings.openAlert')}
+            onPress={() =>
+              navigation.navigate(
+                'Alert',
+                { systemId: openAlert.systemId, alertId: openAlert.id },
+                { pop: true },
+              )
+            }
+          />
+        )}
+      </Row>
+    </Column>
+  );
+};
+
+const styles = StyleSheet.create({
+  status: { flexWrap: 'wrap', justifyContent: 'space-between' },
+});
