@@ -5,8 +5,10 @@ import { sumBy } from '@sonnensoll/core/math';
 import { getRuntime } from '@/runtime';
 import { getInverterAlertData } from '@/selectors/inverterAlertData';
 import { getEnergyHours, getRunningYield } from '@/selectors/inverterHours';
+import { systemSaved } from '@/slices/systems';
 import { inverterLogDaySeries } from '@/storage/series/inverterLogDays';
 import { inverterSampleSeries } from '@/storage/series/inverterSamples';
+import { saveInverterAccess } from '@/tasks/inverter/access';
 import { backfillLog } from '@/tasks/inverter/backfillLog';
 import { refreshAll } from '@/tasks/refreshAll';
 import { deleteSystem } from '@/tasks/systems';
@@ -56,6 +58,19 @@ test('a week away is filled in from the log', async () => {
 
   expect(app.getDay('2024-01-05')?.quality).toBe('measured');
   expect(app.getDay('2024-01-12')?.quality).toBe('measured');
+});
+
+test('days that a mistyped power made impossible return once it is corrected', async () => {
+  const app = await startSimulatedApp('sma');
+  app.store.dispatch(systemSaved({ ...app.system, kwp: 0.06 }));
+  await syncAt(app, '2024-01-05T12:00+01:00');
+  expect(app.getDay('2024-01-03')).toBeUndefined();
+
+  await app.store.dispatch(saveInverterAccess(app.system, ''));
+  app.store.dispatch(systemSaved(app.system));
+  await syncAt(app, '2024-01-05T12:10+01:00');
+
+  expect(app.getDay('2024-01-03')?.quality).toBe('measured');
 });
 
 test('syncing twice changes nothing', async () => {

@@ -111,7 +111,8 @@ export const saveInverterAccess =
       return;
     }
     const { id: systemId, inverter } = system;
-    const previous = selectSystem(getState(), systemId)?.inverter;
+    const { inverter: previous, kwp: previousKwp = system.kwp } =
+      selectSystem(getState(), systemId) ?? {};
     if (!inverter.hasPassword) {
       await services.keystore.deleteItem(getPasswordKey(systemId));
     } else if (password !== '') {
@@ -131,6 +132,12 @@ export const saveInverterAccess =
           homeWifi: null,
           hasLog: null,
         }),
+      );
+    }
+    if (system.kwp > previousKwp) {
+      // Logged days above the limit of the previous power were discarded.
+      dispatch(
+        inverterStateChanged({ systemId, logPlannedAtMs: null, logJobs: [] }),
       );
     }
   };
