@@ -14,8 +14,12 @@ export const packBackup = async (
   recoveryCode: string,
   manifest: BackupManifest,
   series: SeriesStore,
+  yieldIfDue?: () => Promise<void>,
 ): Promise<Bytes> => {
-  const payload = await compressLines(serializeContents(manifest, series));
+  const payload = await compressLines(
+    serializeContents(manifest, series),
+    yieldIfDue,
+  );
   const blob = await encryptPayload(cipher, recoveryCode, payload);
   assertSizeLimit(blob.length, MAX_BACKUP_BYTES);
   return blob;

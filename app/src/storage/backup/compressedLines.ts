@@ -16,8 +16,8 @@ const INFLATE_STEP_BYTES = 4096;
 /** Joins `lines` with line feeds and compresses them as raw DEFLATE. */
 export const compressLines = async (
   lines: Iterable<string>,
+  yieldIfDue = createYielder(),
 ): Promise<Bytes> => {
-  const yieldIfDue = createYielder();
   const outputParts: Uint8Array[] = [];
   const deflate = new Deflate({ level: 1 }, part => outputParts.push(part));
   let unpackedByteCount = 0;

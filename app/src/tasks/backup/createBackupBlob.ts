@@ -3,6 +3,7 @@ import { selectSystem, selectSystems } from '@/selectors/state';
 import { packBackup } from '@/storage/backup/backupBlob';
 import type { Task } from '@/store';
 import type { Bytes } from '@/types/accountServices';
+import { createYielder } from '@/utils/createYielder';
 
 import { readRecoveryCode } from './recoveryCode';
 
@@ -25,6 +26,8 @@ export const createBackupBlob =
         preferences: state.preferences,
       },
       series,
+      // Android stops timers in the background, where no screen needs a yield.
+      services.isInForeground() ? createYielder() : () => Promise.resolve(),
     );
     // Packing yields, so a system deleted meanwhile would lack part of its series.
     const isConsistent = systems.every(({ id }) =>

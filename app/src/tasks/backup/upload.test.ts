@@ -1,4 +1,4 @@
-import { expect, test, vi } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { MS_PER_DAY } from '@sonnensoll/core/calendar';
 import { FAKE_SESSION } from '@sonnensoll/test/fakes/fakeAccountBackend';
@@ -21,7 +21,7 @@ import { signOut, startSession } from '@/tasks/account/session';
 import { refreshAll } from '@/tasks/refreshAll';
 import { deleteSystem, saveSystem } from '@/tasks/systems';
 
-import { backUpNow, discardBackup, resumeBackup } from './upload';
+import { backUpNow, discardBackup, resumeBackup, syncBackup } from './upload';
 
 const CHUNK_KEY = 'series/meterReadings/house/2025';
 
@@ -229,6 +229,26 @@ test.each([
     expect(getStatus(phone)).toBe(expectedStatus);
   },
 );
+
+test('an upload in the background finishes although timers have stopped', async () => {
+  const phone = await startBackedUpPhone();
+  writeReading(phone, '2026-02-01', 300);
+  phone.advanceClock(MS_PER_DAY);
+  phone.services.isInForeground = () => false;
+  vi.useFakeTimers({ toFake: ['setTimeout'] });
+  let elapsedMs = 0;
+  const slowClock = vi
+    .spyOn(performance, 'now')
+    .mockImplementation(() => (elapsedMs += 50));
+  onTestFinished(() => {
+    slowClock.mockRestore();
+    vi.useRealTimers();
+  });
+
+  await phone.store.dispatch(syncBackup());
+
+  expect(getStatus(phone)).toBe('upToDate');
+});
 
 test('pull-to-refresh does not wait for the upload', async () => {
   const phone = await startBackedUpPhone();
