@@ -7,6 +7,7 @@ import { buildSystem } from '@sonnensoll/test/support/builders';
 import { getRuntime } from '@/runtime';
 import { systemSaved } from '@/slices/systems';
 import { excusedDaySeries } from '@/storage/series/excusedDays';
+import { inverterLogDaySeries } from '@/storage/series/inverterLogDays';
 import { meterReadingSeries } from '@/storage/series/meterReadings';
 import { syncExpectations } from '@/tasks/syncExpectations';
 
@@ -14,7 +15,7 @@ import type { ReportData } from './collectReportData';
 import { collectReportData } from './collectReportData';
 import { renderReport } from './renderReport';
 
-/** March 2025 yields 20 of 24 expected kWh a day, and one of its days is excused. */
+/** March 2025 yields 20 of 24 expected kWh a day, and one measured day is excused. */
 const collectData = async (system = buildSystem()) => {
   const { store, series } = await getRuntime(
     createFakeServices({ now: () => Date.parse('2026-05-10') }),
@@ -23,6 +24,9 @@ const collectData = async (system = buildSystem()) => {
   series.write(meterReadingSeries, system.id, [
     ['2025-03-01', { date: '2025-03-01', counterKwh: 0 }],
     ['2025-04-01', { date: '2025-04-01', counterKwh: 620 }],
+  ]);
+  series.write(inverterLogDaySeries, system.id, [
+    ['2025-03-05', { kwh: 20, quality: 'measured' }],
   ]);
   series.write(excusedDaySeries, system.id, [['2025-03-05', 'snow']]);
   await store.dispatch(syncExpectations());
