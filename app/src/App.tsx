@@ -7,6 +7,7 @@ import {
 } from 'react-native-safe-area-context';
 
 import { AccountTriggers } from '@/components/account/AccountTriggers';
+import { AlertTriggers } from '@/components/alerts/AlertTriggers';
 import { RuntimeProvider } from '@/components/layout/RuntimeProvider';
 import { ToastHost } from '@/components/layout/ToastHost';
 import { i18n } from '@/translations/i18n';
@@ -26,6 +27,7 @@ export const App: FC<AppProps> = ({ services, children }) => (
           <RootNavigator />
           <ToastHost />
           <AccountTriggers />
+          <AlertTriggers />
           {children}
         </RuntimeProvider>
       </I18nextProvider>

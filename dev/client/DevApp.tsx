@@ -3,7 +3,10 @@ import { Platform } from 'react-native';
 
 import { App } from '@/App';
 import { registerBackgroundRefresh } from '@/native/backgroundRefresh';
+import { registerNotificationHandlers } from '@/native/notificationHandlers';
 
+import { NotificationBanners } from './browser/NotificationBanners';
+import { pollWakeUps } from './browser/pollWakeUps';
 import { createDevServices } from './createDevServices';
 import { createDevControls } from './devControls';
 import { DevPanel } from './panel/DevPanel';
@@ -11,8 +14,11 @@ import { DevPanel } from './panel/DevPanel';
 const services = createDevServices();
 const controls = createDevControls(services);
 
-if (Platform.OS !== 'web') {
+if (Platform.OS === 'web') {
+  pollWakeUps(services);
+} else {
   registerBackgroundRefresh(services);
+  registerNotificationHandlers(services);
 }
 
 // Browser tests use the same controls as the panel.
@@ -20,6 +26,7 @@ globalThis.devControls = controls;
 
 export const DevApp: FC = () => (
   <App services={services}>
+    <NotificationBanners />
     <DevPanel controls={controls} />
   </App>
 );

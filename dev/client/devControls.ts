@@ -1,12 +1,15 @@
+import type { IsoDate } from '@sonnensoll/core/calendar';
 import { MS_PER_DAY } from '@sonnensoll/core/calendar';
 import type { MeterReading } from '@sonnensoll/core/meter';
 import type { Tier } from '@sonnensoll/core/subscription';
 import { NO_ENTITLEMENT } from '@sonnensoll/core/subscription';
 import type { PvSystem } from '@sonnensoll/core/system';
+import type { DailyYield } from '@sonnensoll/core/yields';
 
 import type { AppRuntime } from '@/runtime';
 import { getRuntime } from '@/runtime';
 import type { Preferences } from '@/slices/preferences';
+import { inverterLogDaySeries } from '@/storage/series/inverterLogDays';
 import type { Task } from '@/store';
 import { refreshAll } from '@/tasks/refreshAll';
 import { savePreferences } from '@/tasks/savePreferences';
@@ -18,12 +21,18 @@ import { loadDemoHome } from './demo/loadDemoHome';
 import { loadInverterHome } from './demo/loadInverterHome';
 import type { DevSettings } from './devSettings';
 import { updateDevSettings } from './devSettings';
+import { runDailyJob } from './runDailyJob';
 
 export interface DevControls {
+  addLogDays: (
+    systemId: string,
+    days: [IsoDate, DailyYield][],
+  ) => Promise<void>;
   addSystem: (system: PvSystem, readings: MeterReading[]) => Promise<void>;
   getRuntime: () => Promise<AppRuntime>;
   loadDemoHome: (name: DemoHomeName) => Promise<void>;
   loadInverterHome: (simulatorIds: string[]) => Promise<void>;
+  runDailyJob: typeof runDailyJob;
   setPreferences: (changes: Partial<Preferences>) => Promise<void>;
   setSettings: (changes: Partial<DevSettings>) => Promise<void>;
   setTier: (tier: Tier) => Promise<void>;
@@ -45,11 +54,18 @@ export const createDevControls = (services: AppServices): DevControls => {
     return runTask(refreshAll({ isForced: 'usesExpectationTable' in changes }));
   };
   return {
+    addLogDays: async (systemId, days) =>
+      (await getRuntime(services)).series.write(
+        inverterLogDaySeries,
+        systemId,
+        days,
+      ),
     addSystem: (system, readings) =>
       runTask(addMeteredSystem(system, readings)),
     getRuntime: () => getRuntime(services),
     loadDemoHome: name => runTask(loadDemoHome(name)),
     loadInverterHome: simulatorIds => runTask(loadInverterHome(simulatorIds)),
+    runDailyJob,
     setPreferences: changes => runTask(savePreferences(changes)),
     setSettings,
     setTier: tier => {

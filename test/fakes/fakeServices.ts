@@ -16,6 +16,7 @@ import type { KeyValueStore } from '@/types/storage';
 import { createFakeAccountBackend } from './fakeAccountBackend';
 import { fakeAccountServices } from './fakeAccountServices';
 import { createFakeHomeNetwork } from './fakeHomeNetwork';
+import { createFakeNotifier } from './fakeNotifier';
 import { createMemoryKeystore, createMemoryStore } from './memoryStorage';
 
 const CLOSED_LOOPBACK_URL = 'http://127.0.0.1:1';
@@ -60,6 +61,7 @@ export const createFakeServices = (
   keystore: createMemoryKeystore(),
   location: { getPosition: () => Promise.resolve('denied') },
   network: { subscribe: () => () => undefined },
+  notifier: createFakeNotifier(),
   session: new BackendSession(),
   printer: {
     printToPdf: html => Promise.resolve(new TextEncoder().encode(html)),

@@ -22,3 +22,25 @@ jest.mock('react-native-nitro-modules', () => ({}));
 
 // Hermes has no Buffer, and libraries that find one take the runtime for Node.
 Reflect.deleteProperty(globalThis, 'Buffer');
+
+// jest-expo has no mock of Android's notification channels, so the import would throw.
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { NONE: 2, DEFAULT: 5, HIGH: 6 },
+  BackgroundNotificationTaskResult: { NewData: 0, Failed: 2 },
+  SchedulableTriggerInputTypes: { MONTHLY: 'monthly' },
+  addNotificationResponseReceivedListener: jest.fn(() => ({
+    remove: jest.fn(),
+  })),
+  cancelScheduledNotificationAsync: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(),
+  getExpoPushTokenAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  getPermissionsAsync: jest.fn(() =>
+    Promise.resolve({ status: 'undetermined', canAskAgain: true }),
+  ),
+  registerTaskAsync: jest.fn(() => Promise.resolve(null)),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));

@@ -10,6 +10,7 @@ import { sleep } from '@/utils/sleep';
 import { deviceFiles } from './deviceFiles';
 import { deviceHomeNetwork } from './deviceHomeNetwork';
 import { deviceLocation } from './deviceLocation';
+import { deviceNotifier } from './deviceNotifier';
 import { devicePrinter } from './devicePrinter';
 import { createEncryptedStorage } from './encryptedStorage';
 import { nativeAccountServices } from './nativeAccountServices';
@@ -30,6 +31,7 @@ export const createNativeServices = (apiUrl: string): AppServices => ({
   keystore: secureKeystore,
   location: deviceLocation,
   network: createNetInfoMonitor(),
+  notifier: deviceNotifier,
   printer: devicePrinter,
   sleep,
   storage: createEncryptedStorage(secureKeystore),

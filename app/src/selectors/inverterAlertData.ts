@@ -11,6 +11,7 @@ import type { ReadSeries } from '@/storage/SeriesStore';
 import { getFaceKey } from '@/utils/getFaceKey';
 
 import { isInverterSystem } from './inverterState';
+import { listMonitoredStrings } from './monitoredStrings';
 
 const listSamples = weakMapMemoize((series: Series<DaySamples>): DaySamples => {
   const days = series.listEntries().map(([, day]) => day);
@@ -31,10 +32,7 @@ export const getInverterAlertData = (
   }
   return {
     ...listSamples(readSeries(inverterSampleSeries, system.id)),
-    strings: system.inverter.strings.map(pvString => ({
-      ...pvString,
-      id: pvString.inputId,
-    })),
+    strings: listMonitoredStrings(system),
     getFaceHours: (roofFaceId, date) => {
       const face = system.faces.find(({ id }) => id === roofFaceId);
       const faceDay =

@@ -7,6 +7,7 @@ import type { AerialImage } from './aerialImage';
 import type { Backend } from './backend';
 import type { Billing } from './billing';
 import type { HomeNetwork } from './homeNetwork';
+import type { Notifier } from './notifications';
 import type { DeviceStorage, Keystore } from './storage';
 
 export interface Clock {
@@ -71,6 +72,7 @@ export interface AppServices extends AccountServices {
   keystore: Keystore;
   location: LocationProvider;
   network: NetworkMonitor;
+  notifier: Notifier;
   /** The session that `backend` was created with. */
   session: BackendSession;
   printer: PdfPrinter;

@@ -9,6 +9,7 @@ import { browserFiles } from './browserFiles';
 import { browserHomeNetwork, sleepBriefly } from './browserHomeNetwork';
 import { browserKeystore } from './browserKeystore';
 import { browserNetwork } from './browserNetwork';
+import { browserNotifier } from './browserNotifier';
 import { createBrowserPrinter } from './browserPrinter';
 
 export const createBrowserServices = (apiUrl: string): AppServices => {
@@ -27,6 +28,7 @@ export const createBrowserServices = (apiUrl: string): AppServices => {
     keystore: browserKeystore,
     location: deviceLocation,
     network: browserNetwork,
+    notifier: browserNotifier,
     printer: createBrowserPrinter(apiUrl),
     sleep: sleepBriefly,
     storage: {

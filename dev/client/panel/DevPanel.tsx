@@ -8,6 +8,7 @@ import { AppText } from '@/components/styled/AppText';
 import { useAppTheme } from '@/hooks/useAppTheme';
 
 import type { DevControls } from '../devControls';
+import { DailyJobSection } from './DailyJobSection';
 import { DemoHomeSection } from './DemoHomeSection';
 import { EnvironmentSection } from './EnvironmentSection';
 import { InboxSection } from './InboxSection';
@@ -40,6 +41,7 @@ export const DevPanel: FC<DevPanelProps> = ({ controls }) => {
           <DemoHomeSection controls={controls} />
           <EnvironmentSection controls={controls} />
           <InverterSection controls={controls} />
+          <DailyJobSection />
           <InboxSection />
         </BaseDialog>
       )}

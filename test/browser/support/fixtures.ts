@@ -3,9 +3,9 @@ import { expect, test as baseTest } from '@playwright/test';
 import type { TestStack } from '../../support/testStack';
 import { startTestStack } from '../../support/testStack';
 
-/** Only a browser has these: failed requests, software rendering, no native animation. */
+/** Only a browser has these: failed requests, software rendering, no native animation, no push. */
 const BROWSER_MESSAGE_PATTERN =
-  /^Failed to load resource|GL Driver Message|^Animated: `useNativeDriver`/;
+  /^Failed to load resource|GL Driver Message|^Animated: `useNativeDriver`|^\[expo-notifications\] Listening to push token changes/;
 
 /** Its `page` is a fresh install, and fails the test on any console warning. */
 export const test = baseTest.extend<object, { stack: TestStack }>({

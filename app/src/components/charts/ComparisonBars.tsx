@@ -3,6 +3,8 @@ import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Svg, { G, Rect } from 'react-native-svg';
 
+import { Icon } from '@/components/icons/Icon';
+import type { IconName } from '@/components/icons/iconPaths';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useFormatter } from '@/hooks/useFormatter';
 import { listAxisTicks } from '@/utils/listAxisTicks';
@@ -17,6 +19,8 @@ export interface BarPair {
   shortAxisLabel?: string;
   /** Read by screen readers. */
   description: string;
+  /** Drawn beneath the axis label. */
+  icon?: IconName;
   actualKwh?: number;
   /** Stacked on `actualKwh` in a paler colour. */
   mutedKwh?: number;
@@ -33,6 +37,8 @@ const PLOT_TOP = 10;
 const PLOT_HEIGHT = 180;
 const BASELINE = PLOT_TOP + PLOT_HEIGHT;
 const HEIGHT = BASELINE + 24;
+const ICON_SIZE = 18;
+const HIGHLIGHT_ALPHA_HEX = '33';
 const MAX_BAR_WIDTH = 22;
 
 /** Vertical bars of actual beside expected energy. */
@@ -76,7 +82,9 @@ export const ComparisonBars: FC<ComparisonBarsProps> = ({
 
   return (
     <View
-      style={styles.chart}
+      style={
+        pairs.some(pair => pair.icon) ? styles.chartWithIcons : styles.chart
+      }
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
     >
       {width > axisWidth && (
@@ -139,20 +147,21 @@ export const ComparisonBars: FC<ComparisonBarsProps> = ({
       <View
         style={[StyleSheet.absoluteFill, styles.slots, { left: axisWidth }]}
       >
-        {pairs.map(({ key, description }, index) => (
+        {pairs.map(({ key, description, icon }, index) => (
           <Pressable
             key={index}
             role="button"
             aria-label={description}
             style={({ pressed }) => [
               styles.slot,
-              (pressed || key === selectedKey) && [
-                styles.highlight,
-                { backgroundColor: colors.sun },
-              ],
+              (pressed || key === selectedKey) && {
+                backgroundColor: colors.sun + HIGHLIGHT_ALPHA_HEX,
+              },
             ]}
             onPress={() => onSelect(key)}
-          />
+          >
+            {icon && <Icon name={icon} size={ICON_SIZE} />}
+          </Pressable>
         ))}
       </View>
     </View>
@@ -161,7 +170,7 @@ export const ComparisonBars: FC<ComparisonBarsProps> = ({
 
 const styles = StyleSheet.create({
   chart: { height: HEIGHT },
+  chartWithIcons: { height: HEIGHT + ICON_SIZE + 4 },
   slots: { flexDirection: 'row' },
-  slot: { flex: 1 },
-  highlight: { borderRadius: 6, opacity: 0.2 },
+  slot: { flex: 1, alignItems: 'center', paddingTop: HEIGHT, borderRadius: 6 },
 });

@@ -1,6 +1,8 @@
 import type { FC } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Icon } from '@/components/icons/Icon';
+import type { IconName } from '@/components/icons/iconPaths';
 import { AppText } from '@/components/styled/AppText';
 import { Row } from '@/components/styled/primitives';
 import { useAppTheme } from '@/hooks/useAppTheme';
@@ -8,16 +10,20 @@ import { SPACING } from '@/theme/dimensions';
 import type { ColorName } from '@/theme/palettes';
 
 export interface LegendProps {
-  entries: { label: string; color: ColorName }[];
+  entries: { label: string; color: ColorName; icon?: IconName }[];
 }
 
 export const Legend: FC<LegendProps> = ({ entries }) => {
   const { colors } = useAppTheme();
   return (
     <View style={styles.legend}>
-      {entries.map(({ label, color }) => (
+      {entries.map(({ label, color, icon }) => (
         <Row key={label} $gap={0.75}>
-          <View style={[styles.swatch, { backgroundColor: colors[color] }]} />
+          {icon ? (
+            <Icon name={icon} size={16} color={colors[color]} />
+          ) : (
+            <View style={[styles.swatch, { backgroundColor: colors[color] }]} />
+          )}
           <AppText variant="bodySmall" color="onSurfaceVariant">
             {label}
           </AppText>

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import type { IsoMonth } from '@sonnensoll/core/calendar';
 import { addMonths } from '@sonnensoll/core/calendar';
 
+import { DailyOverview } from '@/components/daily/DailyOverview';
 import { Columns } from '@/components/layout/Columns';
 import { AddReadingButton } from '@/components/meter/AddReadingButton';
 import { PaywallCard } from '@/components/paywall/PaywallCard';
@@ -55,6 +56,7 @@ export const MonthOverview: FC = () => {
           <>
             {!isUnlocked && <PaywallCard feature="verdict" />}
             {verdict && <VerdictFigures verdict={verdict} />}
+            {isUnlocked && <DailyOverview />}
             {verdict && <WaterfallCard verdict={verdict} />}
           </>
         }

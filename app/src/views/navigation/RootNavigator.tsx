@@ -15,6 +15,11 @@ import { AccountScreen } from './screens/account/AccountScreen';
 import { BackupScreen } from './screens/account/BackupScreen';
 import { RestoreScreen } from './screens/account/RestoreScreen';
 import { SignInScreen } from './screens/account/SignInScreen';
+import { AlertScreen } from './screens/alerts/AlertScreen';
+import { AlertsScreen } from './screens/alerts/AlertsScreen';
+import { ExcusedDaysScreen } from './screens/alerts/ExcusedDaysScreen';
+import { NotificationSettingsScreen } from './screens/alerts/NotificationSettingsScreen';
+import { StringsScreen } from './screens/alerts/StringsScreen';
 import { MonthDetailsScreen } from './screens/history/MonthDetailsScreen';
 import { TypedMonthsScreen } from './screens/imports/TypedMonthsScreen';
 import { YieldImportScreen } from './screens/imports/YieldImportScreen';
@@ -74,6 +79,14 @@ export const RootNavigator: FC = () => {
         <Stack.Screen name="YieldImport" component={YieldImportScreen} />
         <Stack.Screen name="TypedMonths" component={TypedMonthsScreen} />
         <Stack.Screen name="MonthDetails" component={MonthDetailsScreen} />
+        <Stack.Screen name="Alert" component={AlertScreen} />
+        <Stack.Screen name="Alerts" component={AlertsScreen} />
+        <Stack.Screen name="ExcusedDays" component={ExcusedDaysScreen} />
+        <Stack.Screen name="Strings" component={StringsScreen} />
+        <Stack.Screen
+          name="NotificationSettings"
+          component={NotificationSettingsScreen}
+        />
         <Stack.Screen name="Paywall" component={PaywallScreen} />
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="Account" component={AccountScreen} />

@@ -4,6 +4,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { HistoryPrefetch } from '@/components/history/HistoryPrefetch';
 import { useIsWide } from '@/hooks/useIsWide';
+import { useNotificationTaps } from '@/hooks/useNotificationTaps';
 import type { TabParams } from '@/types/navigation';
 
 import { renderScreenLayout } from './renderScreenLayout';
@@ -18,6 +19,7 @@ const Tab = createBottomTabNavigator<TabParams>();
 
 export const TabNavigator: FC = () => {
   const isWide = useIsWide();
+  useNotificationTaps();
   return (
     <>
       <HistoryPrefetch />

@@ -1,6 +1,7 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AlertNotices } from '@/components/alerts/AlertNotices';
 import { InverterOverview } from '@/components/inverter/InverterOverview';
 import { ResultsScreen } from '@/components/layout/ResultsScreen';
 import { MonthOverview } from '@/components/overview/MonthOverview';
@@ -21,6 +22,7 @@ export const OverviewTab: FC = () => {
         />
       }
     >
+      <AlertNotices />
       <InverterOverview />
       <MonthOverview />
     </ResultsScreen>

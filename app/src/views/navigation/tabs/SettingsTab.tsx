@@ -2,6 +2,7 @@ import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccountRow } from '@/components/account/AccountRow';
+import { NotificationsRow } from '@/components/alerts/NotificationsRow';
 import { BackupRow } from '@/components/backup/BackupRow';
 import { Columns } from '@/components/layout/Columns';
 import { Screen } from '@/components/layout/Screen';
@@ -21,6 +22,7 @@ export const SettingsTab: FC = () => {
           <>
             <ListSection title={t('settings.general')}>
               <SubscriptionRow />
+              <NotificationsRow />
               <AccountRow />
               <BackupRow />
             </ListSection>

@@ -1,6 +1,7 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MonitoringSection } from '@/components/alerts/MonitoringSection';
 import { PurchasePriceRow } from '@/components/history/PurchasePriceRow';
 import { SelfUseShareRow } from '@/components/history/SelfUseShareRow';
 import { ImportExportRows } from '@/components/imports/ImportExportRows';
@@ -64,6 +65,7 @@ export const SystemDetailsScreen: FC<ScreenProps<'SystemDetails'>> = ({
         }
         end={
           <>
+            <MonitoringSection system={system} />
             <ListSection title={t('settings.valuation')}>
               <TariffRow kind="electricity" system={system} />
               <TariffRow kind="feedIn" system={system} />
