@@ -1,0 +1,7 @@
+export * from './combineReadings';
+export * from './dayTotals';
+export * from './flowHours';
+export * from './flowReading';
+export * from './flowState';
+export * from './sites';
+export * from './sky';
