@@ -1,15 +1,19 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CenteredState } from '@/components/layout/CenteredState';
+import { FlowHelp } from '@/components/flow/FlowHelp';
+import { FlowView } from '@/components/flow/FlowView';
 import { ResultsScreen } from '@/components/layout/ResultsScreen';
 import { Screen } from '@/components/layout/Screen';
 import { Paywall } from '@/components/paywall/Paywall';
 import { useIsUnlocked } from '@/hooks/useIsUnlocked';
+import { useStoreSelector } from '@/hooks/useStoreSelector';
+import { selectFlowScope } from '@/selectors/flowScope';
 
 export const FlowTab: FC = () => {
   const { t } = useTranslation();
   const isUnlocked = useIsUnlocked('flow');
+  const scope = useStoreSelector(selectFlowScope);
   if (!isUnlocked) {
     return (
       <Screen title={t('flow.title')}>
@@ -19,11 +23,7 @@ export const FlowTab: FC = () => {
   }
   return (
     <ResultsScreen title={t('flow.title')}>
-      <CenteredState
-        icon="flow"
-        title={t('flow.unavailable.title')}
-        message={t('flow.unavailable.message')}
-      />
+      {scope ? <FlowView scope={scope} /> : <FlowHelp />}
     </ResultsScreen>
   );
 };

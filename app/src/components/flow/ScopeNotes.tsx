@@ -1,0 +1,48 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { isSiteAssumed } from '@sonnensoll/core/flow';
+import type { PvSystem } from '@sonnensoll/core/system';
+
+import { NoticeCard } from '@/components/styled/NoticeCard';
+import type { FlowScope } from '@/selectors/flowScope';
+
+export interface ScopeNotesProps {
+  scope: FlowScope;
+}
+
+const joinNames = (systems: PvSystem[]): string =>
+  systems.map(({ name }) => name).join(', ');
+
+/** Says which systems the figures cover, and what was assumed about them. */
+export const ScopeNotes = memo<ScopeNotesProps>(
+  ({ scope: { sites, members, omittedSystems } }) => {
+    const { t } = useTranslation();
+    const notes: string[] = sites
+      .filter(site => site.length > 1)
+      .map(site =>
+        t(
+          isSiteAssumed(site)
+            ? 'flow.scope.assumedSite'
+            : 'flow.scope.sharedMeter',
+          {
+            names: joinNames(site.map(member => member.system)),
+          },
+        ),
+      );
+    if (members.some(member => !member.isSelected)) {
+      notes.push(t('flow.scope.wholeSite'));
+    }
+    if (sites.length > 1) {
+      notes.push(t('flow.scope.separateSites'));
+    }
+    if (omittedSystems.length > 0) {
+      notes.push(t('flow.scope.omitted', { names: joinNames(omittedSystems) }));
+    }
+    return (
+      notes.length > 0 && (
+        <NoticeCard tone="info" icon="info" message={notes.join(' ')} />
+      )
+    );
+  },
+);
