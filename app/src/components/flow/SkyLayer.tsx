@@ -65,8 +65,7 @@ export const SkyLayer: FC<SkyLayerProps> = ({
           <Path d={RAYS_PATH} />
           <Circle
             r={13}
-            fill={palette.sun}
-            fillOpacity={condition === 'pending' ? 0.25 : 1}
+            fill={condition === 'pending' ? palette.pendingSun : palette.sun}
           />
         </G>
       )}
