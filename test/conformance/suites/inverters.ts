@@ -1,46 +1,18 @@
 import assert from 'node:assert/strict';
-import { readdir } from 'node:fs/promises';
-import { join } from 'node:path';
 
 import type { IsoDate } from '@sonnensoll/core/calendar';
 
-import { createInverterClient } from '@/api/inverters/client';
-import type { InverterConnection } from '@/api/inverters/device';
 import type { LogResolution } from '@/api/inverters/driver';
 import type { HistoryPage } from '@/api/inverters/history';
 import { sumKnown } from '@/api/inverters/nullableMath';
 
-import { startFakeInverter } from '../../fakes/fakeInverter';
-import { createFakeTimeEnvironment } from '../../fakes/inverterEnvironment';
 import { summarizeSnapshot } from '../../inspect/inverterOutput';
 import { assertMatches } from '../inverters/assertMatches';
+import { readRecording } from '../inverters/readRecording';
 import type { Recording } from '../inverters/recording';
 import { listStrings } from '../inverters/recording';
-import { createReplayHandler, REPLAY_PASSWORD } from '../inverters/replay';
 import { SNAPSHOT_CASES } from '../inverters/snapshotCases';
 import type { ConformanceContext, ConformanceSuite } from '../suite';
-
-const readRecording = async <Result>(
-  samplesDirectory: string,
-  { make, directory, filePattern = /(?<!_night)\.\w+$/ }: Recording,
-  read: (connection: InverterConnection) => Promise<Result>,
-): Promise<Result> => {
-  const directoryPath = join(samplesDirectory, 'inverters', directory);
-  const filePaths = (await readdir(directoryPath))
-    .filter(fileName => filePattern.test(fileName))
-    .map(fileName => join(directoryPath, fileName));
-  const { address, close } = await startFakeInverter(
-    createReplayHandler(make, filePaths),
-  );
-  const client = createInverterClient(createFakeTimeEnvironment('2026-01-01'));
-  try {
-    return await read(
-      client.getConnection({ make, address, password: REPLAY_PASSWORD }),
-    );
-  } finally {
-    await close();
-  }
-};
 
 const checkSnapshots = async ({
   samplesDirectory,
