@@ -63,6 +63,10 @@ export const listStringCauses = (
   return unexplainedDays.length <= MAX_UNEXPLAINED_DAY_COUNT ? causes : [];
 };
 
+const hasOutlasted = (cause: Alert, alert: Alert): boolean =>
+  alert.status === 'closed' &&
+  listCountedDays(cause).some(({ date }) => date > alert.endDate);
+
 /**
  * A string fault can open `underperform` too. Of the two, this keeps the one
  * that was notified first, or else the string alert, which is more specific.
@@ -75,11 +79,13 @@ export const omitDuplicateAlerts = (
   const isNotified = ({ id }: Alert): boolean =>
     log[getNotificationId(id, 'opened')] !== undefined;
   const duplicates = alerts
-    .filter(({ status }) => status === 'open')
+    .filter(({ status }) => status !== 'withdrawn')
     .flatMap(alert => {
       const causes = listStringCauses(alert, alerts, strings);
       if (isNotified(alert)) {
-        return causes.filter(cause => !isNotified(cause));
+        return causes.filter(
+          cause => !isNotified(cause) && !hasOutlasted(cause, alert),
+        );
       }
       return causes.some(cause => cause.status === 'open' || isNotified(cause))
         ? [alert]

@@ -48,7 +48,7 @@ export const ExcusedRangeRow: FC<ExcusedRangeRowProps> = ({
       description={period}
       trailing={
         <AppIconButton
-          icon="rotate-left"
+          icon="undo"
           label={t('alerts.excuse.undoRange', { period })}
           onPress={undoExcuse}
         />

@@ -41,7 +41,7 @@ export const LastCheckRow: FC<LastCheckRowProps> = ({ systems, onPress }) => {
 
   return (
     <ListRow
-      icon="bell"
+      icon="clock-outline"
       title={lastCheckedText}
       description={description}
       onPress={onPress}

@@ -19,7 +19,7 @@ import { refreshAll } from '@/tasks/refreshAll';
 import { setExcuseReason } from './setExcuseReason';
 
 const OPENED = 'House: Yield clearly too low';
-const REMINDER = 'House: Still not resolved';
+const REMINDER = 'House: Alert still open';
 const CLOSED = 'House: Back to normal';
 const OUTAGE_RANGE = { from: getDate(0), to: getDate(2) };
 

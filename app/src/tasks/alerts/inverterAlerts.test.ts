@@ -191,3 +191,16 @@ test('a current outage is notified while older days are back-filled', async () =
 
   expect(app.listTitles()).toHaveLength(1);
 });
+
+test('a string is not notified after the outage that it caused has ended', async () => {
+  const app = await startAlertApp({ system: buildTwoStringSystem() });
+  await runDeadString(app);
+  app.setTier('premium');
+  app.storeRatios(3, [1, 1]);
+  await app.checkOnDay(5);
+
+  expect(app.listTitles()).toEqual([
+    'House: Yield clearly too low',
+    'House: Back to normal',
+  ]);
+});
