@@ -111,6 +111,16 @@ test("the sync continues at home after a neighbour's SMA has answered", async ()
   expect(app.getInverterState().status).toBe('connected');
 });
 
+test('the identity check keeps to the polling limit', async () => {
+  const app = await startApp('sma', serveSma('own', PASSWORD), PASSWORD);
+  await app.readAt(NOON);
+  const expectedCount = app.requests.length;
+
+  await app.readAt(NOON);
+
+  expect(app.requests).toHaveLength(expectedCount);
+});
+
 test('a locked OpenDTU is recognized by its start page', async () => {
   const app = await startApp(
     'hoymiles',

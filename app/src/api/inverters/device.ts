@@ -42,6 +42,24 @@ export const createDevice = (
   return { driver, origin, liveChannel, logChannel };
 };
 
+/** Subject to the same polling limit as the readings. */
+const createIdentityReader = (
+  { descriptor, readIdentity }: InverterDriver,
+  { runExclusive, sendRequest }: Channel,
+  now: () => number,
+): (() => Promise<string | null>) => {
+  const readCached = cacheReading<{ identity: string | null }>(
+    () =>
+      runExclusive(async () => ({
+        identity: (await readIdentity?.(sendRequest)) ?? null,
+        timestampMs: now(),
+      })),
+    descriptor.pollIntervalMs,
+    now,
+  );
+  return async () => (await readCached()).identity;
+};
+
 export const createConnection = (
   { driver, origin, liveChannel, logChannel }: Device,
   password: string | null,
@@ -80,14 +98,10 @@ export const createConnection = (
 
   const readSnapshot = limitPolling(reader.readSnapshot);
 
-  const { readIdentity } = driver;
   const identityCheck =
-    password !== null && readIdentity
+    password !== null && driver.readIdentity
       ? createIdentityCheck(
-          () =>
-            liveChannel.runExclusive(() =>
-              readIdentity(liveChannel.sendRequest),
-            ),
+          createIdentityReader(driver, liveChannel, now),
           secretStore,
           identityKey,
         )
