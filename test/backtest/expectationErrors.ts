@@ -1,8 +1,8 @@
 import { getMonth, getMonthRange, listDates } from '@sonnensoll/core/calendar';
+import { groupBy } from '@sonnensoll/core/collections';
 import { roundToDecimals, sumBy } from '@sonnensoll/core/math';
 
 import type { ComparedDay } from './comparedDays';
-import { groupBy } from './groupBy';
 
 const MIN_MONTH_COVERAGE = 0.8;
 

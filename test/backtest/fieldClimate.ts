@@ -5,6 +5,7 @@ import {
   listDates,
   listMonths,
 } from '@sonnensoll/core/calendar';
+import { groupBy } from '@sonnensoll/core/collections';
 import { sumBy, sumValues } from '@sonnensoll/core/math';
 import type { FaceClimate } from '@sonnensoll/core/model';
 import {
@@ -16,7 +17,6 @@ import type { FaceOrientation } from '@sonnensoll/core/system';
 
 import type { FieldSystem } from './fieldSystem';
 import type { FieldWeatherDay } from './fieldWeather';
-import { groupBy } from './groupBy';
 import {
   computeModuleTemperatureC,
   computeOutputKwPerKwp,

@@ -10,6 +10,7 @@ import {
   getMonthRange,
   listDates,
 } from '@sonnensoll/core/calendar';
+import { groupBy } from '@sonnensoll/core/collections';
 import { sumBy, sumValues } from '@sonnensoll/core/math';
 import type { WeatherDay } from '@sonnensoll/core/model';
 import { computeClearSkyHoursKwhM2 } from '@sonnensoll/core/solar';
@@ -20,7 +21,6 @@ import {
   readCsvFile,
 } from './csvFile';
 import type { FieldSystem } from './fieldSystem';
-import { groupBy } from './groupBy';
 
 export type FieldWeatherDay = WeatherDay & {
   hourlyTemperaturesC?: (number | undefined)[];

@@ -9,11 +9,11 @@ import type {
 } from '@sonnensoll/core/alerts';
 import type { DateRange, IsoDate } from '@sonnensoll/core/calendar';
 import { getLocalDate, listDates } from '@sonnensoll/core/calendar';
+import { groupBy } from '@sonnensoll/core/collections';
 import { roundToDecimals, sumBy } from '@sonnensoll/core/math';
 import { computeSunPosition } from '@sonnensoll/core/solar';
 
 import type { FieldSystem } from './fieldSystem';
-import { groupBy } from './groupBy';
 import type { DelaySummary } from './replayAlerts';
 import {
   DAYS_PER_YEAR,

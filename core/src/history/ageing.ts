@@ -4,8 +4,8 @@ import {
   sumNthPowerDeviations,
 } from 'simple-statistics';
 
-import type { IsoMonth } from '../calendar';
 import { addMonths, getYear } from '../calendar';
+import { groupBy } from '../collections';
 import { sumBy } from '../math';
 import type { PvSystem } from '../system';
 import type { AgeingMonth, AgeingPeriod } from './ageingPeriods';
@@ -75,16 +75,10 @@ const countRemainingMonths = (usable: readonly AgeingMonth[]): number => {
 };
 
 /** Keeps only months that all systems have: a changing mix would look like ageing. */
-const sumCommonMonths = (systems: readonly AgeingMonth[][]): AgeingMonth[] => {
-  const samplesByMonth = new Map<IsoMonth, AgeingMonth[]>();
-  for (const sample of systems.flat()) {
-    const samples = samplesByMonth.get(sample.month) ?? [];
-    samplesByMonth.set(sample.month, [...samples, sample]);
-  }
-  return [...samplesByMonth]
+const sumCommonMonths = (systems: readonly AgeingMonth[][]): AgeingMonth[] =>
+  [...groupBy(systems.flat(), sample => sample.month)]
     .filter(([, samples]) => samples.length === systems.length)
     .map(([month, samples]) => ({ month, ...sumEnergyPairs(samples) }));
-};
 
 /** Judges by the most favourable slope within the range. */
 const classifyDecline = (maxPctPerYear: number): AgeingTrend['finding'] => {

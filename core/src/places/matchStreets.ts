@@ -1,6 +1,6 @@
+import { groupConnected } from '../collections';
 import type { Coordinates } from '../location';
 import { computeDistanceKm } from '../location';
-import { groupConnected } from './grouping';
 import type { Place } from './placesApi';
 import type { AddressParts } from './splitAddress';
 import { splitAddress } from './splitAddress';

@@ -1,5 +1,5 @@
+import { appendToGroup } from '../collections';
 import type { Coordinates } from '../location';
-import { appendToGroup } from './grouping';
 import type { PlacesResponse } from './placesApi';
 import { decodeTextTable } from './textTable';
 import { splitWords } from './words';

@@ -1,10 +1,10 @@
 import { median, mode } from 'simple-statistics';
 import { z } from 'zod';
 
+import { groupBy, groupConnected } from '../collections';
 import type { Coordinates } from '../location';
 import { computeDistanceKm } from '../location';
 import { roundToDecimals } from '../math';
-import { groupByKey, groupConnected } from './grouping';
 import { encodeTextTable } from './textTable';
 
 export const PLACES_PATH = '/v1/places';
@@ -44,7 +44,7 @@ export const encodePlaces = (
   places: readonly PostcodePlace[],
 ): PlacesResponse => {
   const states = [...new Set(places.map(place => place.state))];
-  const towns = [...groupByKey(places, place => place.town).values()].flatMap(
+  const towns = [...groupBy(places, place => place.town).values()].flatMap(
     namesakes =>
       groupConnected(
         namesakes,

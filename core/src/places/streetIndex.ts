@@ -1,5 +1,5 @@
+import { appendToGroup } from '../collections';
 import type { Coordinates } from '../location';
-import { appendToGroup } from './grouping';
 import { toStreetKey } from './streetNames';
 import type { StreetsResponse } from './streetsApi';
 import { decodeTextTable } from './textTable';

@@ -14,23 +14,6 @@ export const selectProbes = <Item>(items: readonly Item[]): Item[] => {
   return probes;
 };
 
-export const groupBy = <Item, Key>(
-  items: readonly Item[],
-  getKey: (item: Item) => Key,
-): Map<Key, [Item, ...Item[]]> => {
-  const groups = new Map<Key, [Item, ...Item[]]>();
-  items.forEach(item => {
-    const key = getKey(item);
-    const group = groups.get(key);
-    if (group) {
-      group.push(item);
-    } else {
-      groups.set(key, [item]);
-    }
-  });
-  return groups;
-};
-
 /** Maps each pair of adjacent items. */
 export const mapPairs = <Item, Result>(
   items: readonly Item[],

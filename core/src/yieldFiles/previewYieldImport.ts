@@ -1,7 +1,7 @@
 import type { DateRange, IsoDate } from '../calendar';
 import { GERMAN_TIME_ZONE } from '../calendar';
+import { groupBy } from '../collections';
 import { sumBy } from '../math';
-import { groupBy } from './collections';
 import type { Conversion } from './conversion/convertSamples';
 import { convertSamples, getRowRange } from './conversion/convertSamples';
 import { listBoundaryQuestions } from './conversion/listBoundaryQuestions';

@@ -2,7 +2,8 @@
 import { median } from 'simple-statistics';
 
 import { MS_PER_HOUR, MS_PER_MINUTE } from '../../calendar';
-import { groupBy, mapPairs, selectProbes } from '../collections';
+import { groupBy } from '../../collections';
+import { mapPairs, selectProbes } from '../collections';
 import { getElapsedShare, MAX_MISSING_SHARE } from './daylight';
 import type { Period } from './period';
 import { createPeriod } from './period';

@@ -1,7 +1,8 @@
+import { groupBy } from '../../collections';
 import { sumBy } from '../../math';
 import { getColumnRole, hasTrait } from '../cells/headings';
 import { isNumberCell } from '../cells/numbers';
-import { groupBy, selectProbes } from '../collections';
+import { selectProbes } from '../collections';
 import { assertColumnCount } from '../limits';
 import { getCellText } from '../table/table';
 import type { DatedRow, DatedTable, UndatedRow } from './readDatedTable';

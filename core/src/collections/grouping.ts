@@ -11,11 +11,12 @@ export const appendToGroup = <Key, Item>(
   }
 };
 
-export const groupByKey = <Key, Item>(
+/** `Map.groupBy`, which Hermes and Node 20 lack. */
+export const groupBy = <Key, Item>(
   items: readonly Item[],
   getKey: (item: Item) => Key,
-): Map<Key, Item[]> => {
-  const groups = new Map<Key, Item[]>();
+): Map<Key, [Item, ...Item[]]> => {
+  const groups = new Map<Key, [Item, ...Item[]]>();
   for (const item of items) {
     appendToGroup(groups, getKey(item), item);
   }
