@@ -5,6 +5,7 @@ import { rotateClockwise } from '@sonnensoll/core/roofs';
 /** An invented town. All plan points are in metres from `DEMO_TOWN.center`. */
 export const DEMO_TOWN = {
   name: 'Sonnenfeld',
+  /** The real postcode of Igersheim: importing GeoNames replaces the town. */
   postcode: '97999',
   center: { lat: 49.79, lon: 9.95 },
   /** A straight street from west to east through the centre. */

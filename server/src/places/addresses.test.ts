@@ -95,6 +95,38 @@ describe('HK-DE import', () => {
   });
 });
 
+describe('a second import', () => {
+  const renamedRow = ROW.replace('Teststraße', 'Neue Allee');
+
+  const listStreets = async () => {
+    const { rows } = await server.pool.query<{ street: string }>(
+      'SELECT street FROM addresses ORDER BY street',
+    );
+    return rows.map(({ street }) => street);
+  };
+
+  it('deletes an address that the new edition lacks', async () => {
+    await importFile(ROW, 'hk_2025-07-01.txt');
+    await importFile(renamedRow, 'hk_2026-07-01.txt');
+
+    expect(await listStreets()).toEqual(['Neue Allee']);
+  });
+
+  it('keeps the addresses of another file in the same town', async () => {
+    await importFile(ROW, 'bezirk1.txt');
+    await importFile(renamedRow, 'bezirk2.txt');
+
+    expect(await listStreets()).toEqual(['Neue Allee', 'Teststraße']);
+  });
+
+  it('keeps the addresses of another town from a file of the same name', async () => {
+    await importFile(ROW);
+    await importFile(renamedRow.replace('000;Berlin', '000;Teltow'));
+
+    expect(await listStreets()).toEqual(['Neue Allee', 'Teststraße']);
+  });
+});
+
 describe('GeoJSON import', () => {
   const content = formatGeoJson({ street: 'Teststraße', number: '15a' });
 

@@ -57,7 +57,11 @@ const importer: Importer = {
         ),
         JSON.stringify(
           building.addresses.map(address =>
-            toAddressRow(address, computeAddressPriority(building)),
+            toAddressRow(
+              address,
+              computeAddressPriority(building),
+              building.tile,
+            ),
           ),
         ),
       ],
