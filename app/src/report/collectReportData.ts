@@ -13,7 +13,11 @@ import { loadAllTimeFigures } from '@/selectors/allTimeFigures';
 import { getYearFigures } from '@/selectors/historyYears';
 import type { MonthResult } from '@/selectors/portfolio';
 import { getPortfolio, listMonthResults } from '@/selectors/portfolio';
-import { selectToday, selectVisibleSystems } from '@/selectors/state';
+import {
+  selectSystems,
+  selectToday,
+  selectVisibleSystems,
+} from '@/selectors/state';
 import type { SeriesStore } from '@/storage/SeriesStore';
 import type { StoreState } from '@/store';
 
@@ -40,7 +44,7 @@ export const collectReportData = async (
   const { tariffs, co2KgPerKwh } = state.preferences;
   const systems = selectVisibleSystems(state);
   const today = selectToday(state);
-  const scope = { series, systems, tariffs };
+  const scope = { series, systems, allSystems: selectSystems(state), tariffs };
   const { ageing } = await loadAllTimeFigures(scope, today);
   const listResults = (selection: readonly PvSystem[]): MonthResult[] =>
     listMonthResults(

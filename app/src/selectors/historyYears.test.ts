@@ -10,6 +10,7 @@ import { systemSaved } from '@/slices/systems';
 import { inverterHourSeries } from '@/storage/series/inverterHours';
 import { inverterLogDaySeries } from '@/storage/series/inverterLogDays';
 import { meterReadingSeries } from '@/storage/series/meterReadings';
+import type { SeriesStore } from '@/storage/SeriesStore';
 import { syncExpectations } from '@/tasks/syncExpectations';
 import { importYields, undoYieldImport } from '@/tasks/yieldImports';
 
@@ -18,6 +19,7 @@ import { getYearFigures } from './historyYears';
 
 const TODAY = '2026-05-10';
 const system = buildSystem();
+const garage = buildSystem({ id: 'garage' });
 
 /** Has a reading on each 1 January from 2020 to 2026, 5,000 kWh apart. */
 const startApp = async () => {
@@ -35,6 +37,7 @@ const startApp = async () => {
   const scope = {
     series,
     systems: [system],
+    allSystems: [system],
     tariffs: DEFAULT_PREFERENCES.tariffs,
   };
   return { store, scope, writeReading };
@@ -88,7 +91,13 @@ test('the lifetime total is the meter’s difference', async () => {
   expect(lifetime.value.kwh).toBeCloseTo(30_000);
 });
 
-test('the inverter’s metered export is the feed-in of its day', async () => {
+const writeDayYield = (series: SeriesStore, systemId: string, kwh: number) =>
+  series.write(inverterLogDaySeries, systemId, [
+    ['2026-05-01', { kwh, quality: 'measured' }],
+  ]);
+
+/** On 1 May 2026 the house yields 24 kWh, and its meter sees 6 kWh of export. */
+const createMeteredScope = async (allSystems = [system]) => {
   const { scope } = await startApp();
   const hour = createEnergyHour(
     channel => (channel === 'pvKwh' ? 1 : 0.25),
@@ -97,14 +106,41 @@ test('the inverter’s metered export is the feed-in of its day', async () => {
   scope.series.write(inverterHourSeries, system.id, [
     ['2026-05-01', Array.from({ length: 24 }, () => hour)],
   ]);
-  scope.series.write(inverterLogDaySeries, system.id, [
-    ['2026-05-01', { kwh: 24, quality: 'measured' }],
-  ]);
+  writeDayYield(scope.series, system.id, 24);
+  return { ...scope, allSystems };
+};
 
-  expect(getYearFigures(scope, 2026)).toMatchObject({
+test('the inverter’s metered export is the feed-in of its day', async () => {
+  expect(getYearFigures(await createMeteredScope(), 2026)).toMatchObject({
     value: { kwh: 24, feedInKwh: 6 },
     feedInBasis: 'meter',
   });
+});
+
+test.each([
+  ['at the same site takes its share', {}, 4],
+  ['at another site takes none', { lat: system.lat + 1 }, 6],
+  ['without self-use takes none', { selfUseShare: 0 }, 6],
+])('a second system %s of the export', async (_, overrides, expectedKwh) => {
+  const scope = await createMeteredScope([system, { ...garage, ...overrides }]);
+  writeDayYield(scope.series, garage.id, 12);
+
+  expect(getYearFigures(scope, 2026)?.value.feedInKwh).toBe(expectedKwh);
+});
+
+test('the systems of one site together feed in what the meter saw', async () => {
+  const scope = await createMeteredScope([system, garage]);
+  writeDayYield(scope.series, garage.id, 12);
+
+  const figures = getYearFigures({ ...scope, systems: [system, garage] }, 2026);
+
+  expect(figures?.value.feedInKwh).toBe(6);
+});
+
+test('the meter is not used while the second system’s yield is unknown', async () => {
+  const scope = await createMeteredScope([system, garage]);
+
+  expect(getYearFigures(scope, 2026)?.feedInBasis).toBe('share');
 });
 
 test('an undone import leaves a cached year', async () => {

@@ -9,6 +9,8 @@ import type {
 } from '@sonnensoll/core/history';
 import {
   computeYearFigures,
+  createSharedFeedInLookup,
+  listSystemsSharingMeter,
   summarizeSystemYear,
   sumMeteredFeedInKwh,
 } from '@sonnensoll/core/history';
@@ -27,6 +29,8 @@ import { getSystemHistory } from './systemHistory';
 export interface HistoryScope {
   series: SeriesStore;
   systems: readonly PvSystem[];
+  /** Includes unselected systems, which may share a grid meter with the others. */
+  allSystems: readonly PvSystem[];
   /** Those of the settings. A system may override them. */
   tariffs: Tariffs;
 }
@@ -75,16 +79,25 @@ const createFeedInLookup = (
 
 /** Returns the same object until data of that year changes. */
 export const getSystemYear = (
-  { series, tariffs }: HistoryScope,
+  { series, allSystems, tariffs }: HistoryScope,
   system: PvSystem,
   year: number,
 ): SystemYear => {
   const readSeries = series.getSnapshot();
   const history = getSystemHistory(readSeries, system);
-  const version = getYearVersion(series, history, year);
+  const siteHistories = [
+    history,
+    ...listSystemsSharingMeter(system, allSystems).map(other =>
+      getSystemHistory(readSeries, other),
+    ),
+  ];
+  const siteSystems = siteHistories.map(member => member.system);
+  const version = siteHistories
+    .map(member => getYearVersion(series, member, year))
+    .join();
   // An import's record is stored under today, but switches on any past year.
-  const imports = listYieldImports(readSeries, system.id);
-  const cache = getYearCache(series, system, tariffs, imports);
+  const imports = siteSystems.map(({ id }) => listYieldImports(readSeries, id));
+  const cache = getYearCache(series, tariffs, ...siteSystems, ...imports);
   const cached = cache.get(year);
   if (cached?.version === version) {
     return cached.systemYear;
@@ -94,7 +107,12 @@ export const getSystemYear = (
       ...history,
       spans: history.listSpans(year),
       tariffs: getSystemTariffs(system, tariffs),
-      getFeedInKwh: createFeedInLookup(readSeries, system),
+      getFeedInKwh: createSharedFeedInLookup(
+        siteHistories.map(member => ({
+          ...member,
+          getFeedInKwh: createFeedInLookup(readSeries, member.system),
+        })),
+      ),
     },
     year,
   );

@@ -79,7 +79,7 @@ export const listHistoryDays = (
     const { kwh, quality } = day;
     const systemDay = source.getSystemDay(date);
     const meteredKwh = source.getFeedInKwh(date, kwh);
-    // A battery or a second system can export more than this system produced.
+    // A battery can export more than the system produced on that day.
     const feedInKwh =
       meteredKwh === undefined
         ? kwh * (1 - getSelfUseShare(system))

@@ -6,6 +6,7 @@ export * from './lifetime';
 export * from './meteredFeedIn';
 export * from './payback';
 export type { Records } from './records';
+export * from './sharedMeter';
 export * from './systemYear';
 export * from './valuation';
 export * from './yearComparison';

@@ -5,9 +5,12 @@ import { join } from 'node:path';
 import { getYear } from '@sonnensoll/core/calendar';
 import { sumBy } from '@sonnensoll/core/math';
 
+import type { AppRuntime } from '@/runtime';
+import { loadAllTimeFigures } from '@/selectors/allTimeFigures';
 import { getPortfolio } from '@/selectors/portfolio';
+import { syncExpectations } from '@/tasks/syncExpectations';
 
-import { buildSystem } from '../../support/builders';
+import { buildFace, buildSystem } from '../../support/builders';
 import {
   createImportEnvironment,
   createPickedFile,
@@ -18,25 +21,43 @@ import type { ConformanceSuite } from '../suite';
 
 const FILE_NAME = 'solarlog-months.txt';
 const TOLERANCE_KWH = 0.001;
+/** The regression of the file's 20 August-to-July totals ÷ 4 kWh/kWp a day. */
+const EXPECTED_SLOPE_PCT_PER_YEAR = 0.009;
 
-const runSuite: ConformanceSuite = ({ samplesDirectory, runCheck }) =>
-  runCheck(`${FILE_NAME} gives the app yields in every year`, async () => {
-    const system = buildSystem();
-    const app = await createImportEnvironment(system);
-    const content = await readFile(
-      join(samplesDirectory, 'yield-exports', FILE_NAME),
-      'utf8',
-    );
-    const drafts = await app.openFiles(createPickedFile(FILE_NAME, content));
-    // The expected total includes the system's first month, which is low.
-    app.storeDrafts(
-      await app.editFirstDraft(drafts, { confirmedCode: 'lowFirstPeriod' }),
-    );
+const system = buildSystem({ kwp: 6.2, faces: [buildFace({ kwpShare: 6.2 })] });
 
+/** The samples lack the plant's weather, so every day expects 4 kWh/kWp. */
+const importSample = async (samplesDirectory: string): Promise<AppRuntime> => {
+  const app = await createImportEnvironment(system);
+  const { expectation } = app.services.backend;
+  const { getDays } = expectation;
+  expectation.getDays = async query => {
+    const { days } = await getDays(query);
+    return { days: days.map(day => ({ ...day, gridFactor: 1 })) };
+  };
+
+  const content = await readFile(
+    join(samplesDirectory, 'yield-exports', FILE_NAME),
+    'utf8',
+  );
+  const drafts = await app.openFiles(createPickedFile(FILE_NAME, content));
+  // The expected total includes the system's first month, which is low.
+  app.storeDrafts(
+    await app.editFirstDraft(drafts, { confirmedCode: 'lowFirstPeriod' }),
+  );
+  await app.store.dispatch(syncExpectations());
+  return app;
+};
+
+const runSuite: ConformanceSuite = async ({ samplesDirectory, runCheck }) => {
+  const { series, store } = await importSample(samplesDirectory);
+  const { tariffs } = store.getState().preferences;
+
+  await runCheck(`${FILE_NAME} gives History yields in every year`, () => {
     const { months, getMonthResult } = getPortfolio(
-      app.series.getSnapshot(),
+      series.getSnapshot(),
       [system],
-      app.store.getState().preferences.tariffs,
+      tariffs,
       IMPORT_DATE,
     );
     const getMonthKwh = (month: string): number =>
@@ -52,5 +73,19 @@ const runSuite: ConformanceSuite = ({ samplesDirectory, runCheck }) =>
     assertClose(getYearKwh(2008), 6560.287, TOLERANCE_KWH);
     assertClose(sumBy(months, getMonthKwh), 133479.412, TOLERANCE_KWH);
   });
+
+  await runCheck(
+    `${FILE_NAME} gives an ageing trend over 20 years`,
+    async () => {
+      const { ageing } = await loadAllTimeFigures(
+        { series, systems: [system], allSystems: [system], tariffs },
+        IMPORT_DATE,
+      );
+      assert.ok(ageing.status === 'trend', JSON.stringify(ageing));
+      assert.equal(ageing.periods.length, 20);
+      assertClose(ageing.slopePctPerYear, EXPECTED_SLOPE_PCT_PER_YEAR, 0.001);
+    },
+  );
+};
 
 export default runSuite;
