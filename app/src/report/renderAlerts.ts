@@ -5,6 +5,8 @@ import {
   getYearRange,
 } from '@sonnensoll/core/calendar';
 
+import { listMonitoredStrings } from '@/selectors/monitoredStrings';
+
 import type { Markup } from './html';
 import { html } from './html';
 import { renderSection } from './renderSection';
@@ -19,7 +21,7 @@ export const renderAlerts = ({
   alerts,
 }: ReportContext): Markup => {
   const { formatDate, formatKwh } = formatter;
-  const namesBySystemId = new Map(systems.map(({ id, name }) => [id, name]));
+  const systemsById = new Map(systems.map(system => [system.id, system]));
 
   const isReported = ({
     systemId,
@@ -28,11 +30,25 @@ export const renderAlerts = ({
     endDate,
   }: Alert): boolean =>
     status !== 'withdrawn' &&
-    namesBySystemId.has(systemId) &&
+    systemsById.has(systemId) &&
     doRangesOverlap(
       { from: startDate, to: status === 'open' ? createdOn : endDate },
       getYearRange(year),
     );
+
+  const describeSubject = ({
+    systemId,
+    stringId,
+  }: Alert): string | undefined => {
+    const system = systemsById.get(systemId);
+    if (!system || stringId === undefined) {
+      return system?.name;
+    }
+    const pvString = listMonitoredStrings(system).find(
+      ({ id }) => id === stringId,
+    );
+    return `${system.name} · ${pvString?.name ?? t('strings.removed')}`;
+  };
 
   const renderAlert = (alert: Alert): Markup => {
     const period = t(
@@ -45,7 +61,7 @@ export const renderAlerts = ({
     return html`<tr>
       <td>
         ${t(`report.alerts.types.${alert.type}`)}
-        <div class="note">${namesBySystemId.get(alert.systemId)}</div>
+        <div class="note">${describeSubject(alert)}</div>
       </td>
       <td>${period}</td>
       <td class="number">

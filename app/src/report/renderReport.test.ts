@@ -38,7 +38,10 @@ const renderText = (data: ReportData) =>
     .replace(/<[^>]*>/g, ' ')
     .replace(/\s+/g, ' ');
 
-const renderAlertText = async (overrides: Partial<Alert>) => {
+const renderAlertText = async (
+  overrides: Partial<Alert>,
+  system = buildSystem(),
+) => {
   const alert: Alert = {
     id: 'alert',
     openedDate: '2025-06-01',
@@ -51,7 +54,7 @@ const renderAlertText = async (overrides: Partial<Alert>) => {
     missingKwh: 120,
     ...overrides,
   };
-  return renderText({ ...(await collectData()), alerts: [alert] });
+  return renderText({ ...(await collectData(system)), alerts: [alert] });
 };
 
 test('name and address are escaped wherever they appear', async () => {
@@ -85,6 +88,27 @@ test('an alert is listed with its period and missing energy', async () => {
   expect(await renderAlertText({})).toContain(
     'String failed House 1 June 2025 to 9 June 2025 120 kWh',
   );
+});
+
+test('a string alert names its string', async () => {
+  const pvString = {
+    inputId: '2',
+    name: 'West roof',
+    roofFaceId: 'south',
+    moduleCount: 8,
+    nominalVoltageV: null,
+  };
+  const inverter = {
+    make: 'fronius',
+    address: '127.0.0.1:1',
+    hasPassword: false,
+    strings: [pvString],
+    unusedInputIds: [],
+  };
+
+  expect(
+    await renderAlertText({ stringId: '2' }, buildSystem({ inverter })),
+  ).toContain('String failed House · West roof');
 });
 
 test('an alert that is still open from an earlier year is listed', async () => {
