@@ -4,20 +4,18 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { AddressSuggestion, PlaceIndex } from '@sonnensoll/core/places';
-import {
-  findUnambiguousSuggestion,
-  getAddressLines,
-} from '@sonnensoll/core/places';
+import { findUnambiguousSuggestion } from '@sonnensoll/core/places';
 
 import { FieldMessage } from '@/components/forms/FieldMessage';
-import type { RadioListProps } from '@/components/forms/RadioList';
 import { RadioList } from '@/components/forms/RadioList';
 import { useAsyncValue } from '@/hooks/useAsyncValue';
+import { useFormatter } from '@/hooks/useFormatter';
 import { useGeodataCache } from '@/hooks/useGeodataCache';
 
 import { AddressResult } from './AddressResult';
 import { LookupError } from './LookupError';
 import { resolveSuggestion } from './resolveSuggestion';
+import { listSuggestionOptions } from './suggestionOptions';
 import type { SystemFormValues } from './systemForm';
 import { useAddressSearch } from './useAddressSearch';
 
@@ -25,24 +23,12 @@ export interface AddressSuggestionsProps {
   placeIndex: PlaceIndex;
 }
 
-const toOption = (
-  suggestion: AddressSuggestion,
-): RadioListProps<string>['options'][number] => {
-  const [streetLine, townLine] = getAddressLines(suggestion);
-  return suggestion.street
-    ? { value: suggestion.id, label: streetLine, description: townLine }
-    : {
-        value: suggestion.id,
-        label: townLine,
-        description: suggestion.place.state,
-      };
-};
-
 /** Lists what the typed address may mean, and sets the form's location. */
 export const AddressSuggestions: FC<AddressSuggestionsProps> = ({
   placeIndex,
 }) => {
   const { t } = useTranslation();
+  const formatter = useFormatter();
   const { loadArea } = useGeodataCache();
   const { control, setValue } = useFormContext<SystemFormValues>();
   const [address, location] = useWatch({
@@ -97,7 +83,7 @@ export const AddressSuggestions: FC<AddressSuggestionsProps> = ({
     <>
       <RadioList
         label={t('wizard.address.suggestions')}
-        options={visibleSuggestions.map(toOption)}
+        options={listSuggestionOptions(visibleSuggestions, t, formatter)}
         value={selected?.id}
         onChange={selectSuggestion}
       />
