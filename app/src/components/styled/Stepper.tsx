@@ -1,4 +1,9 @@
 import type { FC } from 'react';
+import { StyleSheet } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+
+import { Icon } from '@/components/icons/Icon';
+import { MIN_TOUCH_SIZE, SPACING } from '@/theme/dimensions';
 
 import { AppIconButton } from './AppIconButton';
 import { AppText } from './AppText';
@@ -6,6 +11,8 @@ import { Fill, Row } from './primitives';
 
 export interface StepperProps {
   title: string;
+  /** Makes the title a button. `label` is for screen readers. */
+  titleAction?: { label: string; onPress: () => void };
   previousLabel: string;
   nextLabel: string;
   hasPrevious: boolean;
@@ -16,6 +23,7 @@ export interface StepperProps {
 /** Steps through days, months or years. */
 export const Stepper: FC<StepperProps> = ({
   title,
+  titleAction,
   previousLabel,
   nextLabel,
   hasPrevious,
@@ -30,14 +38,30 @@ export const Stepper: FC<StepperProps> = ({
       onPress={() => onStep(-1)}
     />
     <Fill>
-      <AppText
-        role="heading"
-        aria-live="polite"
-        variant="titleLarge"
-        align="center"
-      >
-        {title}
-      </AppText>
+      {titleAction ? (
+        <TouchableRipple
+          borderless
+          role="button"
+          aria-label={`${title}, ${titleAction.label}`}
+          aria-live="polite"
+          onPress={titleAction.onPress}
+          style={styles.titleButton}
+        >
+          <Row $gap={0.5}>
+            <AppText variant="titleLarge">{title}</AppText>
+            <Icon name="chevron-down" size={20} />
+          </Row>
+        </TouchableRipple>
+      ) : (
+        <AppText
+          role="heading"
+          aria-live="polite"
+          variant="titleLarge"
+          align="center"
+        >
+          {title}
+        </AppText>
+      )}
     </Fill>
     <AppIconButton
       icon="chevron-right"
@@ -47,3 +71,13 @@ export const Stepper: FC<StepperProps> = ({
     />
   </Row>
 );
+
+const styles = StyleSheet.create({
+  titleButton: {
+    alignSelf: 'center',
+    justifyContent: 'center',
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: 2 * SPACING,
+    borderRadius: MIN_TOUCH_SIZE / 2,
+  },
+});
