@@ -1,16 +1,22 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { IsoDate } from '@sonnensoll/core/calendar';
 import type { PvSystem } from '@sonnensoll/core/system';
 
-import { ListRow } from '@/components/styled/ListRow';
+import { Footnote } from '@/components/history/Footnote';
+import { Icon } from '@/components/icons/Icon';
+import { AppText } from '@/components/styled/AppText';
+import { Fill, Row } from '@/components/styled/primitives';
+import { RowSurface } from '@/components/styled/RowSurface';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useLastCheckedText } from '@/hooks/useLastCheckedText';
 import { useSeriesReader } from '@/hooks/useSeriesReader';
 import { useToday } from '@/hooks/useToday';
 import { findLastComparedDate } from '@/selectors/dayRecords';
 import { getSystemHistory } from '@/selectors/systemHistory';
+import { SPACING } from '@/theme/dimensions';
 
 export interface LastCheckRowProps {
   systems: PvSystem[];
@@ -40,11 +46,20 @@ export const LastCheckRow: FC<LastCheckRowProps> = ({ systems, onPress }) => {
       : describeDate(dates[0]);
 
   return (
-    <ListRow
-      icon="clock-outline"
-      title={lastCheckedText}
-      description={description}
-      onPress={onPress}
-    />
+    <RowSurface color="card" onPress={onPress}>
+      <Row $gap={1.5} style={styles.content}>
+        <Icon name="clock-outline" />
+        <Fill>
+          <AppText variant="labelLarge">{lastCheckedText}</AppText>
+          <Footnote>{description}</Footnote>
+        </Fill>
+        {onPress && <Icon name="chevron-right" size={20} />}
+      </Row>
+    </RowSurface>
   );
 };
+
+// Lower than a ListRow, because on Overview it stands above the ring.
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: 2 * SPACING, paddingVertical: SPACING },
+});

@@ -7,8 +7,11 @@ import {
   getNoonMs,
   startAlertApp,
 } from '@sonnensoll/test/support/alertApp';
+import { buildSystem } from '@sonnensoll/test/support/builders';
 
 import { collectReportData } from '@/report/collectReportData';
+import { getSlowDecline } from '@/selectors/activeAlerts';
+import { getSystemHistory } from '@/selectors/systemHistory';
 import { backupChanged } from '@/slices/backup';
 import { DEFAULT_PREFERENCES, preferencesChanged } from '@/slices/preferences';
 import { createBackupBlob } from '@/tasks/backup/createBackupBlob';
@@ -252,4 +255,19 @@ test('a restore carries the notification switches', async () => {
   expect(newApp.store.getState().preferences.notifications).toEqual(
     notifications,
   );
+});
+
+test('a slow decline is a hint without a notification', async () => {
+  const app = await startAlertApp();
+  app.storeRatios(0, [
+    ...Array<number>(60).fill(1),
+    ...Array<number>(14).fill(0.8),
+  ]);
+  await app.checkOnDay(74);
+  const history = getSystemHistory(app.series.getSnapshot(), buildSystem());
+
+  expect(
+    getSlowDecline(history, app.listAlerts(), getDate(74))?.recentRatio,
+  ).toBeCloseTo(0.8);
+  expect(app.listTitles()).toEqual([]);
 });
