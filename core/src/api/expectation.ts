@@ -4,7 +4,7 @@ import { countDaysBetween } from '../calendar';
 import { roundedLocationQuerySchema } from './roundedLocation';
 
 export const EXPECTATION_PATH = '/v1/expectation';
-export const MAX_EXPECTATION_DAY_COUNT = 366;
+const MAX_EXPECTATION_DAY_COUNT = 366;
 
 const wholeDegreesSchema = z
   .string()

@@ -12,7 +12,7 @@ export const toDegrees = (angleRad: number): number =>
   (angleRad * 180) / Math.PI;
 
 /** Rounds to two decimals, about 1 km. Nothing finer may leave the phone. */
-export const roundCoordinate = (angleDeg: number): number =>
+const roundCoordinate = (angleDeg: number): number =>
   Math.round(angleDeg * 100) / 100;
 
 export const roundCoordinates = ({ lat, lon }: Coordinates): Coordinates => ({

@@ -5,8 +5,8 @@ import type { Tariffs } from '../prices';
 import { getMonthPriceEurPerKwh } from '../prices';
 import type { MonthComparison } from './monthSummary';
 
-export const NORMAL_MIN_RATIO = 0.9;
-export const WATCH_MIN_RATIO = 0.8;
+const NORMAL_MIN_RATIO = 0.9;
+const WATCH_MIN_RATIO = 0.8;
 const MAX_PLAUSIBLE_RATIO = 1.3;
 const MAX_PLAUSIBLE_WINTER_RATIO = 1.6;
 
