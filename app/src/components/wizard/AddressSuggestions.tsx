@@ -3,7 +3,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { AddressSuggestion, PlaceIndex } from '@sonnensoll/core/places';
+import type { PlaceIndex } from '@sonnensoll/core/places';
 import { findUnambiguousSuggestion } from '@sonnensoll/core/places';
 
 import { FieldMessage } from '@/components/forms/FieldMessage';
