@@ -54,6 +54,16 @@ test('an incomplete year is marked, and compared with the same days of the year 
   ).toBeVisible();
 });
 
+test('a distant year is chosen from a list', async ({ page }) => {
+  await openHistory(page, 'none');
+
+  await pressButton(page, /Choose a year/);
+  await auditScreen(page, 'history-years');
+  await page.getByRole('radio', { name: '2023' }).click();
+
+  await expect(getVisibleText(page, /^6,500\skWh/)).toBeVisible();
+});
+
 test('a tapped month shows its verdict and waterfall', async ({ page }) => {
   await openHistory(page, 'basic');
   await pressButton(page, 'Previous year');

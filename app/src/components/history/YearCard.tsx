@@ -5,12 +5,12 @@ import { removeFloatError } from '@sonnensoll/core/history';
 import { sumValues } from '@sonnensoll/core/math';
 
 import { Card, Column } from '@/components/styled/primitives';
-import { Stepper } from '@/components/styled/Stepper';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { MonthResult } from '@/selectors/portfolio';
 
 import { Headline } from './Headline';
 import { MonthlyBars } from './MonthlyBars';
+import { YearStepper } from './YearStepper';
 
 export interface YearCardProps {
   year: number;
@@ -41,13 +41,10 @@ export const YearCard: FC<YearCardProps> = ({
   return (
     <Card>
       <Column $gap={0}>
-        <Stepper
-          title={String(year)}
-          previousLabel={t('history.previousYear')}
-          nextLabel={t('history.nextYear')}
-          hasPrevious={selectableYears.includes(year - 1)}
-          hasNext={selectableYears.includes(year + 1)}
-          onStep={offset => onChangeYear(year + offset)}
+        <YearStepper
+          year={year}
+          selectableYears={selectableYears}
+          onChange={onChangeYear}
         />
         <Headline {...headline} align="center" />
       </Column>

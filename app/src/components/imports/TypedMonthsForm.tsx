@@ -10,12 +10,12 @@ import { getMonthRange, getYear, listMonths } from '@sonnensoll/core/calendar';
 import type { PvSystem } from '@sonnensoll/core/system';
 import { checkTypedMonth, getMaxMonthKwh } from '@sonnensoll/core/yieldFiles';
 
+import { YearStepper } from '@/components/history/YearStepper';
 import { Screen } from '@/components/layout/Screen';
 import { ConfirmDialog } from '@/components/modals/ConfirmDialog';
 import { DiscardGuard } from '@/components/modals/DiscardGuard';
 import { AppButton } from '@/components/styled/AppButton';
 import { AppText } from '@/components/styled/AppText';
-import { Stepper } from '@/components/styled/Stepper';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useSeriesReader } from '@/hooks/useSeriesReader';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
@@ -115,13 +115,10 @@ export const TypedMonthsForm: FC<TypedMonthsFormProps> = ({ system }) => {
         footer={<AppButton label={t('common.save')} onPress={submitMonths} />}
       >
         <AppText color="onSurfaceVariant">{t('imports.typed.intro')}</AppText>
-        <Stepper
-          title={String(year)}
-          previousLabel={t('imports.typed.previousYear')}
-          nextLabel={t('imports.typed.nextYear')}
-          hasPrevious={year > getYear(EARLIEST_DATE)}
-          hasNext={year < lastYear}
-          onStep={offset => setYear(year + offset)}
+        <YearStepper
+          year={year}
+          selectableYears={[...new Set(endedMonths.map(getYear))]}
+          onChange={setYear}
         />
         <MonthFields
           system={system}
