@@ -103,6 +103,24 @@ test('several files need one answer, and a bad file does not stop them', async (
   await expect(getVisibleText(page, /1,500\skWh/)).toBeVisible();
 });
 
+test('one file per inverter is added up on request', async ({ page }) => {
+  await chooseFiles(page, {
+    'east.csv': JUNE_CSV,
+    'west.csv': createDailyCsv(
+      `${YEAR}-06-01`,
+      DAILY_KWH.map(kwh => kwh / 5),
+    ),
+  });
+
+  await page.getByRole('radio', { name: /^From several inverters/ }).click();
+  await auditScreen(page, 'import-conflict');
+  await pressButton(page, 'Import 2 files');
+
+  await expect(
+    page.getByRole('button', { name: /^Import complete.*900\skWh/ }),
+  ).toBeVisible();
+});
+
 test('a file that was imported before has nothing new', async ({ page }) => {
   await chooseFiles(page, { 'june.csv': JUNE_CSV });
   await pressButton(page, 'Import');

@@ -7,8 +7,14 @@ import type {
   ParsedDraft,
 } from '@/components/imports/importDrafts';
 import { openDrafts } from '@/components/imports/importDrafts';
-import type { DraftReview } from '@/components/imports/reviewDrafts';
-import { reviewDrafts } from '@/components/imports/reviewDrafts';
+import type {
+  ConflictRule,
+  DraftReview,
+} from '@/components/imports/reviewDrafts';
+import {
+  listFilesToStore,
+  reviewDrafts,
+} from '@/components/imports/reviewDrafts';
 import type { AppRuntime } from '@/runtime';
 import { getRuntime } from '@/runtime';
 import { getKnownYields } from '@/selectors/knownYields';
@@ -29,7 +35,10 @@ interface ImportEnvironment extends AppRuntime {
     edit: DraftEdit,
   ) => Promise<ImportDraft[]>;
   getReviews: (drafts: ImportDraft[]) => DraftReview[];
-  storeDrafts: (drafts: ImportDraft[]) => YieldImport[];
+  storeDrafts: (
+    drafts: ImportDraft[],
+    conflictRule?: ConflictRule,
+  ) => YieldImport[];
 }
 
 export const createPickedFile = (
@@ -65,7 +74,12 @@ export const createImportEnvironment = async (
         ignoreProgress,
       ),
     getReviews,
-    storeDrafts: drafts =>
-      runtime.store.dispatch(importYields(system, getReviews(drafts))),
+    storeDrafts: (drafts, conflictRule) =>
+      runtime.store.dispatch(
+        importYields(
+          system,
+          listFilesToStore(getReviews(drafts), conflictRule),
+        ),
+      ),
   };
 };

@@ -2,7 +2,7 @@ import type { IsoDate } from '@sonnensoll/core/calendar';
 import { getYearRange, listYears } from '@sonnensoll/core/calendar';
 import { roundToDecimals, sumBy } from '@sonnensoll/core/math';
 import type { PvSystem } from '@sonnensoll/core/system';
-import type { ImportedPeriod } from '@sonnensoll/core/yieldFiles';
+import type { FileYields, ImportedPeriod } from '@sonnensoll/core/yieldFiles';
 import { compareImports, hasChanges } from '@sonnensoll/core/yieldFiles';
 
 import { listYieldImports } from '@/selectors/importSource';
@@ -20,11 +20,6 @@ import { logger } from '@/utils/logger';
 import { mergeRanges } from '@/utils/mergeRanges';
 
 import { syncExpectations } from './syncExpectations';
-
-interface FileYields {
-  fileName: string;
-  periods: ImportedPeriod[];
-}
 
 const listStorageDates = (period: ImportedPeriod): IsoDate[] =>
   listYears(period).map((year, index) =>

@@ -34,14 +34,14 @@ export interface KnownYields {
 /** Imports and exports are rounded to 1 Wh. */
 const TOLERANCE_KWH = 0.00051;
 
-const isSameYield = (
+export const isSameYield = (
   period: ImportedPeriod,
   known: DailyYield | undefined,
 ): boolean =>
   known?.quality === period.quality &&
   Math.abs(known.kwh - period.kwh) < TOLERANCE_KWH;
 
-const getRangeKey = ({ from, to }: DateRange): string => `${from}/${to}`;
+export const getRangeKey = ({ from, to }: DateRange): string => `${from}/${to}`;
 
 /** Returns days and spans in ascending order. */
 export const listImportedPeriods = ({

@@ -1,6 +1,7 @@
 export type { DateOrder } from './cells/dates';
 export { DATE_ORDERS } from './cells/dates';
 export type { YieldUnit } from './cells/units';
+export * from './combineFiles';
 export * from './compareImports';
 export type { ImportedYields } from './conversion/summarizeYields';
 export * from './errors';

@@ -60,7 +60,7 @@ export const formatYieldQuestion = (question: YieldQuestion): string => {
         ? 'The unit says energy, but the values look like power readings. Which are they?'
         : 'Are the values the yield of each period or meter readings, and if readings, from the start or the end of the period?';
     case 'rowPeriod':
-      return 'The dates are far apart. Is each value the yield of a day, a month, a year or the time since the previous row?';
+      return 'The dates are far apart. Is each value the yield of a day, a month, a quarter, a year or the time since the previous row?';
     case 'unreadableRows':
       return `Row ${question.rowNumber} has "${question.text}", which is not a valid date or yield. Import without such rows (${question.count})?`;
     case 'conflictingRows':

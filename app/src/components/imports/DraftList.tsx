@@ -1,8 +1,11 @@
 import type { FC } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { FlashList } from '@shopify/flash-list';
+
+import { hasConflictingPeriods } from '@sonnensoll/core/yieldFiles';
 
 import type { IconName } from '@/components/icons/iconPaths';
 import { ListRow } from '@/components/styled/ListRow';
@@ -12,14 +15,14 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { SPACING } from '@/theme/dimensions';
 import type { ColorName } from '@/theme/palettes';
 
+import { ConflictCard } from './ConflictCard';
 import { describeFileProblem, describeSpans } from './importTexts';
 import { QuestionCard } from './QuestionCard';
 import type { DraftReview, DraftStatus } from './reviewDrafts';
 import type { ImportDrafts } from './useImportDrafts';
 
 export interface DraftListProps {
-  reviews: DraftReview[];
-  onEdit: ImportDrafts['editDraft'];
+  drafts: ImportDrafts;
   onSelect: (draftId: number) => void;
 }
 
@@ -36,8 +39,7 @@ const STATUS_ICONS: Record<
 
 /** Several picked files, beneath the first open question among them. */
 export const DraftList: FC<DraftListProps> = ({
-  reviews,
-  onEdit,
+  drafts: { reviews, editDraft, conflictRule, setConflictRule },
   onSelect,
 }) => {
   const { t } = useTranslation();
@@ -47,6 +49,7 @@ export const DraftList: FC<DraftListProps> = ({
       ? []
       : draft.preview.questions.map(question => ({ draft, question })),
   );
+  const hasConflict = useMemo(() => hasConflictingPeriods(reviews), [reviews]);
 
   const describeReview = (review: DraftReview): string => {
     if (review.draft.problem) {
@@ -73,15 +76,22 @@ export const DraftList: FC<DraftListProps> = ({
       maintainVisibleContentPosition={{ disabled: true }}
       ItemSeparatorComponent={RowSeparator}
       ListHeaderComponent={
-        pending && (
-          <Column style={styles.header}>
+        <Column style={(pending !== undefined || hasConflict) && styles.header}>
+          {pending && (
             <QuestionCard
               {...pending}
               showsFileName
-              onEdit={edit => onEdit(pending.draft, edit)}
+              onEdit={edit => editDraft(pending.draft, edit)}
             />
-          </Column>
-        )
+          )}
+          {!pending && hasConflict && (
+            <ConflictCard
+              files={reviews}
+              rule={conflictRule}
+              onChange={setConflictRule}
+            />
+          )}
+        </Column>
       }
       renderItem={({ item }) => (
         <ListRow

@@ -77,6 +77,9 @@ export const DraftSummary: FC<DraftSummaryProps> = ({
             </Fill>
           </Row>
         ))}
+      {effect.replacedDayCount > 0 && (
+        <AppText color="onSurfaceVariant">{t('imports.conflict.hint')}</AppText>
+      )}
     </Card>
   );
 };

@@ -58,10 +58,10 @@ export const ImportReview: FC<ImportReviewProps> = ({ system, drafts }) => {
     }
     return {
       label:
-        hasList && readyCount > 0
+        hasList && drafts.canImport
           ? t('imports.importFiles', { count: readyCount })
           : t('imports.import'),
-      isDisabled: readyCount === 0,
+      isDisabled: !drafts.canImport,
       onPress: drafts.importReadyDrafts,
     };
   };
@@ -96,11 +96,7 @@ export const ImportReview: FC<ImportReviewProps> = ({ system, drafts }) => {
           <DraftDetails review={selected} onEdit={drafts.editDraft} />
         </>
       ) : (
-        <DraftList
-          reviews={reviews}
-          onEdit={drafts.editDraft}
-          onSelect={setSelectedId}
-        />
+        <DraftList drafts={drafts} onSelect={setSelectedId} />
       )}
       {isConfirmingDiscard && !isBusy && (
         <ConfirmDialog

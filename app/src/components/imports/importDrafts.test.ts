@@ -117,3 +117,28 @@ test('the review divides the days by what the import does with them', async () =
     newDayCount: 4,
   });
 });
+
+const INVERTER_FILES = [
+  createFile('2026-05-01', [20, 10, 15]),
+  createFile('2026-05-01', [10, 5, 8]),
+];
+
+test('files with different yields for the same days need a rule', async () => {
+  const app = await startApp();
+  expect(app.storeDrafts(await app.openFiles(...INVERTER_FILES))).toEqual([]);
+});
+
+test('the files of two inverters are stored as one import of their sum', async () => {
+  const app = await startApp();
+  const drafts = await app.openFiles(...INVERTER_FILES);
+  expect(app.storeDrafts(drafts, 'sum')).toMatchObject([{ kwh: 68 }]);
+});
+
+test('a file is not stored before the question about another is answered', async () => {
+  const app = await startApp();
+  const drafts = await app.openFiles(
+    createFile('2026-05-01', [20, 10, 15]),
+    createFile('2026-05-01', [10, 5, 8], 'Ertrag'),
+  );
+  expect(app.storeDrafts(drafts)).toEqual([]);
+});

@@ -1,4 +1,5 @@
 import type {
+  FileYields,
   ImportedPeriod,
   ImportEffect,
   KnownYields,
@@ -6,13 +7,19 @@ import type {
 import {
   compareImports,
   hasChanges,
+  hasConflictingPeriods,
   listImportedPeriods,
+  removeLowerValues,
+  sumInverterFiles,
 } from '@sonnensoll/core/yieldFiles';
 
 import type { ImportDraft } from './importDrafts';
 
 export type DraftStatus =
   'failed' | 'question' | 'empty' | 'duplicate' | 'ready';
+
+/** What counts where picked files state different yields for one period. */
+export type ConflictRule = 'sum' | 'maximum';
 
 export interface DraftReview {
   draft: ImportDraft;
@@ -49,12 +56,39 @@ const getStatus = ({
 export const reviewDrafts = (
   drafts: readonly ImportDraft[],
   known: KnownYields,
-): DraftReview[] =>
-  compareImports(
-    drafts.map(draft => ({
-      draft,
-      fileName: draft.fileName,
-      periods: listStorablePeriods(draft),
-    })),
-    known,
-  ).map(review => ({ ...review, status: getStatus(review) }));
+): DraftReview[] => {
+  const files = drafts.map(draft => ({
+    draft,
+    fileName: draft.fileName,
+    periods: listStorablePeriods(draft),
+  }));
+  // Conflicting files do not replace each other: a ConflictRule combines them.
+  const reviews = hasConflictingPeriods(files)
+    ? files.flatMap(file => compareImports([file], known))
+    : compareImports(files, known);
+  return reviews.map(review => ({ ...review, status: getStatus(review) }));
+};
+
+/**
+ * Returns no file while any question is open: a file that is stored later would
+ * replace the others instead of being added to them.
+ */
+export const listFilesToStore = (
+  reviews: readonly DraftReview[],
+  conflictRule: ConflictRule | undefined,
+): FileYields[] => {
+  if (reviews.some(({ status }) => status === 'question')) {
+    return [];
+  }
+  if (!hasConflictingPeriods(reviews)) {
+    return reviews.filter(({ status }) => status === 'ready');
+  }
+  if (conflictRule === undefined) {
+    return [];
+  }
+  const files =
+    conflictRule === 'sum'
+      ? [sumInverterFiles(reviews)]
+      : removeLowerValues(reviews);
+  return files.filter(({ periods }) => periods.length > 0);
+};

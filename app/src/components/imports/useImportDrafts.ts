@@ -17,8 +17,8 @@ import type { DraftEdit } from './draftEdits';
 import { editDrafts } from './draftEdits';
 import type { ImportDraft, ParsedDraft } from './importDrafts';
 import { openDrafts } from './importDrafts';
-import type { DraftReview } from './reviewDrafts';
-import { reviewDrafts } from './reviewDrafts';
+import type { ConflictRule, DraftReview } from './reviewDrafts';
+import { listFilesToStore, reviewDrafts } from './reviewDrafts';
 
 export interface ImportDrafts {
   reviews: DraftReview[];
@@ -26,6 +26,9 @@ export interface ImportDrafts {
   progress: number | undefined;
   /** The files imported from the current selection. */
   newImports: YieldImport[];
+  conflictRule: ConflictRule | undefined;
+  canImport: boolean;
+  setConflictRule: (rule: ConflictRule) => void;
   pickFiles: () => Promise<void>;
   editDraft: (draft: ParsedDraft, edit: DraftEdit) => Promise<void>;
   removeDraft: (draft: ImportDraft) => void;
@@ -41,9 +44,14 @@ export const useImportDrafts = (system: PvSystem): ImportDrafts => {
   const [drafts, setDrafts] = useState<ImportDraft[]>([]);
   const [progress, setProgress] = useState<number>();
   const [newImports, setNewImports] = useState<YieldImport[]>([]);
+  const [conflictRule, setConflictRule] = useState<ConflictRule>();
   const reviews = useMemo(
     () => reviewDrafts(drafts, getKnownYields(series.getSnapshot(), system)),
     [drafts, series, system],
+  );
+  const filesToStore = useMemo(
+    () => listFilesToStore(reviews, conflictRule),
+    [reviews, conflictRule],
   );
 
   const reportProgress: ProgressCallback = fraction => {
@@ -74,6 +82,7 @@ export const useImportDrafts = (system: PvSystem): ImportDrafts => {
       .catch(() => showToast(t('imports.operationFailed')));
     if (pickedFiles?.length) {
       setNewImports([]);
+      setConflictRule(undefined);
       await runWithProgress(async () =>
         setDrafts(await openDrafts(pickedFiles, context, reportProgress)),
       );
@@ -81,19 +90,21 @@ export const useImportDrafts = (system: PvSystem): ImportDrafts => {
   };
 
   const storeReadyDrafts = (): void => {
-    const records = store.dispatch(importYields(system, reviews));
-    const unanswered = reviews.filter(({ status }) => status === 'question');
-    if (unanswered.length > 0) {
-      showToast(t('imports.importedFiles', { count: records.length }));
+    const records = store.dispatch(importYields(system, filesToStore));
+    if (records.length === 0) {
+      showToast(t('imports.status.duplicate'));
     }
-    setNewImports([...newImports, ...records]);
-    setDrafts(unanswered.map(({ draft }) => draft));
+    setNewImports(records);
+    setDrafts([]);
   };
 
   return {
     reviews,
     progress,
     newImports,
+    conflictRule,
+    canImport: filesToStore.length > 0,
+    setConflictRule,
     pickFiles,
     editDraft: (edited, edit) =>
       runWithProgress(async () =>

@@ -16,7 +16,7 @@ const OTHER_QUANTITY =
 const FEED_IN =
   /einspeis|eingespeist|feed|\bfed\b|export|teruglever|to grid|grid return|\bsold\b|\bsell|berschuss/;
 const OTHER_FLOW =
-  /verbr|consum|\bload\b|\blast\b|\buse|usage|bezug|bezogen|purchas|\bbuy|import|grid|netz|batt|akku|speicher|charg|ladung|laden|\bself|eigen|dire[ck]t|wallbox|pump|heiz|to (home|house)/;
+  /verbr|consum|\bload\b|\blast\b|\buse|usage|bezug|bezogen|purchas|\bbuy|import|grid|netz|batt|akku|speicher|charg|ladung|laden|\bself|eigen|dire[ck]t|wallbox|pump|heiz|to (home|house)|^(aus|von|from) (pv|solar)/;
 const GENERATION =
   /\bpv|solar|photovolt|erzeug|\bprod|produ[ckz]|generat|ertr..?g|yield|opwek|opbrengst|gesamtanlage|total system|wechselrichter|inverter|\b(inv|wr|pac|eac|psum)\b|\be ?(total|today|day)\b|wh out/;
 const GENERIC_WORD =
@@ -50,6 +50,12 @@ export const getColumnRole = (heading: string): ColumnRole => {
     ? 'generic'
     : 'unknown';
 };
+
+/** Whether `heading` names more than the quantity, as "Ertrag Garage" does. */
+export const hasQualifier = (heading: string): boolean =>
+  normalizeHeading(heading)
+    .split(' ')
+    .some(word => !GENERATION.test(word) && !GENERIC_WORD.test(word));
 
 /** Ignores a rating such as the "10 kW" in a system's name. */
 export const findHeadingUnit = (heading: string): YieldUnit | undefined =>

@@ -1,7 +1,9 @@
-import type { DateRange } from '../../calendar';
+import type { DateRange, IsoMonth } from '../../calendar';
 import {
+  addMonths,
   fromEpochDay,
   getMonth,
+  getMonthIndex,
   getMonthRange,
   getYear,
   getYearRange,
@@ -33,6 +35,20 @@ export interface Conversion {
   counterBreakCount: number;
 }
 
+const MONTHS_PER_QUARTER = 3;
+
+const getQuarterRange = (month: IsoMonth): DateRange => {
+  const firstMonth = addMonths(
+    month,
+    -(getMonthIndex(month) % MONTHS_PER_QUARTER),
+  );
+  const lastMonth = addMonths(firstMonth, MONTHS_PER_QUARTER - 1);
+  return {
+    from: getMonthRange(firstMonth).from,
+    to: getMonthRange(lastMonth).to,
+  };
+};
+
 export const getRowRange = (
   { epochDay }: Pick<Sample, 'epochDay'>,
   rowPeriod: RowPeriod,
@@ -40,6 +56,9 @@ export const getRowRange = (
   const date = fromEpochDay(epochDay);
   if (rowPeriod === 'year') {
     return getYearRange(getYear(date));
+  }
+  if (rowPeriod === 'quarter') {
+    return getQuarterRange(getMonth(date));
   }
   return rowPeriod === 'month'
     ? getMonthRange(getMonth(date))

@@ -1,6 +1,6 @@
 import { sumBy } from '../../math';
 import type { DateOrder } from '../cells/dates';
-import { hasTrait, normalizeHeading } from '../cells/headings';
+import { hasQualifier, hasTrait, normalizeHeading } from '../cells/headings';
 import { preferMatching } from '../collections';
 import type { YieldColumn } from '../openYieldFile';
 import type { MappingQuestion } from '../questions';
@@ -25,8 +25,14 @@ const sumProbes = ({ probes }: YieldColumn): number =>
 const isClose = (a: number, b: number, tolerance: number): boolean =>
   Math.abs(a - b) <= tolerance * Math.max(a, b);
 
-const isComponent = ({ label, series }: YieldColumn): boolean =>
-  hasTrait(label, 'component') || /[a-z] ?\d\b/i.test(series.heading);
+const findHeadingNumber = ({ series }: YieldColumn): string | undefined =>
+  /[a-z] ?(\d)\b/i.exec(series.heading)?.[1];
+
+/** Beside "Ertrag 2" alone, "Ertrag" may be the first part instead of the total. */
+const isComponent = (column: YieldColumn, columns: YieldColumn[]): boolean =>
+  hasTrait(column.label, 'component') ||
+  (findHeadingNumber(column) !== undefined &&
+    columns.map(findHeadingNumber).includes('1'));
 
 /** Such as "Inverter 1 (kWh)" and "Inverter 2 (kWh)". */
 const areNumberedComponents = (columns: YieldColumn[]): boolean =>
@@ -50,7 +56,10 @@ const listCandidates = (
   ) {
     return withUnit;
   }
-  const totals = preferMatching(withUnit, column => !isComponent(column));
+  const totals = preferMatching(
+    withUnit,
+    column => !isComponent(column, withUnit),
+  );
   const ranks = totals.map(({ series, unit = 'kWh' }) => {
     const kinds = listValueKinds(series, {
       dateOrder,
@@ -87,6 +96,7 @@ export const detectColumns = (
   );
   const isSameEnergy = (column: YieldColumn): boolean =>
     photovoltaic.length === 1 &&
+    !candidates.some(({ label }) => hasQualifier(label)) &&
     sums.every(sum => isClose(sum, sumProbes(column), MAX_CONVERSION_LOSS));
 
   const column =

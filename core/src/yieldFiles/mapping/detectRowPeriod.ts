@@ -10,6 +10,8 @@ import type { RowPeriod } from './yieldMapping';
 const INTRADAY_PROBE_COUNT = 500;
 const MAX_DAILY_GAP_DAYS = 3;
 const MIN_MONTHLY_GAP_DAYS = 28;
+const MAX_MONTHLY_GAP_DAYS = 31;
+const MIN_QUARTERLY_GAP_DAYS = 89;
 const MIN_YEARLY_GAP_DAYS = 365;
 
 /** Whether most rows have another time of the same day beside them. */
@@ -64,8 +66,13 @@ export const detectRowPeriod = (
   if (gapDays >= MIN_YEARLY_GAP_DAYS) {
     return !statesMonths && areOnBoundaries(getYear) ? 'year' : undefined;
   }
+  if (gapDays >= MIN_QUARTERLY_GAP_DAYS) {
+    return undefined;
+  }
   const isMonthly =
     statesMonths ||
-    (gapDays >= MIN_MONTHLY_GAP_DAYS && areOnBoundaries(getMonth));
+    (gapDays >= MIN_MONTHLY_GAP_DAYS &&
+      gapDays <= MAX_MONTHLY_GAP_DAYS &&
+      areOnBoundaries(getMonth));
   return isMonthly ? 'month' : undefined;
 };

@@ -143,7 +143,7 @@ export const resolveMapping = (
       mapping: { ...mapping, decimalMark, kind },
       question: {
         code: 'rowPeriod',
-        options: ['day', 'month', 'year', 'sincePreviousRow'],
+        options: ['day', 'month', 'quarter', 'year', 'sincePreviousRow'],
       },
     };
   }

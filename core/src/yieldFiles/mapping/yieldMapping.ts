@@ -26,6 +26,7 @@ export const ROW_PERIODS = [
   'intraday',
   'day',
   'month',
+  'quarter',
   'year',
   'sincePreviousRow',
 ] as const;
