@@ -1,4 +1,5 @@
 import type { FC } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   DatePickerModal,
@@ -34,6 +35,8 @@ export const CalendarDialog: FC<CalendarDialogProps> = ({
   onDismiss,
 }) => {
   const { t, i18n } = useTranslation();
+  // The picker resets its selection whenever it gets a new Date object.
+  const initialDate = useMemo(() => toLocalMidnight(date), [date]);
   const confirmDate = ({
     date: selected,
   }: {
@@ -53,7 +56,7 @@ export const CalendarDialog: FC<CalendarDialogProps> = ({
       saveLabel={t('common.apply')}
       startWeekOnMonday
       inputEnabled={false}
-      date={toLocalMidnight(date)}
+      date={initialDate}
       startYear={getYear(range.from)}
       endYear={getYear(range.to)}
       validRange={{
