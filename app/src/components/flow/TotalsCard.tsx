@@ -3,20 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
 
 import { Footnote } from '@/components/history/Footnote';
-import { ValueRow } from '@/components/history/ValueRow';
 import { AppText } from '@/components/styled/AppText';
-import { Fill, Row } from '@/components/styled/primitives';
 import { TitledCard } from '@/components/styled/TitledCard';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useFlowPalette } from '@/hooks/useFlowPalette';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { FlowDay } from '@/selectors/flowDay';
 
-import { EnergyRow } from './EnergyRow';
-import { ShareRing } from './ShareRing';
+import { ShareBreakdown } from './ShareBreakdown';
 
 /** Less would be shown as 0 kWh. */
 const MIN_NOTED_KWH = 0.05;
+
+type EnergyName =
+  'selfUse' | 'feedIn' | 'produced' | 'selfSupplied' | 'purchase' | 'consumed';
 
 export interface TotalsCardProps {
   day: FlowDay;
@@ -39,68 +39,30 @@ export const TotalsCard = memo<TotalsCardProps>(
         </TitledCard>
       );
     }
+    const getEnergy = (name: EnergyName): { label: string; kwh: number } => ({
+      label: t(`flow.totals.${name}`),
+      kwh: totals[`${name}Kwh`],
+    });
     const storedKwh =
       totals.selfUseKwh + totals.purchaseKwh - totals.consumedKwh;
 
     return (
       <TitledCard title={t('flow.totals.title')} subtitle={subtitle}>
-        <Row $gap={1.5}>
-          <ShareRing
-            label={t('flow.totals.selfUseShare')}
-            share={totals.selfUseShare}
-            color={palette.solar}
-            remainderColor={colors.chartActualMuted}
-          />
-          <Fill>
-            <AppText variant="titleSmall" color="primary">
-              {t('flow.totals.selfUseShare')}
-            </AppText>
-            <EnergyRow
-              label={t('flow.totals.selfUse')}
-              kwh={totals.selfUseKwh}
-              color={palette.solar}
-            />
-            <EnergyRow
-              label={t('flow.totals.feedIn')}
-              kwh={totals.feedInKwh}
-              color={colors.chartActualMuted}
-            />
-            <ValueRow
-              isTotal
-              label={t('flow.totals.produced')}
-              value={formatKwh(totals.producedKwh)}
-            />
-          </Fill>
-        </Row>
+        <ShareBreakdown
+          title={t('flow.totals.selfUseShare')}
+          share={totals.selfUseShare}
+          part={{ ...getEnergy('selfUse'), color: palette.solar }}
+          remainder={{ ...getEnergy('feedIn'), color: colors.chartActualMuted }}
+          total={getEnergy('produced')}
+        />
         <Divider />
-        <Row $gap={1.5}>
-          <ShareRing
-            label={t('flow.totals.selfSufficiency')}
-            share={totals.selfSufficiency}
-            color={palette.solar}
-            remainderColor={palette.grid}
-          />
-          <Fill>
-            <AppText variant="titleSmall" color="primary">
-              {t('flow.totals.selfSufficiency')}
-            </AppText>
-            <EnergyRow
-              label={t('flow.totals.selfSupplied')}
-              kwh={totals.selfSuppliedKwh}
-              color={palette.solar}
-            />
-            <EnergyRow
-              label={t('flow.totals.purchase')}
-              kwh={totals.purchaseKwh}
-              color={palette.grid}
-            />
-            <ValueRow
-              isTotal
-              label={t('flow.totals.consumed')}
-              value={formatKwh(totals.consumedKwh)}
-            />
-          </Fill>
-        </Row>
+        <ShareBreakdown
+          title={t('flow.totals.selfSufficiency')}
+          share={totals.selfSufficiency}
+          part={{ ...getEnergy('selfSupplied'), color: palette.solar }}
+          remainder={{ ...getEnergy('purchase'), color: palette.grid }}
+          total={getEnergy('consumed')}
+        />
         {Math.abs(storedKwh) >= MIN_NOTED_KWH && (
           <Footnote>
             {t(storedKwh > 0 ? 'flow.totals.stored' : 'flow.totals.released', {
