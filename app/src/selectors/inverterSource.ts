@@ -27,6 +27,7 @@ import { inverterCounterSeries } from '@/storage/series/inverterCounters';
 import { inverterLogDaySeries } from '@/storage/series/inverterLogDays';
 import type { ReadSeries } from '@/storage/SeriesStore';
 import type { YieldSource } from '@/types/yieldSource';
+import { memoizeByDate } from '@/utils/memoizeByDate';
 import { mergeRanges } from '@/utils/mergeRanges';
 
 import { createShareLookup } from './counterShares';
@@ -77,7 +78,7 @@ const createInverterSource = weakMapMemoize(
     counters: Series<CounterReading[]>,
     ...otherSources: YieldSource[]
   ): InverterSource => {
-    const getDayProfile = weakMapMemoize((date: IsoDate) =>
+    const getDayProfile = memoizeByDate(date =>
       computeDayProfile(date, getSystemDay(date), system, GERMAN_TIME_ZONE),
     );
     const listShares = createShareLookup(counters, system, {
@@ -96,7 +97,7 @@ const createInverterSource = weakMapMemoize(
         hasCounterHistory ? counterRange : undefined,
       ]),
       spans: [],
-      getRecordedDay: weakMapMemoize((date: IsoDate) => {
+      getRecordedDay: memoizeByDate(date => {
         const logDay = logDays.get(date);
         return logDay?.quality === 'measured'
           ? logDay

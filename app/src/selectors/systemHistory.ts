@@ -2,7 +2,7 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import type { DateRange, IsoDate, IsoMonth } from '@sonnensoll/core/calendar';
 import { doRangesOverlap, getYearRange } from '@sonnensoll/core/calendar';
-import type { GetSystemDay, SystemDay } from '@sonnensoll/core/expectation';
+import type { GetSystemDay } from '@sonnensoll/core/expectation';
 import type { FaceDay } from '@sonnensoll/core/expectation';
 import {
   computeSystemDay,
@@ -21,7 +21,7 @@ import { faceDaySeries } from '@/storage/series/faceDays';
 import type { ReadSeries } from '@/storage/SeriesStore';
 import type { YieldSource } from '@/types/yieldSource';
 import { getFaceKey } from '@/utils/getFaceKey';
-import { getOrCreate } from '@/utils/getOrCreate';
+import { memoizeByDate } from '@/utils/memoizeByDate';
 import { mergeRanges } from '@/utils/mergeRanges';
 
 import { getImportSource } from './importSource';
@@ -57,15 +57,12 @@ const listYieldSources = (
 };
 
 const createExpectationLookup = weakMapMemoize(
-  (system: PvSystem, ...faceSeries: Series<FaceDay>[]): GetSystemDay => {
-    const daysByDate = new Map<IsoDate, SystemDay | undefined>();
-    return date =>
-      getOrCreate(daysByDate, date, () =>
-        computeSystemDay(system, date, face =>
-          faceSeries[system.faces.indexOf(face)]?.get(date),
-        ),
-      );
-  },
+  (system: PvSystem, ...faceSeries: Series<FaceDay>[]): GetSystemDay =>
+    memoizeByDate(date =>
+      computeSystemDay(system, date, face =>
+        faceSeries[system.faces.indexOf(face)]?.get(date),
+      ),
+    ),
 );
 
 /** Returns the same function until the system or its cached weather changes. */

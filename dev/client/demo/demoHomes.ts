@@ -43,6 +43,7 @@ const BALCONY = createSystem(
 
 export const DEMO_HOMES = {
   'Healthy house': [{ system: HOUSE, monthCount: 13, recentRatios: [] }],
+  'House with one month': [{ system: HOUSE, monthCount: 1, recentRatios: [] }],
   'House and failing garage': [
     { system: HOUSE, monthCount: 13, recentRatios: [0.95] },
     { system: GARAGE, monthCount: 13, recentRatios: [0.52, 0.55, 0.58, 0.84] },

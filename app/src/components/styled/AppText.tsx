@@ -1,28 +1,41 @@
 import type { FC } from 'react';
-import type { TextProps } from 'react-native-paper';
-import { Text } from 'react-native-paper';
+import type { TextProps, TextStyle } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
+
+import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import { useAppTheme } from '@/hooks/useAppTheme';
 import type { ColorName } from '@/theme/palettes';
+import type { AppTheme } from '@/theme/themes';
 
-export interface AppTextProps extends TextProps<never> {
+type Variant = keyof AppTheme['fonts'];
+
+export interface AppTextProps extends TextProps {
+  variant?: Variant;
   color?: ColorName;
-  align?: 'center' | 'right';
+  align?: 'left' | 'center' | 'right';
 }
+
+// A screen has hundreds of texts, and Paper's Text rebuilds its style for each.
+const getStyles = weakMapMemoize(
+  (
+    theme: AppTheme,
+    variant: Variant,
+    color: ColorName,
+    textAlign: TextStyle['textAlign'],
+  ) =>
+    StyleSheet.create({
+      text: { ...theme.fonts[variant], color: theme.colors[color], textAlign },
+    }),
+);
 
 export const AppText: FC<AppTextProps> = ({
   color = 'onSurface',
   variant = 'bodyMedium',
-  align,
+  align = 'left',
   style,
   ...textProps
 }) => {
-  const { colors } = useAppTheme();
-  return (
-    <Text
-      variant={variant}
-      style={[{ color: colors[color], textAlign: align }, style]}
-      {...textProps}
-    />
-  );
+  const { text } = getStyles(useAppTheme(), variant, color, align);
+  return <Text style={style ? [text, style] : text} {...textProps} />;
 };
