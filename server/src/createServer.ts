@@ -61,12 +61,13 @@ export const createServer = async (options: ServerOptions): Promise<Server> => {
   const boss = createJobQueue(pool, logger, shutdown.signal);
   const startJobs = async (): Promise<void> => {
     await boss.start();
-    await registerWeatherJob(boss, dependencies);
     await registerAccountJobs(boss, dependencies);
     await registerPushJobs(boss, {
       ...dependencies,
       beforeWakeUp: () => syncRecentWeather(dependencies),
     });
+    // Last, because its first run starts at once.
+    await registerWeatherJob(boss, dependencies);
   };
 
   const close = async (): Promise<void> => {

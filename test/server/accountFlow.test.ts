@@ -196,7 +196,11 @@ test('a refused upload pauses the second phone', async () => {
 test('a push token can be registered and removed', async () => {
   const { account } = (await signIn()).services.backend;
   const listTokens = () =>
-    backend.database.selectFrom('pushTokens').selectAll().execute();
+    backend.database
+      .selectFrom('pushTokens')
+      .selectAll()
+      .where('token', '=', 'ExponentPushToken[a]')
+      .execute();
 
   await account.registerPushToken('ExponentPushToken[a]');
   expect(await listTokens()).toHaveLength(1);

@@ -9,6 +9,8 @@ const MAX_RECONNECT_DELAY_MS = 5000;
 /** Occurs when two new servers create their queues at the same time. */
 const DEADLOCK_DETECTED = '40P01';
 
+type QueryResult = Pick<pg.QueryResult, 'rows'>;
+
 const isTransient = (error: Error & { code?: string }): boolean =>
   isConnectionError(error) || error.code === DEADLOCK_DETECTED;
 
@@ -18,13 +20,16 @@ export const createJobQueue = (
   logger: Logger,
   shutdownSignal: AbortSignal,
 ): PgBoss => {
-  // pg-boss does not await the query that completes a job. If that query failed
-  // during a database restart, the unhandled rejection would end the process.
-  const executeSql = (
+  // pg-boss's timers can fire once more after it has stopped.
+  const runQuery = (
     text: string,
     values: unknown[],
-  ): Promise<pg.QueryResult> =>
-    pRetry(() => pool.query(text, values), {
+  ): Promise<QueryResult> | QueryResult =>
+    pool.ending ? { rows: [] } : pool.query(text, values);
+  // pg-boss does not await the query that completes a job. If that query failed
+  // during a database restart, the unhandled rejection would end the process.
+  const executeSql = (text: string, values: unknown[]): Promise<QueryResult> =>
+    pRetry(() => runQuery(text, values), {
       forever: true,
       maxTimeout: MAX_RECONNECT_DELAY_MS,
       shouldRetry: error => isTransient(error) && !shutdownSignal.aborted,
