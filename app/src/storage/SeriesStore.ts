@@ -5,6 +5,7 @@ import { getOrCreate } from '@/utils/getOrCreate';
 
 import type { JsonSource } from './readJson';
 import { readJson } from './readJson';
+import { replayRedoLog, runWithRedoLog } from './redoLog';
 import type { Chunk, SeriesDefinition } from './Series';
 import { getChunkPeriod, Series } from './Series';
 
@@ -20,6 +21,12 @@ const getSeriesKey = (
   { name }: SeriesDefinition<unknown>,
   ownerId: string,
 ): string => `${KEY_PREFIX}${name}/${ownerId}/`;
+
+/** Returns null for an empty chunk, which is not stored. */
+const serializeChunk = (chunk: Chunk): string | null => {
+  const text = JSON.stringify(chunk);
+  return text === '{}' ? null : text;
+};
 
 const validateChunk = (json: unknown): Chunk => {
   if (
@@ -48,6 +55,7 @@ export class SeriesStore {
   private snapshot = this.createSnapshot();
 
   constructor(private readonly source: JsonSource) {
+    replayRedoLog(source);
     for (const key of source.keyValueStore.getAllKeys()) {
       if (key.startsWith(KEY_PREFIX)) {
         const periodIndex = key.lastIndexOf('/') + 1;
@@ -90,6 +98,39 @@ export class SeriesStore {
     ownerId: string,
     entries: Iterable<readonly [IsoDate, Value | undefined]>,
   ): void {
+    const chunksByPeriod = this.buildChunks(definition, ownerId, entries);
+    for (const [period, chunk] of chunksByPeriod) {
+      this.saveChunk(definition, ownerId, period, chunk);
+    }
+  }
+
+  /** Like `write`, but the next start completes it after a kill between chunks. */
+  writeAtomically<Value>(
+    definition: SeriesDefinition<Value>,
+    ownerId: string,
+    entries: readonly (readonly [IsoDate, Value | undefined])[],
+  ): void {
+    const { keyValueStore } = this.source;
+    const chunksByPeriod = this.buildChunks(definition, ownerId, entries);
+    const redoEntries = [...chunksByPeriod].map(([period, chunk]) => {
+      const key = getSeriesKey(definition, ownerId) + period;
+      const oldText = keyValueStore.getString(key) ?? null;
+      return { key, oldText, newText: serializeChunk(chunk) };
+    });
+    const writeEntries = (): void => this.write(definition, ownerId, entries);
+    if (redoEntries.length > 1) {
+      runWithRedoLog(keyValueStore, redoEntries, writeEntries);
+    } else {
+      writeEntries();
+    }
+  }
+
+  /** Returns the chunks that `entries` change, by period, without storing them. */
+  private buildChunks<Value>(
+    definition: SeriesDefinition<Value>,
+    ownerId: string,
+    entries: Iterable<readonly [IsoDate, Value | undefined]>,
+  ): Map<string, Chunk> {
     const seriesKey = getSeriesKey(definition, ownerId);
     const chunksByPeriod = new Map<string, Record<string, unknown>>();
     for (const [date, value] of entries) {
@@ -100,9 +141,7 @@ export class SeriesStore {
       chunk[date.slice(period.length)] =
         value === undefined ? undefined : definition.encode(value);
     }
-    for (const [period, chunk] of chunksByPeriod) {
-      this.saveChunk(definition, ownerId, period, chunk);
-    }
+    return chunksByPeriod;
   }
 
   remove(definition: SeriesDefinition<unknown>, ownerId: string): void {
@@ -165,11 +204,11 @@ export class SeriesStore {
     const { keyValueStore } = this.source;
     const seriesKey = getSeriesKey(definition, ownerId);
     const key = seriesKey + period;
-    const text = JSON.stringify(chunk);
-    if (text === (keyValueStore.getString(key) ?? '{}')) {
+    const text = serializeChunk(chunk);
+    if (text === (keyValueStore.getString(key) ?? null)) {
       return;
     }
-    if (text === '{}') {
+    if (text === null) {
       keyValueStore.remove(key);
       this.getPeriods(seriesKey).delete(period);
     } else {

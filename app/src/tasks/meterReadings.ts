@@ -30,7 +30,7 @@ export const saveMeterReading =
     replaced?: MeterReading,
   ): Task<void> =>
   (dispatch, _getState, { series }) => {
-    // The new entry goes first, so that a crash between two chunks loses nothing.
+    // The new entry goes first, so that full storage between two chunks loses nothing.
     const changes: Change[] = [[reading.date, reading]];
     if (replaced && replaced.date !== reading.date) {
       const readings = listMeterReadings(series.getSnapshot(), systemId);
@@ -40,7 +40,7 @@ export const saveMeterReading =
         changes.push([replaced.date, undefined]);
       }
     }
-    series.write(meterReadingSeries, systemId, changes);
+    series.writeAtomically(meterReadingSeries, systemId, changes);
     void dispatch(syncExpectations());
   };
 
@@ -48,7 +48,7 @@ export const deleteMeterReading =
   (systemId: string, reading: MeterReading): Task<void> =>
   (_dispatch, _getState, { series }) => {
     const readings = listMeterReadings(series.getSnapshot(), systemId);
-    series.write(
+    series.writeAtomically(
       meterReadingSeries,
       systemId,
       listRemovalChanges(readings, reading),
