@@ -19,6 +19,118 @@ const forbidParentImports = {
   message: 'Import from other directories through "@/".',
 };
 
+// tsconfig.json declares the DOM and Node for all workspaces, so tsc accepts these.
+const NON_HERMES_GLOBALS = [
+  '__dirname',
+  '__filename',
+  'addEventListener',
+  'alert',
+  'Atomics',
+  'BroadcastChannel',
+  'Buffer',
+  'caches',
+  'CompressionStream',
+  'confirm',
+  'crypto',
+  'DecompressionStream',
+  'devicePixelRatio',
+  'document',
+  'DOMParser',
+  'EventSource',
+  'FinalizationRegistry',
+  'getComputedStyle',
+  'history',
+  'HTMLElement',
+  'Image',
+  'indexedDB',
+  'innerHeight',
+  'innerWidth',
+  'IntersectionObserver',
+  'Iterator',
+  'localStorage',
+  'location',
+  'matchMedia',
+  'MessageChannel',
+  'MutationObserver',
+  'navigator',
+  'OffscreenCanvas',
+  'open',
+  'process',
+  'prompt',
+  'removeEventListener',
+  'ResizeObserver',
+  'screen',
+  'sessionStorage',
+  'SharedArrayBuffer',
+  'WebAssembly',
+  'window',
+  'Worker',
+];
+
+const NON_HERMES_STATIC_MEMBERS = {
+  Array: ['fromAsync'],
+  globalThis: NON_HERMES_GLOBALS,
+  Intl: [
+    'DisplayNames',
+    'DurationFormat',
+    'ListFormat',
+    'Locale',
+    'RelativeTimeFormat',
+    'Segmenter',
+    'supportedValuesOf',
+  ],
+  Map: ['groupBy'],
+  Object: ['groupBy'],
+  Promise: ['try', 'withResolvers'],
+  RegExp: ['escape'],
+  Uint8Array: ['fromBase64', 'fromHex'],
+};
+
+const NON_HERMES_METHODS = [
+  'formatRange',
+  'formatToParts',
+  'isDisjointFrom',
+  'isSubsetOf',
+  'isSupersetOf',
+  'symmetricDifference',
+  'throwIfAborted',
+  'toBase64',
+  'toHex',
+  'toSorted',
+];
+
+const NON_HERMES_MESSAGE =
+  'Hermes does not provide it on both iOS and Android.';
+
+const restrictToHermes = {
+  files: ['{app,core}/**/*.{ts,tsx}'],
+  ignores: ['**/*.test.{ts,tsx}'],
+  rules: {
+    'no-restricted-globals': [
+      'error',
+      ...NON_HERMES_GLOBALS.map(name => ({
+        name,
+        message: NON_HERMES_MESSAGE,
+      })),
+    ],
+    'no-restricted-properties': [
+      'error',
+      ...Object.entries(NON_HERMES_STATIC_MEMBERS).flatMap(
+        ([object, properties]) =>
+          properties.map(property => ({
+            object,
+            property,
+            message: NON_HERMES_MESSAGE,
+          })),
+      ),
+      ...NON_HERMES_METHODS.map(property => ({
+        property,
+        message: NON_HERMES_MESSAGE,
+      })),
+    ],
+  },
+};
+
 const restrictImports = (workspace, patterns) => ({
   files: [`${workspace}/**`],
   ignores: ['**/*.test.{ts,tsx}'],
@@ -97,6 +209,7 @@ export default defineConfig(
     forbidNodeBuiltins,
     forbidParentImports,
   ]),
+  restrictToHermes,
   restrictImports('server', ['app', 'dev', 'test'].map(forbidWorkspace)),
   restrictImports('dev', [forbidWorkspace('test')]),
   {
