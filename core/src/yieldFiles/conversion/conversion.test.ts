@@ -160,6 +160,16 @@ describe('hourly power', () => {
     expect(await importKwh([HEADER, ...lines])).toEqual({ '2024-06-01': 1 });
   });
 
+  it('reports generation with a negative sign instead of importing zeros', async () => {
+    const lines = createHourlyLines('1.6.2024', hour =>
+      hour >= 6 && hour <= 20 ? -80 : 0,
+    );
+    expect(await previewContent([HEADER, ...lines])).toMatchObject({
+      questions: [{ code: 'unreadableRows', count: 15, text: '-80' }],
+      yields: { days: [] },
+    });
+  });
+
   it('counts 23 hours when summer time starts', async () => {
     const lines = createHourlyLines('31.3.2024', hour =>
       hour === 2 ? undefined : 1000,

@@ -85,6 +85,37 @@ const orderOldestFirst = (
   return isNewestFirst ? [...rows].reverse() : rows;
 };
 
+/**
+ * Small negative values are standby consumption, which is zero yield, only if
+ * the column's generation exceeds them. Otherwise they may be generation with a
+ * negative sign, and are skipped like larger negative values.
+ */
+const resolveNegativeValues = (
+  { samples, skippedRows }: SampleResult,
+  cellIndex: number,
+): SampleResult => {
+  const maxValue = samples.reduce((max, { value }) => Math.max(max, value), 0);
+  const negativeSamples = samples.filter(({ value }) => value < 0);
+  if (negativeSamples.every(({ value }) => -value < maxValue)) {
+    return {
+      samples: samples.map(sample =>
+        sample.value > 0 ? sample : { ...sample, value: 0 },
+      ),
+      skippedRows,
+    };
+  }
+  return {
+    samples: samples.filter(({ value }) => value >= 0),
+    skippedRows: skippedRows.concat(
+      negativeSamples.map(({ row }) => ({
+        reason: 'unreadable',
+        rowNumber: row.rowNumber,
+        text: getCellText(row.cells[cellIndex]),
+      })),
+    ),
+  };
+};
+
 export const readSamples = async (
   series: Series,
   mapping: YieldMapping,
@@ -129,15 +160,13 @@ export const readSamples = async (
         samples.push({
           epochDay,
           timestampMs,
-          value: Math.max(0, value),
+          value,
           quality,
           row,
         });
       }
     },
   );
-  return {
-    samples: samples.sort((a, b) => a.timestampMs - b.timestampMs),
-    skippedRows,
-  };
+  samples.sort((a, b) => a.timestampMs - b.timestampMs);
+  return resolveNegativeValues({ samples, skippedRows }, cellIndex);
 };
