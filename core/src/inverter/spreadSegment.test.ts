@@ -127,6 +127,30 @@ test('a day from a finer source is subtracted from the gap', () => {
   );
 });
 
+test('the shortfall of a gap goes to its excused day', () => {
+  const overrides = {
+    getSystemDay: () => buildSystemDay({ expectedKwh: 28 }),
+    isExcused: (date: string) => date === '2026-06-03',
+  };
+
+  expect(
+    ['2026-06-02', '2026-06-03', '2026-06-04'].map(
+      date => getDay(THREE_DAY_GAP, date, overrides)?.kwh,
+    ),
+  ).toEqual([28, 4, 28].map(kwh => expect.closeTo(kwh)));
+});
+
+test('a standstill on excused days only is zero yield', () => {
+  const readings = [
+    buildJuneReading('01T23:00', 100),
+    buildJuneReading('04T23:00', 100),
+  ];
+
+  expect(getDay(readings, '2026-06-03', { isExcused: () => true })?.kwh).toBe(
+    0,
+  );
+});
+
 test('a day behind a battery of unknown charge does not count for alerts', () => {
   const readings = [
     buildJuneReading('01T23:00', 100, { isBehindBattery: true }),

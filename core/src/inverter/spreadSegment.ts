@@ -10,7 +10,7 @@ import type { Coordinates } from '../location';
 import { isAtLeast, sumBy, sumValues } from '../math';
 import { computeClearSkyHoursKwhM2 } from '../solar';
 import type { YieldQuality } from '../yields';
-import { computeSpanWeights } from '../yields';
+import { computeSpanWeights, reduceExcusedWeights } from '../yields';
 import { computeMaxDischargeKwh } from './counterReading';
 import type { CounterSegment } from './counterSegments';
 
@@ -38,6 +38,7 @@ export interface SpreadContext {
   getDayProfile: (date: IsoDate) => DayProfile;
   /** Returns a day's yield from a source that is finer than `gapDayCount`. */
   getFinerKwh: (date: IsoDate, gapDayCount: number) => number | undefined;
+  isExcused?: (date: IsoDate) => boolean;
 }
 
 /** The part of a segment that falls on one date. */
@@ -111,13 +112,40 @@ const isPlausibleYield = (
     PLAUSIBILITY_MARGIN_KWH_PER_KWP * kwp +
     (storedKwh === null ? computeMaxDischargeKwh(end, kwp) : 0);
 
+/** Returns each date's part of `kwh`. A shortfall goes to excused days first. */
+const distributeEnergy = (
+  kwh: number,
+  days: { date: IsoDate; weight: number }[],
+  isExcused: (date: IsoDate) => boolean,
+): Map<IsoDate, number> => {
+  const expectedWeights = days.map(day => day.weight);
+  const reducedWeights = reduceExcusedWeights(
+    expectedWeights,
+    days.map(day => isExcused(day.date)),
+    kwh,
+  );
+  const weights =
+    sumValues(reducedWeights) > 0 ? reducedWeights : expectedWeights;
+  const kwhPerWeight = kwh / sumValues(weights);
+  return new Map(
+    days.map(({ date }, index) => [date, (weights[index] ?? 0) * kwhPerWeight]),
+  );
+};
+
 /**
  * Splits a segment's energy between its dates in proportion to the expectation.
  * Whole days that a finer source knows are subtracted first.
  */
 export const spreadSegment = (
   segment: CounterSegment,
-  { kwp, timeZone, getSystemDay, getDayProfile, getFinerKwh }: SpreadContext,
+  {
+    kwp,
+    timeZone,
+    getSystemDay,
+    getDayProfile,
+    getFinerKwh,
+    isExcused = () => false,
+  }: SpreadContext,
 ): Map<IsoDate, SegmentShare> => {
   const from = getLocalDate(segment.start.timestampMs, timeZone);
   const to = getLocalDate(segment.end.timestampMs, timeZone);
@@ -144,11 +172,9 @@ export const spreadSegment = (
   const openDays = days.filter(day => day.finerKwh === undefined);
   const remainingKwh = segment.kwh - sumBy(days, day => day.finerKwh ?? 0);
   // A disagreement between two sources must not become the yield of a night.
-  const kwhPerWeight = openDays.some(
-    day => day.dayCoverage > NEGLIGIBLE_DAY_SHARE,
-  )
-    ? remainingKwh / sumBy(openDays, day => day.weight)
-    : segment.kwh / totalWeight;
+  const kwhByDate = openDays.some(day => day.dayCoverage > NEGLIGIBLE_DAY_SHARE)
+    ? distributeEnergy(remainingKwh, openDays, isExcused)
+    : distributeEnergy(segment.kwh, days, isExcused);
 
   const weatherCoverage =
     sumBy(days, day => (getSystemDay(day.date) ? day.dayCoverage : 0)) /
@@ -167,7 +193,7 @@ export const spreadSegment = (
       const quality = isExact ? 'measured' : gapQuality;
       const share: SegmentShare = {
         segment,
-        kwh: finerKwh ?? weight * kwhPerWeight,
+        kwh: finerKwh ?? kwhByDate.get(date) ?? 0,
         dayCoverage,
         quality: isPlausible ? quality : 'provisional',
         isSuperseded: finerKwh !== undefined,
