@@ -6,7 +6,7 @@ interface Status {
   nowMs: number;
   isOnline: boolean;
   isSyncingExpectations: boolean;
-  expectationError: 'unreachable' | 'refused' | null;
+  expectationError: 'unreachable' | 'refused' | 'locationOverSea' | null;
   hasUnsavedChanges: boolean;
   hasDamagedData: boolean;
 }

@@ -95,6 +95,21 @@ test('an unreachable backend stops the sync and is reported', async () => {
   expect(store.getState().status.expectationError).toBe('unreachable');
 });
 
+test.each([
+  ['location_over_sea', 422, 'locationOverSea'],
+  ['upstream_unavailable', 503, 'refused'],
+])(
+  'error code %s with status %i is reported as %s',
+  async (code, statusCode, expectedError) => {
+    const { syncAt, getDays, store } = await startApp();
+    getDays.mockRejectedValue(new BackendError(code, statusCode));
+
+    await syncAt('2026-05-10T10:00Z');
+
+    expect(store.getState().status.expectationError).toBe(expectedError);
+  },
+);
+
 test('a new power limit is never applied to days cached without hours', async () => {
   const { syncAt, series } = await startApp();
   await syncAt('2026-05-10T10:00Z');

@@ -1,4 +1,5 @@
 import type { ExpectationDay } from '@sonnensoll/core/api';
+import { LOCATION_OVER_SEA_CODE } from '@sonnensoll/core/api';
 import type { DateRange, IsoDate } from '@sonnensoll/core/calendar';
 import { addDays, countDaysBetween } from '@sonnensoll/core/calendar';
 import { toFaceDay } from '@sonnensoll/core/expectation';
@@ -142,12 +143,21 @@ const planRequests =
     );
   };
 
+const classifyRefusals = (
+  errorCodes: string[],
+): 'refused' | 'locationOverSea' | null => {
+  if (errorCodes.includes(LOCATION_OVER_SEA_CODE)) {
+    return 'locationOverSea';
+  }
+  return errorCodes.length > 0 ? 'refused' : null;
+};
+
 const sendRequests =
   (requests: FaceRequest[]): Task =>
   async dispatch => {
-    const failedFaceKeys = new Set<string>();
+    const errorCodesByFaceKey = new Map<string, string>();
     for (const request of requests) {
-      if (failedFaceKeys.has(request.faceKey)) {
+      if (errorCodesByFaceKey.has(request.faceKey)) {
         continue;
       }
       try {
@@ -162,12 +172,12 @@ const sendRequests =
           dispatch(statusChanged({ hasUnsavedChanges: true }));
           return;
         }
-        failedFaceKeys.add(request.faceKey);
+        errorCodesByFaceKey.set(request.faceKey, error.code);
       }
     }
     dispatch(
       statusChanged({
-        expectationError: failedFaceKeys.size > 0 ? 'refused' : null,
+        expectationError: classifyRefusals([...errorCodesByFaceKey.values()]),
       }),
     );
   };

@@ -3,6 +3,9 @@ import { z } from 'zod';
 import { countDaysBetween } from '../calendar';
 import { roundedLocationQuerySchema } from './roundedLocation';
 
+/** The error code for a location without land nearby. A retry cannot succeed. */
+export const LOCATION_OVER_SEA_CODE = 'location_over_sea';
+
 export const EXPECTATION_PATH = '/v1/expectation';
 const MAX_EXPECTATION_DAY_COUNT = 366;
 

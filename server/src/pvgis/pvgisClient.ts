@@ -1,5 +1,6 @@
 import PQueue from 'p-queue';
 
+import { LOCATION_OVER_SEA_CODE } from '@sonnensoll/core/api';
 import type { Coordinates } from '@sonnensoll/core/location';
 import { roundCoordinates } from '@sonnensoll/core/location';
 import type { FaceClimate } from '@sonnensoll/core/model';
@@ -119,7 +120,7 @@ export const createPvgisClient = ({
       }
       throw new HttpError(
         422,
-        'location_over_sea',
+        LOCATION_OVER_SEA_CODE,
         'PVGIS has no data for this location, which lies in the sea',
       );
     },

@@ -49,7 +49,15 @@ export const StatusNotices: FC = () => {
         />
       )}
       <BackupNotice />
-      {connectionProblem && (
+      {connectionProblem === 'locationOverSea' && (
+        <NoticeCard
+          tone="error"
+          icon="map-marker"
+          title={t('common.locationOverSea.title')}
+          message={t('common.locationOverSea.message')}
+        />
+      )}
+      {connectionProblem && connectionProblem !== 'locationOverSea' && (
         <NoticeCard
           tone="info"
           icon="cloud-off"

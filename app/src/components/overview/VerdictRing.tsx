@@ -51,6 +51,7 @@ export const VerdictRing: FC<VerdictRingProps> = ({
   const weatherKey =
     verdict.month === getMonth(useToday()) ? 'weatherSoFar' : 'weather';
   const { tone, icon, chartColor } = VERDICT_STYLES[verdict.state];
+  const isRatioTooHigh = isImplausiblyHigh(verdict);
   const state = t(`overview.states.${verdict.state}`);
   const percent = formatPercent(toDisplayPercent(verdict.ratio));
   const shortfall = t('overview.shortfallAmount', {
@@ -83,7 +84,7 @@ export const VerdictRing: FC<VerdictRingProps> = ({
         </RayRing>
       </View>
       <AppText variant="bodyLarge" align="center">
-        {t(`overview.sentence.${verdict.state}`, {
+        {t(`overview.sentence.${isRatioTooHigh ? 'tooHigh' : verdict.state}`, {
           percent,
           weather: t(`overview.${weatherKey}.${classifyWeather(verdict)}`, {
             month: formatMonth(verdict.month, 'MMMM'),
@@ -97,9 +98,9 @@ export const VerdictRing: FC<VerdictRingProps> = ({
           message={t('overview.winterHint')}
         />
       )}
-      {isImplausiblyHigh(verdict) && (
+      {isRatioTooHigh && (
         <NoticeCard
-          tone="info"
+          tone="warning"
           icon="info"
           message={t('overview.highRatioHint')}
         />

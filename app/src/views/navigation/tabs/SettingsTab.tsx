@@ -20,7 +20,7 @@ export const SettingsTab: FC = () => {
       <Columns
         start={
           <>
-            <ListSection title={t('settings.general')}>
+            <ListSection title={t('settings.servicesSection')}>
               <SubscriptionRow />
               <NotificationsRow />
               <AccountRow />
