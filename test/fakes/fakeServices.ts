@@ -1,42 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
-import {
-  addDays,
-  GERMAN_TIME_ZONE,
-  getLocalDate,
-  listDates,
-} from '@sonnensoll/core/calendar';
-
 import { BackendSession } from '@/api/backend/BackendSession';
 import { createHttpBackend } from '@/api/backend/createHttpBackend';
-import type { ExpectationApi } from '@/api/backend/expectationApi';
 import type { AppServices, Clock } from '@/types/services';
 import type { KeyValueStore } from '@/types/storage';
 
 import { createFakeAccountBackend } from './fakeAccountBackend';
 import { fakeAccountServices } from './fakeAccountServices';
+import { createFakeExpectationApi } from './fakeExpectationApi';
 import { createFakeHomeNetwork } from './fakeHomeNetwork';
 import { createFakeNotifier } from './fakeNotifier';
 import { createMemoryKeystore, createMemoryStore } from './memoryStorage';
 
 const CLOSED_LOOPBACK_URL = 'http://127.0.0.1:1';
-
-/** Every day up to yesterday is sunny and expects 4 kWh per kWp. */
-const createFakeExpectationApi = (clock: Clock): ExpectationApi => ({
-  getDays: range => {
-    const yesterday = addDays(getLocalDate(clock.now(), GERMAN_TIME_ZONE), -1);
-    const days = listDates(range)
-      .filter(date => date <= yesterday)
-      .map(date => ({
-        date,
-        irradiationKwhM2: 5,
-        longTermMeanKwhM2: 4,
-        clearSkyKwhM2: 6,
-        typicalKwhPerKwp: 3.2,
-      }));
-    return Promise.resolve({ days });
-  },
-});
 
 /** Services for running the app's tasks in Node. A second set on the same store is a restart. */
 export const createFakeServices = (
@@ -66,6 +42,7 @@ export const createFakeServices = (
   printer: {
     printToPdf: html => Promise.resolve(new TextEncoder().encode(html)),
   },
+  setColorScheme: () => undefined,
   sleep: () => Promise.resolve(),
   storage: {
     open: () => Promise.resolve(keyValueStore),

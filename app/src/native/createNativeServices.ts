@@ -1,4 +1,4 @@
-import { AppState } from 'react-native';
+import { Appearance, AppState } from 'react-native';
 
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
@@ -33,6 +33,10 @@ export const createNativeServices = (apiUrl: string): AppServices => ({
   network: createNetInfoMonitor(),
   notifier: deviceNotifier,
   printer: devicePrinter,
+  setColorScheme: colorScheme =>
+    Appearance.setColorScheme(
+      colorScheme === 'system' ? 'unspecified' : colorScheme,
+    ),
   sleep,
   storage: createEncryptedStorage(secureKeystore),
 });

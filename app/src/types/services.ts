@@ -1,6 +1,7 @@
 import type { Coordinates } from '@sonnensoll/core/location';
 
 import type { BackendSession } from '@/api/backend/BackendSession';
+import type { Preferences } from '@/slices/preferences';
 
 import type { AccountServices } from './accountServices';
 import type { AerialImage } from './aerialImage';
@@ -76,6 +77,8 @@ export interface AppServices extends AccountServices {
   /** The session that `backend` was created with. */
   session: BackendSession;
   printer: PdfPrinter;
+  /** Themes what the platform draws: keyboards, pickers, sheets and system bars. */
+  setColorScheme: (colorScheme: Preferences['colorScheme']) => void;
   /** Pauses between two requests to an inverter. */
   sleep: (durationMs: number) => Promise<void>;
   storage: DeviceStorage;

@@ -30,6 +30,10 @@ export const createBrowserServices = (apiUrl: string): AppServices => {
     network: browserNetwork,
     notifier: browserNotifier,
     printer: createBrowserPrinter(apiUrl),
+    setColorScheme: colorScheme => {
+      document.documentElement.style.colorScheme =
+        colorScheme === 'system' ? 'light dark' : colorScheme;
+    },
     sleep: sleepBriefly,
     storage: {
       open: () => Promise.resolve(keyValueStore),
