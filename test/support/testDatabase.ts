@@ -18,13 +18,12 @@ export interface TestDatabase extends DatabaseConnection {
 
 export const silentLogger = pino({ level: 'silent' });
 
-/** Creates an empty, migrated database with a random name. */
-export const createTestDatabase = async (): Promise<TestDatabase> => {
+/** Creates a database with a random name and no tables. */
+export const createUnmigratedDatabase = async (): Promise<TestDatabase> => {
   const databaseName = `sonnensoll_test_${randomBytes(6).toString('hex')}`;
   await ensureDatabase(databaseName);
   const databaseUrl = getDatabaseUrl(databaseName);
   const connection = connectDatabase(databaseUrl, silentLogger);
-  await migrateDatabase(connection.database);
   return {
     ...connection,
     databaseUrl,
@@ -33,4 +32,11 @@ export const createTestDatabase = async (): Promise<TestDatabase> => {
       await dropDatabase(databaseName);
     },
   };
+};
+
+/** Creates an empty, migrated database with a random name. */
+export const createTestDatabase = async (): Promise<TestDatabase> => {
+  const testDatabase = await createUnmigratedDatabase();
+  await migrateDatabase(testDatabase.database);
+  return testDatabase;
 };

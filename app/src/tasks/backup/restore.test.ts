@@ -13,26 +13,31 @@ import {
   writeReading,
 } from '@sonnensoll/test/support/backupPhone';
 import { buildSystem } from '@sonnensoll/test/support/builders';
+import { EXPECTED_SYSTEM_SERIES } from '@sonnensoll/test/support/formatFixtureValues';
 
 import { systemSaved } from '@/slices/systems';
+import storageFixture from '@/storage/fixtures/format-1.json';
 import { excusedDaySeries } from '@/storage/series/excusedDays';
 
 import { pickBackupFile } from './backupSources';
 import { readRecoveryCode } from './recoveryCode';
 import { openBackup, restoreBackup } from './restore';
 
-// Every later version must open this file, so it is never regenerated.
-const blob = new Uint8Array(
-  readFileSync(new URL('fixtures/format-1.sonnensoll', import.meta.url)),
-);
+// Every later version must open these files, so they are never regenerated.
+const readFixture = (fileName: string) =>
+  new Uint8Array(
+    readFileSync(new URL(`fixtures/${fileName}`, import.meta.url)),
+  );
+const smallBlob = readFixture('format-1.sonnensoll');
+const allSeriesBlob = readFixture('format-1-all-series.sonnensoll');
 const RECOVERY_CODE = '0123-4567-89AB-CDEF-GHJK-MNPQ';
 
-const openFixture = ({ store }: Phone) =>
+const openFixture = ({ store }: Phone, blob = smallBlob) =>
   store.dispatch(openBackup({ blob, metadata: null }, RECOVERY_CODE));
 
-const restoreFixture = async (phone: Phone) =>
+const restoreFixture = async (phone: Phone, blob = smallBlob) =>
   phone.store.dispatch(
-    restoreBackup(await openFixture(phone), { isEnabled: false }),
+    restoreBackup(await openFixture(phone, blob), { isEnabled: false }),
   );
 
 const listSystemNames = ({ store }: Phone) =>
@@ -65,6 +70,29 @@ test('a file of format 1 restores systems, series and preferences', async () => 
   );
   expect(preferences.co2KgPerKwh).toBe(0.4);
 });
+
+test('a file of format 1 restores every field of its systems', async () => {
+  const phone = await startPhone();
+
+  await restoreFixture(phone, allSeriesBlob);
+
+  expect(phone.store.getState().systems.list).toMatchObject(
+    storageFixture.storage['state/systems'].list,
+  );
+});
+
+test.each(EXPECTED_SYSTEM_SERIES)(
+  'a file of format 1 restores every value of series $definition.name',
+  async ({ definition, ownerId, valuesByDate }) => {
+    const phone = await startPhone();
+
+    await restoreFixture(phone, allSeriesBlob);
+
+    expect(phone.series.read(definition, ownerId).listEntries()).toEqual(
+      Object.entries(valuesByDate),
+    );
+  },
+);
 
 test('a restore adds to existing data, and the local side stays', async () => {
   const phone = await startPhoneWithData();
