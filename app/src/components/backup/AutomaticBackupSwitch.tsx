@@ -48,7 +48,7 @@ export const AutomaticBackupSwitch: FC<AutomaticBackupSwitchProps> = ({
       />
       {isShowingCode && (
         <RecoveryCodeDialog
-          onConfirmed={enableBackup}
+          onConfirmed={() => enableBackup()}
           onDismiss={() => setIsShowingCode(false)}
         />
       )}

@@ -17,6 +17,7 @@ import { RecoveryCodeView } from './RecoveryCodeView';
 
 export interface RecoveryCodeDialogProps {
   /** Called after `onDismiss`, once the owner confirms having saved a new code. */
+  /** The dialog stays open until its result settles. */
   onConfirmed?: () => unknown;
   onDismiss: () => void;
 }
@@ -29,14 +30,18 @@ export const RecoveryCodeDialog: FC<RecoveryCodeDialogProps> = ({
   const dispatch = useStoreDispatch();
   const isConfirmed = useStoreSelector(selectIsRecoveryCodeConfirmed);
   const [isSaved, setIsSaved] = useState(false);
+  const [isContinuing, setIsContinuing] = useState(false);
   const { value: recoveryCode, error } = useAsyncValue(
     useCallback(() => dispatch(getOrCreateRecoveryCode()), [dispatch]),
   );
-  const needsConfirmation = recoveryCode !== undefined && !isConfirmed;
-  const confirmCode = (): void => {
+  const needsConfirmation =
+    recoveryCode !== undefined && (!isConfirmed || isContinuing);
+  const confirmCode = async (): Promise<void> => {
+    setIsContinuing(true);
     dispatch(backupChanged({ recoveryCodeState: 'confirmed' }));
+    // iOS cannot present a share sheet while a modal is being dismissed.
+    await onConfirmed?.();
     onDismiss();
-    onConfirmed?.();
   };
 
   return (
@@ -49,6 +54,7 @@ export const RecoveryCodeDialog: FC<RecoveryCodeDialogProps> = ({
           ? {
               label: t('common.next'),
               isDisabled: !isSaved,
+              isLoading: isContinuing,
               onPress: confirmCode,
             }
           : undefined

@@ -55,6 +55,7 @@ export const CalendarDialog: FC<CalendarDialogProps> = ({
       label={title}
       saveLabel={t('common.apply')}
       startWeekOnMonday
+      allowEditing={false}
       inputEnabled={false}
       date={initialDate}
       startYear={getYear(range.from)}
