@@ -1,30 +1,19 @@
-import { once } from 'node:events';
 import type { ServerResponse } from 'node:http';
-import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
+
+import type { LoopbackService } from '../loopbackService';
+import { startLoopbackService } from '../loopbackService';
 
 export type StandInHandler = (url: URL, response: ServerResponse) => void;
 
-export interface LoopbackServer {
-  baseUrl: string;
-  close: () => Promise<void>;
-}
-
-const HOST = '127.0.0.1';
-
-/** Serves `handleRequest` over HTTP on an ephemeral loopback port. */
+/** Serves every path through `handleRequest`. The `baseUrl` ends with a slash. */
 export const startLoopbackServer = async (
   handleRequest: StandInHandler,
-): Promise<LoopbackServer> => {
-  const server = createServer((request, response) =>
-    handleRequest(new URL(request.url ?? '/', `http://${HOST}`), response),
-  );
-  await once(server.listen(0, HOST), 'listening');
-  return {
-    baseUrl: `http://${HOST}:${(server.address() as AddressInfo).port}/`,
-    close: async () => {
-      server.close().closeAllConnections();
-      await once(server, 'close');
-    },
-  };
+): Promise<LoopbackService> => {
+  const service = await startLoopbackService(app => {
+    app.get('*', (request, reply) => {
+      reply.hijack();
+      handleRequest(new URL(request.url, 'http://127.0.0.1'), reply.raw);
+    });
+  });
+  return { ...service, baseUrl: `${service.baseUrl}/` };
 };
