@@ -27,6 +27,25 @@ const UNRESOLVED_TEXT_PATTERN = new RegExp(
   `\\b(${Object.keys(de).join('|')})\\.[a-z]|\\{\\{|\\bundefined\\b|\\bNaN\\b`,
 );
 
+const MIN_TARGET_SIZE = 44;
+// Chart slots have a list row as their alternative. Switches have the platform's size.
+const TOUCH_TARGET_SELECTOR =
+  `:is(button, select, input, [role=button], [role=checkbox], [role=radio], [role=tab])` +
+  `:not([aria-hidden=true] *, [role=switch], [data-testid=chart-slot], #dev-panel-handle)`;
+
+const listSmallTouchTargets = (page: Page): Promise<string[]> =>
+  page.locator(TOUCH_TARGET_SELECTOR).evaluateAll(
+    (elements, minSize) =>
+      elements.flatMap(element => {
+        const { width, height } = element.getBoundingClientRect();
+        const size = Math.round(Math.min(width, height));
+        return size > 0 && size < minSize
+          ? `${element.ariaLabel ?? element.textContent}: ${width} × ${height}`
+          : [];
+      }),
+    MIN_TARGET_SIZE,
+  );
+
 const captureVariants = async (
   page: Page,
   pathPrefix: string,
@@ -46,8 +65,8 @@ const captureVariants = async (
 };
 
 /**
- * Fails on serious accessibility violations and on unresolved text. With
- * SCREENSHOT_DIRECTORY set, it also saves the screen in several variants.
+ * Fails on serious accessibility violations, small touch targets and unresolved
+ * text. With SCREENSHOT_DIRECTORY set, it also saves the screen in several variants.
  */
 export const auditScreen = async (page: Page, name: string): Promise<void> => {
   const { violations } = await new AxeBuilder({ page })
@@ -58,6 +77,7 @@ export const auditScreen = async (page: Page, name: string): Promise<void> => {
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
   expect.soft(seriousViolations, name).toEqual([]);
+  expect.soft(await listSmallTouchTargets(page), name).toEqual([]);
   expect
     .soft(await page.locator('body').innerText(), name)
     .not.toMatch(UNRESOLVED_TEXT_PATTERN);

@@ -149,6 +149,7 @@ export const ComparisonBars: FC<ComparisonBarsProps> = ({
       >
         {pairs.map(({ key, description, icon }, index) => (
           <Pressable
+            testID="chart-slot"
             key={index}
             role="button"
             aria-label={description}
