@@ -8,13 +8,14 @@ import type {
 import { computeAnnualBalance } from '@sonnensoll/core/history';
 import type { PvSystem } from '@sonnensoll/core/system';
 
-import { listAlerts } from '@/selectors/alerts';
+import { listDistinctAlerts } from '@/selectors/activeAlerts';
 import { loadAllTimeFigures } from '@/selectors/allTimeFigures';
 import { getYearFigures } from '@/selectors/historyYears';
 import type { MonthResult } from '@/selectors/portfolio';
 import { getPortfolio, listMonthResults } from '@/selectors/portfolio';
 import {
   selectSystems,
+  selectTier,
   selectToday,
   selectVisibleSystems,
 } from '@/selectors/state';
@@ -65,6 +66,8 @@ export const collectReportData = async (
     balance: computeAnnualBalance(months),
     co2KgPerKwh,
     ageing,
-    alerts: systems.flatMap(({ id }) => listAlerts(series.getSnapshot(), id)),
+    alerts: systems.flatMap(system =>
+      listDistinctAlerts(series.getSnapshot(), system, selectTier(state)),
+    ),
   };
 };

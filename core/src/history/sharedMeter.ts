@@ -10,7 +10,7 @@ type MeterSource = Pick<
 >;
 
 /** A system without self-use has a grid connection of its own. */
-const isBehindHouseMeter = (system: PvSystem): boolean =>
+export const isBehindHouseMeter = (system: PvSystem): boolean =>
   system.selfUseShare !== 0;
 
 /** Lists the other systems whose export passes the same grid meter. */

@@ -8,7 +8,12 @@ const BROWSER_MESSAGE_PATTERN =
   /^Failed to load resource|GL Driver Message|^Animated: `useNativeDriver`|^\[expo-notifications\] Listening to push token changes/;
 
 /** Its `page` is a fresh install, and fails the test on any console warning. */
-export const test = baseTest.extend<object, { stack: TestStack }>({
+export const test = baseTest.extend<
+  { opensApp: boolean },
+  { stack: TestStack }
+>({
+  /** False leaves the page blank, for tests that start with stored data. */
+  opensApp: [true, { option: true }],
   stack: [
     // Playwright reads a fixture's dependencies from this pattern.
     // eslint-disable-next-line no-empty-pattern
@@ -19,7 +24,7 @@ export const test = baseTest.extend<object, { stack: TestStack }>({
     },
     { scope: 'worker', timeout: 120_000 },
   ],
-  page: async ({ page, stack }, provide) => {
+  page: async ({ page, stack, opensApp }, provide) => {
     const problems: string[] = [];
     page.on('pageerror', error => problems.push(error.message));
     page.on('console', message => {
@@ -30,7 +35,9 @@ export const test = baseTest.extend<object, { stack: TestStack }>({
         problems.push(message.text());
       }
     });
-    await page.goto(stack.appUrl);
+    if (opensApp) {
+      await page.goto(stack.appUrl);
+    }
     await provide(page);
     expect(problems).toEqual([]);
   },

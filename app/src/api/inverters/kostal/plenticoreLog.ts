@@ -33,6 +33,20 @@ interface Equipment {
   hasMeter: boolean;
 }
 
+/** Export is not logged, so all discharge is taken to supply the house. */
+const estimateSelfUseW = (
+  acW: number | null,
+  houseFromPvW: number | null,
+  batteryW: number | null,
+): number | null => {
+  if (batteryW === null || batteryW <= 0) {
+    return houseFromPvW;
+  }
+  return acW === null || houseFromPvW === null
+    ? acW
+    : Math.min(acW, houseFromPvW + batteryW);
+};
+
 /** The log has powers only. Each row stands for the time since the last one. */
 const toInterval = (
   { timestampMs, getValue }: LogRow,
@@ -55,8 +69,7 @@ const toInterval = (
   const acW = sumKnown(['AC1 P', 'AC2 P', 'AC3 P'].map(getValue));
   const batteryW = hasBattery ? getValue('DC3 P') : null;
   const importW = hasMeter ? getValue('HC3 P') : null;
-  // Export is not logged. During discharge, all output is taken as self-use.
-  const selfUseW = isPositive(batteryW) ? acW : getValue('HC2 P');
+  const selfUseW = estimateSelfUseW(acW, getValue('HC2 P'), batteryW);
 
   return {
     startMs: timestampMs - durationMs,
