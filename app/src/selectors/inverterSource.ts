@@ -23,6 +23,8 @@ import type { DailyYield, GetDailyYield } from '@sonnensoll/core/yields';
 import { createYieldLedger, pickBestYield } from '@sonnensoll/core/yields';
 
 import type { Series } from '@/storage/Series';
+import type { ExcuseReason } from '@/storage/series/excusedDays';
+import { excusedDaySeries } from '@/storage/series/excusedDays';
 import { inverterCounterSeries } from '@/storage/series/inverterCounters';
 import { inverterLogDaySeries } from '@/storage/series/inverterLogDays';
 import type { ReadSeries } from '@/storage/SeriesStore';
@@ -76,6 +78,7 @@ const createInverterSource = weakMapMemoize(
     getSystemDay: GetSystemDay,
     logDays: Series<DailyYield>,
     counters: Series<CounterReading[]>,
+    excusedDays: Series<ExcuseReason>,
     ...otherSources: YieldSource[]
   ): InverterSource => {
     const getDayProfile = memoizeByDate(date =>
@@ -87,6 +90,7 @@ const createInverterSource = weakMapMemoize(
       getSystemDay,
       getDayProfile,
       getFinerKwh: createFinerLookup(logDays, otherSources, getSystemDay),
+      isExcused: date => excusedDays.get(date) !== undefined,
     });
     const counterRange = counters.getRange();
     // Readings of a single day are no history yet.
@@ -121,5 +125,6 @@ export const getInverterSource = (
     getSystemDay,
     readSeries(inverterLogDaySeries, system.id),
     readSeries(inverterCounterSeries, system.id),
+    readSeries(excusedDaySeries, system.id),
     ...otherSources,
   );
