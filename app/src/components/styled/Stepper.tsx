@@ -30,7 +30,7 @@ export const Stepper: FC<StepperProps> = ({
   hasNext,
   onStep,
 }) => (
-  <Row>
+  <Row $gap={0} style={styles.row}>
     <AppIconButton
       icon="chevron-left"
       label={previousLabel}
@@ -73,6 +73,8 @@ export const Stepper: FC<StepperProps> = ({
 );
 
 const styles = StyleSheet.create({
+  // Leaves room for "September 2026" on one line at 320 points.
+  row: { marginHorizontal: -SPACING },
   titleButton: {
     alignSelf: 'center',
     justifyContent: 'center',
