@@ -1,3 +1,4 @@
+import { groupConnected } from '../collections';
 import type { Coordinates } from '../location';
 import { computeDistanceKm } from '../location';
 
@@ -24,19 +25,11 @@ const isSameSite = (left: SiteMember, right: SiteMember): boolean =>
  */
 export const groupBySite = <Member extends SiteMember>(
   members: readonly Member[],
-): Member[][] => {
-  let sites: Member[][] = [];
-  for (const member of members) {
-    const matchingSites = sites.filter(site =>
-      site.some(other => isSameSite(member, other)),
-    );
-    sites = [
-      ...sites.filter(site => !matchingSites.includes(site)),
-      [...matchingSites.flat(), member],
-    ];
-  }
-  return sites;
-};
+): Member[][] =>
+  groupConnected(members, isSameSite).map(site =>
+    // Keeps the order of `members`.
+    members.filter(member => site.includes(member)),
+  );
 
 /** Whether only their location suggests that the members share a connection. */
 export const isSiteAssumed = ([
