@@ -28,7 +28,6 @@ export const TabNavigator: FC = () => {
         screenLayout={renderScreenLayout}
         screenOptions={{
           headerShown: false,
-          freezeOnBlur: true,
           tabBarPosition: isWide ? 'left' : 'bottom',
         }}
       >

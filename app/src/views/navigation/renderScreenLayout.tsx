@@ -2,8 +2,12 @@ import type { PropsWithChildren, ReactElement } from 'react';
 
 import { ErrorBoundary } from '@/components/layout/ErrorBoundary';
 
+import { ScreenDataProvider } from './ScreenDataProvider';
+
 export const renderScreenLayout = ({
   children,
 }: PropsWithChildren): ReactElement => (
-  <ErrorBoundary>{children}</ErrorBoundary>
+  <ScreenDataProvider>
+    <ErrorBoundary>{children}</ErrorBoundary>
+  </ScreenDataProvider>
 );

@@ -1,0 +1,34 @@
+import type { FC, PropsWithChildren } from 'react';
+import { useMemo } from 'react';
+import { Provider as StoreProvider } from 'react-redux';
+
+import { ScreenSeriesContext } from '@/api/ScreenSeriesContext';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useStackNavigation } from '@/hooks/useStackNavigation';
+import { pauseWhileUnfocused } from '@/utils/pauseWhileUnfocused';
+
+/** Hidden screens stay mounted. This keeps them from rendering for every change. */
+export const ScreenDataProvider: FC<PropsWithChildren> = ({ children }) => {
+  const navigation = useStackNavigation();
+  const { store, series } = useRuntime();
+  const screenSeries = useMemo(
+    () => pauseWhileUnfocused(series, navigation),
+    [series, navigation],
+  );
+  const screenStore = useMemo(() => {
+    const { getSnapshot, subscribe } = pauseWhileUnfocused(
+      {
+        getSnapshot: () => store.getState(),
+        subscribe: listener => store.subscribe(listener),
+      },
+      navigation,
+    );
+    return { ...store, getState: getSnapshot, subscribe };
+  }, [store, navigation]);
+
+  return (
+    <StoreProvider store={screenStore}>
+      <ScreenSeriesContext value={screenSeries}>{children}</ScreenSeriesContext>
+    </StoreProvider>
+  );
+};
