@@ -1,7 +1,13 @@
 import type { LaunchOptions } from 'playwright-core';
 import which from 'which';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell comes first: it builds no browser window for each test.
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 export const getChromiumLaunchOptions = (): LaunchOptions => {
   const executablePath =
@@ -14,9 +20,13 @@ export const getChromiumLaunchOptions = (): LaunchOptions => {
       'Chromium was not found: install it, or set CHROMIUM_PATH to its executable.',
     );
   }
-  // SwiftShader gives a headless browser WebGL.
+  // SwiftShader gives a headless browser WebGL, but is slow at compositing.
   return {
     executablePath,
-    args: ['--disable-quic', '--enable-unsafe-swiftshader'],
+    args: [
+      '--disable-quic',
+      '--disable-gpu-compositing',
+      '--enable-unsafe-swiftshader',
+    ],
   };
 };
