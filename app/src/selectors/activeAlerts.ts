@@ -3,8 +3,8 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { Alert, SlowDecline } from '@sonnensoll/core/alerts';
 import {
   ALERT_FEATURES,
+  deduplicateAlerts,
   findSlowDecline,
-  omitDuplicateAlerts,
 } from '@sonnensoll/core/alerts';
 import type { IsoDate } from '@sonnensoll/core/calendar';
 import type { Tier } from '@sonnensoll/core/subscription';
@@ -16,7 +16,7 @@ import type { StoreState } from '@/store';
 import type { NotificationKind } from '@/types/notifications';
 import { NOTIFICATION_KINDS } from '@/types/notifications';
 
-import { getNotificationLog, listUnlockedAlerts } from './alerts';
+import { getNotificationLog, listAlerts, listUnlockedAlerts } from './alerts';
 import { getDayRecord } from './dayRecords';
 import { listMonitoredStrings } from './monitoredStrings';
 import { selectSystems, selectTier } from './state';
@@ -28,11 +28,23 @@ export const listDistinctAlerts = (
   system: PvSystem,
   tier: Tier,
 ): Alert[] =>
-  omitDuplicateAlerts(
+  deduplicateAlerts(
     listUnlockedAlerts(readSeries, system.id, tier),
     listMonitoredStrings(system),
     getNotificationLog(readSeries, system.id),
   );
+
+/** Returns the alert with the loss that lists show, or else as it is stored. */
+export const findAlert = (
+  readSeries: ReadSeries,
+  system: PvSystem,
+  tier: Tier,
+  alertId: string,
+): Alert | undefined =>
+  [
+    ...listDistinctAlerts(readSeries, system, tier),
+    ...listAlerts(readSeries, system.id),
+  ].find(({ id }) => id === alertId);
 
 export const getSlowDecline = weakMapMemoize(
   (

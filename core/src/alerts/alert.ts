@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { IsoDate } from '../calendar';
 import { sumBy } from '../math';
 import type { PriceSchedule } from '../prices';
 import { getPriceEurPerKwh } from '../prices';
@@ -53,6 +54,19 @@ export type Alert = z.infer<typeof alertSchema>;
 
 export const listCountedDays = (alert: Alert): AlertDay[] =>
   alert.days.filter(day => day.state === 'faulty');
+
+export const hasCountedDayAfter = (alert: Alert, date: IsoDate): boolean =>
+  listCountedDays(alert).some(day => day.date > date);
+
+/** False if either alert is withdrawn. */
+export const hasCountedDayDuring = (alert: Alert, other: Alert): boolean =>
+  alert.status !== 'withdrawn' &&
+  other.status !== 'withdrawn' &&
+  listCountedDays(alert).some(
+    ({ date }) =>
+      date >= other.startDate &&
+      (other.status === 'open' || date <= other.endDate),
+  );
 
 /** Values each day's missing energy at that day's price. */
 export const computeMissingEur = (

@@ -1,5 +1,6 @@
 export * from './alert';
 export * from './dayComparison';
+export * from './deduplicateAlerts';
 export * from './evaluateAlerts';
 export * from './features';
 export * from './inputs';

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { IsoDate } from '../calendar';
 import { countDaysBetween } from '../calendar';
 import type { Alert } from './alert';
+import { hasCountedDayAfter, hasCountedDayDuring } from './alert';
 import { SAMPLE_WINDOW_DAY_COUNT } from './inputs';
 
 const REMINDER_DELAY_DAYS = 7;
@@ -24,12 +25,13 @@ export interface PlannedNotification {
   alert: Alert;
 }
 
-export const getNotificationId = (
-  alertId: string,
-  stage: NotificationStage,
-): string => `${alertId}:${stage}`;
+const getNotificationId = (alertId: string, stage: NotificationStage): string =>
+  `${alertId}:${stage}`;
 
-const findDueStage = (
+export const isNotified = ({ id }: Alert, log: NotificationLog): boolean =>
+  log[getNotificationId(id, 'opened')] !== undefined;
+
+const findLifeCycleStage = (
   alert: Alert,
   log: NotificationLog,
   today: IsoDate,
@@ -43,6 +45,37 @@ const findDueStage = (
     return isDue ? 'reminder' : undefined;
   }
   return alert.status === 'closed' ? 'closed' : undefined;
+};
+
+/** A dead inverter opens `noContact`, and `underperform` once it answers again. */
+const isSameOutage = (contactAlert: Alert, yieldAlert: Alert): boolean =>
+  contactAlert.type === 'noContact' &&
+  yieldAlert.type === 'underperform' &&
+  hasCountedDayDuring(yieldAlert, contactAlert);
+
+const findDueStage = (
+  alert: Alert,
+  alerts: readonly Alert[],
+  log: NotificationLog,
+  today: IsoDate,
+): NotificationStage | undefined => {
+  // `underperform` reports the end of a shared outage, since it has the loss.
+  if (
+    alert.status === 'closed' &&
+    alerts.some(other => isSameOutage(alert, other))
+  ) {
+    return undefined;
+  }
+  const contactAlert = alerts.find(
+    other => isSameOutage(other, alert) && isNotified(other, log),
+  );
+  if (!contactAlert || isNotified(alert, log)) {
+    return findLifeCycleStage(alert, log, today);
+  }
+  if (alert.status === 'closed') {
+    return 'closed';
+  }
+  return hasCountedDayAfter(alert, contactAlert.endDate) ? 'opened' : undefined;
 };
 
 /** Notifications that were switched off for months must not deliver stale alerts. */
@@ -62,7 +95,7 @@ export const planNotifications = (
   alerts
     .filter(alert => hasRecentData(alert, today))
     .flatMap(alert => {
-      const stage = findDueStage(alert, log, today);
+      const stage = findDueStage(alert, alerts, log, today);
       return stage
         ? [{ id: getNotificationId(alert.id, stage), stage, alert }]
         : [];

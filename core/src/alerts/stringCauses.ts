@@ -4,8 +4,6 @@ import { isAtLeast, sumBy } from '../math';
 import type { Alert, AlertDay } from './alert';
 import { listCountedDays } from './alert';
 import type { MonitoredString } from './inputs';
-import type { NotificationLog } from './notifications';
-import { getNotificationId } from './notifications';
 import { FAULT_RATIO } from './rules/underperformance';
 
 /** Yields reach back over a counter gap of this length, and string samples do not. */
@@ -61,35 +59,4 @@ export const listStringCauses = (
   };
   const unexplainedDays = days.filter(day => !isExplained(day));
   return unexplainedDays.length <= MAX_UNEXPLAINED_DAY_COUNT ? causes : [];
-};
-
-const hasOutlasted = (cause: Alert, alert: Alert): boolean =>
-  alert.status === 'closed' &&
-  listCountedDays(cause).some(({ date }) => date > alert.endDate);
-
-/**
- * A string fault can open `underperform` too. Of the two, this keeps the one
- * that was notified first, or else the string alert, which is more specific.
- */
-export const omitDuplicateAlerts = (
-  alerts: readonly Alert[],
-  strings: readonly StringSize[],
-  log: NotificationLog,
-): Alert[] => {
-  const isNotified = ({ id }: Alert): boolean =>
-    log[getNotificationId(id, 'opened')] !== undefined;
-  const duplicates = alerts
-    .filter(({ status }) => status !== 'withdrawn')
-    .flatMap(alert => {
-      const causes = listStringCauses(alert, alerts, strings);
-      if (isNotified(alert)) {
-        return causes.filter(
-          cause => !isNotified(cause) && !hasOutlasted(cause, alert),
-        );
-      }
-      return causes.some(cause => cause.status === 'open' || isNotified(cause))
-        ? [alert]
-        : [];
-    });
-  return alerts.filter(alert => !duplicates.includes(alert));
 };

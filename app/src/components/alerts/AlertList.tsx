@@ -9,7 +9,7 @@ import { CenteredState } from '@/components/layout/CenteredState';
 import { ListSection } from '@/components/styled/ListSection';
 import { useSeriesReader } from '@/hooks/useSeriesReader';
 import { useStoreSelector } from '@/hooks/useStoreSelector';
-import { listUnlockedAlerts } from '@/selectors/alerts';
+import { listDistinctAlerts } from '@/selectors/activeAlerts';
 import { selectTier } from '@/selectors/state';
 
 import { AlertRow } from './AlertRow';
@@ -25,7 +25,7 @@ export const AlertList: FC<AlertListProps> = ({ systems }) => {
   const tier = useStoreSelector(selectTier);
   const entries = systems
     .flatMap(system =>
-      listUnlockedAlerts(readSeries, system.id, tier).map(alert => ({
+      listDistinctAlerts(readSeries, system, tier).map(alert => ({
         alert,
         system,
       })),

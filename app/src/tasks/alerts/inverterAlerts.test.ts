@@ -8,6 +8,7 @@ import {
   startAlertApp,
 } from '@sonnensoll/test/support/alertApp';
 
+import { collectReportData } from '@/report/collectReportData';
 import { inverterStateChanged } from '@/slices/inverters';
 import { storeSnapshot } from '@/tasks/inverter/storeSnapshot';
 import type { ConnectionStatus } from '@/types/inverterState';
@@ -134,6 +135,18 @@ test('a dead string that halves the yield is notified as one fault', async () =>
     'House: String 2 has failed',
     'House: Back to normal',
   ]);
+});
+
+test('the report lists a dead string that halves the yield once', async () => {
+  const app = await startPremiumApp();
+  await runDeadString(app);
+  const report = await collectReportData(
+    app.store.getState(),
+    app.series,
+    2025,
+  );
+
+  expect(report.alerts).toMatchObject([{ type: 'stringFail' }]);
 });
 
 test('a total outage after a dead string is a second fault', async () => {

@@ -1,8 +1,5 @@
 import type { PlannedNotification } from '@sonnensoll/core/alerts';
-import {
-  omitDuplicateAlerts,
-  planNotifications,
-} from '@sonnensoll/core/alerts';
+import { deduplicateAlerts, planNotifications } from '@sonnensoll/core/alerts';
 import type { PvSystem } from '@sonnensoll/core/system';
 
 import { selectIsNotificationActive } from '@/selectors/activeAlerts';
@@ -38,7 +35,7 @@ const listDueNotifications = (
     selectIsNotificationActive(state, type),
   );
   const planned = planNotifications(
-    omitDuplicateAlerts(alerts, listMonitoredStrings(system), log),
+    deduplicateAlerts(alerts, listMonitoredStrings(system), log),
     log,
     today,
   );

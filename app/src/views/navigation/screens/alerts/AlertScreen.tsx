@@ -5,8 +5,10 @@ import { AlertDetails } from '@/components/alerts/AlertDetails';
 import { CenteredState } from '@/components/layout/CenteredState';
 import { Screen } from '@/components/layout/Screen';
 import { useSeriesReader } from '@/hooks/useSeriesReader';
+import { useStoreSelector } from '@/hooks/useStoreSelector';
 import { useSystem } from '@/hooks/useSystem';
-import { listAlerts } from '@/selectors/alerts';
+import { findAlert } from '@/selectors/activeAlerts';
+import { selectTier } from '@/selectors/state';
 import type { ScreenProps } from '@/types/navigation';
 
 export const AlertScreen: FC<ScreenProps<'Alert'>> = ({
@@ -16,9 +18,9 @@ export const AlertScreen: FC<ScreenProps<'Alert'>> = ({
 }) => {
   const { t } = useTranslation();
   const system = useSystem(systemId);
-  const alert = listAlerts(useSeriesReader(), systemId).find(
-    ({ id }) => id === alertId,
-  );
+  const readSeries = useSeriesReader();
+  const tier = useStoreSelector(selectTier);
+  const alert = system && findAlert(readSeries, system, tier, alertId);
   return (
     <Screen
       title={t('alerts.details.title')}
