@@ -1,6 +1,7 @@
 import type { FC } from 'react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import type { DateRange, IsoDate } from '@sonnensoll/core/calendar';
@@ -9,11 +10,14 @@ import { addDays } from '@sonnensoll/core/calendar';
 import { AppIconButton } from '@/components/styled/AppIconButton';
 import { AppText } from '@/components/styled/AppText';
 import { Card, Fill, Row } from '@/components/styled/primitives';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useToday } from '@/hooks/useToday';
 import { listComparedDays } from '@/selectors/comparedDays';
 import { isInverterSystem } from '@/selectors/inverterState';
 import type { SystemHistory } from '@/selectors/systemHistory';
+import { SPACING } from '@/theme/dimensions';
 
+import { countDaysPerPage, MAX_DAYS_PER_PAGE } from './countDaysPerPage';
 import { DailyBars } from './DailyBars';
 import { DayDetails } from './DayDetails';
 
@@ -22,15 +26,16 @@ export interface DailyCardProps {
   yieldRange: DateRange;
 }
 
-/** More bars would be too narrow to tap on a phone. */
-const PAGE_DAY_COUNT = 7;
-
-/** Actual against expected energy, a week at a time. */
+/** Actual against expected energy, up to a week at a time. */
 export const DailyCard: FC<DailyCardProps> = ({ histories, yieldRange }) => {
   const { t } = useTranslation();
   const yesterday = addDays(useToday(), -1);
   const [pageIndex, setPageIndex] = useState(0);
   const [tappedDate, setTappedDate] = useState<IsoDate>();
+  const [chartSize, handleChartLayout] = useLayoutSize();
+  const dayCount = chartSize
+    ? countDaysPerPage(chartSize.width)
+    : MAX_DAYS_PER_PAGE;
 
   // An inverter's missing days are shown, whereas a meter's have just not been read yet.
   const systems = histories.map(({ system }) => system);
@@ -38,8 +43,8 @@ export const DailyCard: FC<DailyCardProps> = ({ histories, yieldRange }) => {
     systems.some(isInverterSystem) || yieldRange.to > yesterday
       ? yesterday
       : yieldRange.to;
-  const to = addDays(lastDate, -pageIndex * PAGE_DAY_COUNT);
-  const from = addDays(to, 1 - PAGE_DAY_COUNT);
+  const to = addDays(lastDate, -pageIndex * dayCount);
+  const from = addDays(to, 1 - dayCount);
   const days = listComparedDays(histories, { from, to });
   const selectedDay =
     days.find(({ date }) => date === tappedDate) ??
@@ -70,13 +75,17 @@ export const DailyCard: FC<DailyCardProps> = ({ histories, yieldRange }) => {
           onPress={() => setPageIndex(pageIndex - 1)}
         />
       </Row>
-      <DailyBars
-        days={days}
-        selectedDate={selectedDay?.date}
-        onSelect={setTappedDate}
-      />
+      <View style={styles.chart} onLayout={handleChartLayout}>
+        <DailyBars
+          days={days}
+          selectedDate={selectedDay?.date}
+          onSelect={setTappedDate}
+        />
+      </View>
       <Divider />
       {selectedDay && <DayDetails day={selectedDay} systems={systems} />}
     </Card>
   );
 };
+
+const styles = StyleSheet.create({ chart: { marginHorizontal: -SPACING } });
