@@ -1,11 +1,15 @@
 import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
 
+import { listDates } from '@sonnensoll/core/calendar';
+import { createEnergyHour } from '@sonnensoll/core/inverter';
 import type { PvSystem } from '@sonnensoll/core/system';
 
 import { getFlowDay } from '@/selectors/flowDay';
 import { selectFlowScope } from '@/selectors/flowScope';
+import { inverterStateChanged } from '@/slices/inverters';
 import { systemSaved, systemSelected } from '@/slices/systems';
 import { inverterHourSeries } from '@/storage/series/inverterHours';
+import { backfillLog } from '@/tasks/inverter/backfillLog';
 import { pollPowerFlow } from '@/tasks/inverter/pollPowerFlow';
 
 import type { InverterApp } from '../support/inverterApp';
@@ -20,10 +24,13 @@ const startConnectedApp = async (simulatorId: string) => {
   return app;
 };
 
-const getDay = ({ store, series }: InverterApp) =>
+const getScope = ({ store, series }: InverterApp) =>
+  selectFlowScope(store.getState(), series.getSnapshot())!;
+
+const getDay = (app: InverterApp) =>
   getFlowDay(
-    series.getSnapshot(),
-    selectFlowScope(store.getState())!,
+    app.series.getSnapshot(),
+    getScope(app),
     DATE,
     Date.parse('2024-03-05'),
   );
@@ -70,6 +77,22 @@ const startHouseAndGarage = async (garage: Partial<PvSystem> = {}) => {
   return app;
 };
 
+/** Stores four days up to `DATE` on which only the purchase is above 0. */
+const writeImport = (app: InverterApp, systemId: string, hourKwh: number) => {
+  const hour = createEnergyHour(
+    channel => (channel === 'gridImportKwh' ? hourKwh : 0),
+    false,
+  );
+  app.series.write(
+    inverterHourSeries,
+    systemId,
+    listDates({ from: '2024-02-27', to: DATE }).map(date => [
+      date,
+      Array(24).fill(hour),
+    ]),
+  );
+};
+
 afterEach(() => {
   vi.useRealTimers();
 });
@@ -99,6 +122,67 @@ test('a system is left out before its start date', async () => {
   expect(getDay(app).hours[12]!.actualW).toBe(3000);
 });
 
+test('a system without self-use does not feed the house', async () => {
+  const app = await startHouseAndGarage({ selfUseShare: 0 });
+
+  expect(getScope(app).omittedSystems).toMatchObject([{ id: 'garage' }]);
+});
+
+test.each([
+  { garageImportKwh: 0.5, expectedPurchaseKwh: 12 },
+  { garageImportKwh: 1, expectedPurchaseKwh: 36 },
+])(
+  'meters at one location with 0.5 and $garageImportKwh kWh an hour give $expectedPurchaseKwh kWh a day',
+  async ({ garageImportKwh, expectedPurchaseKwh }) => {
+    const app = await startHouseAndGarage();
+    app.store.dispatch(
+      inverterStateChanged({
+        systemId: 'garage',
+        equipment: { hasMeter: true, hasBattery: false, meterId: 'second' },
+      }),
+    );
+    writeImport(app, 'house', 0.5);
+    writeImport(app, 'garage', garageImportKwh);
+
+    expect(getDay(app).totals?.purchaseKwh).toBe(expectedPurchaseKwh);
+  },
+);
+
+test('an unselected system with manual entry makes the house load unknown in daylight', async () => {
+  const app = await startHouseAndGarage({ source: 'manual' });
+  app.store.dispatch(systemSelected('house'));
+  writeImport(app, 'house', 0.5);
+  const { hours } = getDay(app);
+
+  expect([hours[0]!.state.houseW, hours[12]!.state.houseW]).toEqual([
+    500,
+    null,
+  ]);
+});
+
+test('a distant system with manual entry leaves the totals exact', async () => {
+  const app = await startHouseAndGarage({ source: 'manual', lat: 53 });
+
+  expect(getDay(app).hasUnmeasuredSystem).toBe(false);
+});
+
+test("a Plenticore's feed-in is replayed while its battery discharges", async () => {
+  const app = await startSimulatedApp('kostal');
+  app.simulators.setFaults('kostal', [
+    { type: 'batteryToGrid', from: `${DATE}T12:00:00+01:00` },
+  ]);
+  await app.readAt(`${DATE}T14:00+01:00`);
+  app.store.dispatch(
+    inverterStateChanged({
+      systemId: 'house',
+      logPlannedAtMs: Date.parse(DATE),
+    }),
+  );
+  await app.store.dispatch(backfillLog('house'));
+
+  expect(getDay(app).hours[12]!.state.gridExportW).toBeGreaterThan(0);
+});
+
 test('without a log, only the hours between two readings are known, as estimates', async () => {
   const app = await startConnectedApp('fronius-gen24');
   await app.readAt(`${DATE}T12:00+01:00`);
@@ -113,10 +197,10 @@ test('without a log, only the hours between two readings are known, as estimates
 
 test('a new reading keeps the scope, so that polling does not restart', async () => {
   const app = await startConnectedApp('fronius-gen24');
-  const scope = selectFlowScope(app.store.getState());
+  const scope = getScope(app);
   await app.readAt(`${DATE}T12:00+01:00`);
 
-  expect(selectFlowScope(app.store.getState())).toBe(scope);
+  expect(getScope(app)).toBe(scope);
 });
 
 test('a failed poll updates the connection status', async () => {

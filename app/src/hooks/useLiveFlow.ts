@@ -75,10 +75,14 @@ export const useLiveFlow = (scope: FlowScope, isEnabled: boolean): LiveFlow => {
       ...convertLivePowers(getPowers(member.system.id), member.hasBattery),
     })),
   );
-  const state = computeFlowState(combineReadings(readingsBySite));
+  const sky = computeSky(nowMs, scope.coordinates);
+  const state = computeFlowState(combineReadings(readingsBySite), {
+    hasUnmeasuredYield:
+      scope.unmeasuredSystems.length > 0 && sky.condition !== 'night',
+  });
   return {
     state,
-    sky: computeSky(nowMs, scope.coordinates),
+    sky,
     actualW: sumIfKnown(
       readingsBySite.flat().filter(reading => reading.isSelected),
       reading => reading.pvW,

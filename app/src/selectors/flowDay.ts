@@ -29,6 +29,8 @@ export interface FlowDay {
   hours: FlowHour[];
   endedHourCount: number;
   totals: DayTotals | undefined;
+  /** If set, self-use, consumption and their shares are lower bounds. */
+  hasUnmeasuredSystem: boolean;
   batteryTotals: BatteryTotals | undefined;
   batteryExports: BatteryExport[];
 }
@@ -56,7 +58,11 @@ export const getFlowDay = (
     energyHours: getEnergyHours(readSeries, member.system, date),
     weatherHours: getExpectationLookup(readSeries, member.system)(date)?.hours,
   });
+  const hasUnmeasuredSystem = scope.unmeasuredSystems.some(
+    system => listActiveFaces(system, date).length > 0,
+  );
   const hours = computeFlowHours({
+    hasUnmeasuredSystem,
     systemsBySite: listStartedSites(scope, date).map(site =>
       site.map(readSystemHours),
     ),
@@ -72,6 +78,7 @@ export const getFlowDay = (
     hours,
     endedHourCount: endedStates.length,
     totals: computeDayTotals(endedStates),
+    hasUnmeasuredSystem,
     batteryTotals: computeBatteryTotals(endedStates),
     batteryExports: scope.members.flatMap(({ system }) =>
       findBatteryExports(

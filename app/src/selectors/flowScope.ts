@@ -1,15 +1,16 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
 import type { SiteMember, SystemEquipment } from '@sonnensoll/core/flow';
-import { groupBySite } from '@sonnensoll/core/flow';
 import type { Coordinates } from '@sonnensoll/core/location';
 import type { PvSystem } from '@sonnensoll/core/system';
 
 import { getDescriptor, isInverterMake } from '@/api/inverters/registry';
 import { INITIAL_INVERTER_STATE } from '@/slices/inverters';
+import type { ReadSeries } from '@/storage/SeriesStore';
 import type { StoreState } from '@/store';
 import type { ConnectionStatus } from '@/types/inverterState';
 
+import { groupByGridConnection, isBehindMeterOf } from './gridConnections';
 import type { InverterSystem } from './inverterState';
 import { isInverterSystem, selectInverterState } from './inverterState';
 import { selectSystems, selectVisibleSystems } from './state';
@@ -27,7 +28,9 @@ export interface FlowScope {
   members: FlowMember[];
   coordinates: Coordinates;
   hasBattery: boolean;
-  /** Selected systems with manual entry, or with no meter at their site. */
+  /** Systems with manual entry at these sites. Their hourly yield is unknown. */
+  unmeasuredSystems: PvSystem[];
+  /** Selected systems with no meter at their site. */
   omittedSystems: PvSystem[];
 }
 
@@ -53,24 +56,40 @@ const createMember = weakMapMemoize(
   }),
 );
 
+/** Returns the same array for the same members. */
+const createSite = weakMapMemoize(
+  (...members: FlowMember[]): FlowMember[] => members,
+);
+
 const createScope = weakMapMemoize(
   (
+    systems: PvSystem[],
     selectedSystems: PvSystem[],
-    ...candidates: FlowMember[]
+    ...allSites: FlowMember[][]
   ): FlowScope | undefined => {
-    const sites = groupBySite(candidates).filter(site =>
+    const sites = allSites.filter(site =>
       site.some(member => member.isSelected && member.hasMeter),
     );
     const members = sites.flat();
     const firstSelected = members.find(member => member.isSelected);
+    const unmeasuredSystems = systems.filter(
+      system =>
+        !isInverterSystem(system) &&
+        members.some(member => isBehindMeterOf(system, member)),
+    );
+    const siteSystems = [
+      ...members.map(member => member.system),
+      ...unmeasuredSystems,
+    ];
     return (
       firstSelected && {
         sites,
         members,
         coordinates: firstSelected.coordinates,
         hasBattery: members.some(member => member.hasBattery),
+        unmeasuredSystems,
         omittedSystems: selectedSystems.filter(
-          ({ id }) => !members.some(({ system }) => system.id === id),
+          system => !siteSystems.includes(system),
         ),
       }
     );
@@ -78,30 +97,35 @@ const createScope = weakMapMemoize(
 );
 
 /** Returns undefined if no selected system has an energy meter. */
-export const selectFlowScope: (state: StoreState) => FlowScope | undefined =
-  createSelector(
-    [
-      selectSystems,
-      selectVisibleSystems,
-      (state: StoreState) => state.inverters.bySystemId,
-    ],
-    (systems, selectedSystems, statesById) =>
-      createScope(
-        selectedSystems,
-        ...systems.filter(isInverterSystem).map(system => {
-          const { equipment, snapshot } =
-            statesById[system.id] ?? INITIAL_INVERTER_STATE;
-          return createMember(
-            system,
-            selectedSystems.includes(system),
-            equipment.hasMeter,
-            equipment.meterId,
-            equipment.hasBattery,
-            snapshot?.battery?.capacityKwh ?? null,
-          );
-        }),
-      ),
-  );
+export const selectFlowScope: (
+  state: StoreState,
+  readSeries: ReadSeries,
+) => FlowScope | undefined = createSelector(
+  [
+    selectSystems,
+    selectVisibleSystems,
+    (state: StoreState) => state.inverters.bySystemId,
+    (_state: StoreState, readSeries: ReadSeries) => readSeries,
+  ],
+  (systems, selectedSystems, statesById, readSeries) => {
+    const members = systems.filter(isInverterSystem).map(system => {
+      const { equipment, snapshot } =
+        statesById[system.id] ?? INITIAL_INVERTER_STATE;
+      return createMember(
+        system,
+        selectedSystems.includes(system),
+        equipment.hasMeter,
+        equipment.meterId,
+        equipment.hasBattery,
+        snapshot?.battery?.capacityKwh ?? null,
+      );
+    });
+    const sites = groupByGridConnection(readSeries, members).map(site =>
+      createSite(...site),
+    );
+    return createScope(systems, selectedSystems, ...sites);
+  },
+);
 
 /** Names the first requirement that a system without an energy flow fails. */
 export const selectMissingRequirement = (

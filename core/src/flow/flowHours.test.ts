@@ -37,6 +37,7 @@ const computeHours = ({
         },
       ],
     ],
+    hasUnmeasuredSystem: false,
     coordinates: { lat: 49.79, lon: 9.93 },
     date,
     nowMs: Date.parse(now),

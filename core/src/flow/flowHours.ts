@@ -50,6 +50,8 @@ export interface FlowHour extends FlowFrame {
 
 interface FlowHoursQuery {
   systemsBySite: readonly SystemHours[][];
+  /** Whether a system without hourly values feeds one of the sites. */
+  hasUnmeasuredSystem: boolean;
   date: IsoDate;
   /** Of the first selected system, whose weather decides the sky. */
   coordinates: Coordinates;
@@ -61,7 +63,13 @@ const getClockHour = (timestampMs: number): number =>
   MS_PER_HOUR;
 
 const computeFlowHour = (
-  { systemsBySite, date, coordinates, nowMs }: FlowHoursQuery,
+  {
+    systemsBySite,
+    hasUnmeasuredSystem,
+    date,
+    coordinates,
+    nowMs,
+  }: FlowHoursQuery,
   hourIndex: number,
 ): FlowHour => {
   const startMs =
@@ -90,6 +98,7 @@ const computeFlowHour = (
   const clearSkyIndex = hasEnded
     ? selected[0]?.weatherHours?.clearSkyIndex[hourIndex]
     : undefined;
+  const sky = computeSky(startMs + MS_PER_HOUR / 2, coordinates, clearSkyIndex);
   return {
     clockHour: getClockHour(startMs),
     isRepeated: getClockHour(startMs) === getClockHour(startMs - MS_PER_HOUR),
@@ -98,8 +107,10 @@ const computeFlowHour = (
       .flat()
       .map(getEnergyHour)
       .some(hour => hour.isEstimated && hasKnownValue(hour)),
-    state: computeFlowState(combineReadings(readingsBySite)),
-    sky: computeSky(startMs + MS_PER_HOUR / 2, coordinates, clearSkyIndex),
+    state: computeFlowState(combineReadings(readingsBySite), {
+      hasUnmeasuredYield: hasUnmeasuredSystem && sky.condition !== 'night',
+    }),
+    sky,
     actualW: sumIfKnown(selected, system => system.pvW),
     expectedW: hasEnded && expectedKwh !== null ? expectedKwh * W_PER_KW : null,
   };

@@ -26,7 +26,11 @@ export interface FlowState extends FlowReading {
 const removeNoise = (powerW: number | null): number | null =>
   powerW !== null && Math.abs(powerW) < MIN_FLOW_W ? 0 : powerW;
 
-export const computeFlowState = (reading: FlowReading): FlowState => {
+/** `hasUnmeasuredYield`: a generator that `reading` lacks may be producing. */
+export const computeFlowState = (
+  reading: FlowReading,
+  { hasUnmeasuredYield } = { hasUnmeasuredYield: false },
+): FlowState => {
   const { pvW, gridImportW, gridExportW, batteryChargeW, batteryDischargeW } =
     reading;
   const isBatteryKnown = batteryChargeW !== null && batteryDischargeW !== null;
@@ -68,7 +72,8 @@ export const computeFlowState = (reading: FlowReading): FlowState => {
     flows.unknownToGrid + flows.unknownToBattery > MAX_SAMPLING_ERROR_W;
   return {
     ...reading,
-    houseW: hasUnknownGenerator ? null : sumHouseLoad(flows),
+    houseW:
+      hasUnknownGenerator || hasUnmeasuredYield ? null : sumHouseLoad(flows),
     linksW: {
       ...dcLinksW,
       inverterToHouse: removeNoise(

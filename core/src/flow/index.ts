@@ -3,5 +3,6 @@ export * from './dayTotals';
 export * from './flowHours';
 export * from './flowReading';
 export * from './flowState';
+export * from './gridConnections';
 export * from './sites';
 export * from './sky';

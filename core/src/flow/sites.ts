@@ -11,10 +11,10 @@ export interface SiteMember {
   meterId: string | null;
 }
 
-const hasSameMeter = (left: SiteMember, right: SiteMember): boolean =>
+export const hasSameMeter = (left: SiteMember, right: SiteMember): boolean =>
   left.meterId !== null && left.meterId === right.meterId;
 
-const isSameSite = (left: SiteMember, right: SiteMember): boolean =>
+export const isSameSite = (left: SiteMember, right: SiteMember): boolean =>
   hasSameMeter(left, right) ||
   computeDistanceKm(left.coordinates, right.coordinates) <=
     MAX_SITE_DISTANCE_KM;

@@ -16,7 +16,7 @@ const joinNames = (systems: PvSystem[]): string =>
 
 /** Says which systems the figures cover, and what was assumed about them. */
 export const ScopeNotes = memo<ScopeNotesProps>(
-  ({ scope: { sites, members, omittedSystems } }) => {
+  ({ scope: { sites, members, unmeasuredSystems, omittedSystems } }) => {
     const { t } = useTranslation();
     const notes: string[] = sites
       .filter(site => site.length > 1)
@@ -35,6 +35,11 @@ export const ScopeNotes = memo<ScopeNotesProps>(
     }
     if (sites.length > 1) {
       notes.push(t('flow.scope.separateSites'));
+    }
+    if (unmeasuredSystems.length > 0) {
+      notes.push(
+        t('flow.scope.unmeasured', { names: joinNames(unmeasuredSystems) }),
+      );
     }
     if (omittedSystems.length > 0) {
       notes.push(t('flow.scope.omitted', { names: joinNames(omittedSystems) }));

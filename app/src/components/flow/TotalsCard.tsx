@@ -18,12 +18,19 @@ const MIN_NOTED_KWH = 0.05;
 type EnergyName =
   'selfUse' | 'feedIn' | 'produced' | 'selfSupplied' | 'purchase' | 'consumed';
 
+/** These depend on the yield of every system at the grid connection. */
+const DERIVED_ENERGY_NAMES: EnergyName[] = [
+  'selfUse',
+  'selfSupplied',
+  'consumed',
+];
+
 export interface TotalsCardProps {
   day: FlowDay;
 }
 
 export const TotalsCard = memo<TotalsCardProps>(
-  ({ day: { date, totals, hours, endedHourCount } }) => {
+  ({ day: { date, totals, hours, endedHourCount, hasUnmeasuredSystem } }) => {
     const { t } = useTranslation();
     const { colors } = useAppTheme();
     const palette = useFlowPalette();
@@ -39,8 +46,12 @@ export const TotalsCard = memo<TotalsCardProps>(
         </TitledCard>
       );
     }
+    const markLowerBound = (label: string): string =>
+      hasUnmeasuredSystem ? t('flow.totals.atLeast', { label }) : label;
     const getEnergy = (name: EnergyName): { label: string; kwh: number } => ({
-      label: t(`flow.totals.${name}`),
+      label: DERIVED_ENERGY_NAMES.includes(name)
+        ? markLowerBound(t(`flow.totals.${name}`))
+        : t(`flow.totals.${name}`),
       kwh: totals[`${name}Kwh`],
     });
     const storedKwh =
@@ -49,7 +60,7 @@ export const TotalsCard = memo<TotalsCardProps>(
     return (
       <TitledCard title={t('flow.totals.title')} subtitle={subtitle}>
         <ShareBreakdown
-          title={t('flow.totals.selfUseShare')}
+          title={markLowerBound(t('flow.totals.selfUseShare'))}
           share={totals.selfUseShare}
           part={{ ...getEnergy('selfUse'), color: palette.solar }}
           remainder={{ ...getEnergy('feedIn'), color: colors.chartActualMuted }}
@@ -57,7 +68,7 @@ export const TotalsCard = memo<TotalsCardProps>(
         />
         <Divider />
         <ShareBreakdown
-          title={t('flow.totals.selfSufficiency')}
+          title={markLowerBound(t('flow.totals.selfSufficiency'))}
           share={totals.selfSufficiency}
           part={{ ...getEnergy('selfSupplied'), color: palette.solar }}
           remainder={{ ...getEnergy('purchase'), color: palette.grid }}

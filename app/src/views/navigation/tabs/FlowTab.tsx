@@ -7,13 +7,15 @@ import { ResultsScreen } from '@/components/layout/ResultsScreen';
 import { Screen } from '@/components/layout/Screen';
 import { Paywall } from '@/components/paywall/Paywall';
 import { useIsUnlocked } from '@/hooks/useIsUnlocked';
+import { useSeriesReader } from '@/hooks/useSeriesReader';
 import { useStoreSelector } from '@/hooks/useStoreSelector';
 import { selectFlowScope } from '@/selectors/flowScope';
 
 export const FlowTab: FC = () => {
   const { t } = useTranslation();
   const isUnlocked = useIsUnlocked('flow');
-  const scope = useStoreSelector(selectFlowScope);
+  const readSeries = useSeriesReader();
+  const scope = useStoreSelector(state => selectFlowScope(state, readSeries));
   if (!isUnlocked) {
     return (
       <Screen title={t('flow.title')}>
