@@ -8,22 +8,21 @@ import {
 import {
   allowNotifications,
   getNotifications,
-  loadSunnyHome,
+  openSunnyHome,
 } from './support/alertActions';
 import { auditScreen } from './support/auditScreen';
 import { expect, test } from './support/fixtures';
-import {
-  clearFaults,
-  loadInverterHome,
-  setFault,
-} from './support/inverterActions';
+import { clearFaults, setFault } from './support/inverterActions';
+import { openInverterHome } from './support/openStoredHome';
 
+test.use({ opensApp: false });
 test.afterEach(({ stack }) => clearFaults(stack));
 
 test('a refused permission is explained until the settings allow it', async ({
   page,
+  stack,
 }) => {
-  await loadSunnyHome(page, 10, 'plus');
+  await openSunnyHome(page, stack, { day: 10, tier: 'plus' });
   await openTab(page, 'Settings');
   await pressButton(page, /^Notifications/);
   // Playwright dismisses the prompt.
@@ -35,8 +34,11 @@ test('a refused permission is explained until the settings allow it', async ({
   await expect(getVisibleText(page, 'Notifications are blocked')).toBeHidden();
 });
 
-test('the free meter reminder opens the meter entry', async ({ page }) => {
-  await loadSunnyHome(page, 10, 'none');
+test('the free meter reminder opens the meter entry', async ({
+  page,
+  stack,
+}) => {
+  await openSunnyHome(page, stack, { day: 10, tier: 'none' });
   await openTab(page, 'Settings');
   await pressButton(page, /^Notifications/);
   page.once('dialog', dialog => void dialog.accept());
@@ -51,8 +53,10 @@ test('the free meter reminder opens the meter entry', async ({ page }) => {
   ).toBeVisible();
 });
 
-test('a tap that launches the app opens its screen', async ({ page }) => {
-  await loadSunnyHome(page, 10, 'plus');
+test('a tap that launches the app opens its screen', async ({
+  page,
+  stack,
+}) => {
   await page.addInitScript(() =>
     localStorage.setItem(
       'sonnensoll-notifications\\state',
@@ -65,7 +69,7 @@ test('a tap that launches the app opens its screen', async ({ page }) => {
       }),
     ),
   );
-  await page.reload();
+  await openSunnyHome(page, stack, { day: 10, tier: 'plus' });
 
   await expect(
     getVisibleText(page, 'This alert no longer exists'),
@@ -76,8 +80,12 @@ test('a dead string is notified and marked in the table, for Premium only', asyn
   page,
   stack,
 }) => {
-  await setTime(page, Date.parse('2026-06-15T12:00+02:00'));
-  await loadInverterHome(page, ['solax'], 'premium');
+  await openInverterHome(
+    page,
+    stack,
+    ['solax'],
+    Date.parse('2026-06-15T12:00+02:00'),
+  );
   await allowNotifications(page);
   setFault(stack, 'solax', 'deadString', Date.parse('2026-06-15T12:05+02:00'));
   await setTime(page, Date.parse('2026-06-15T12:15+02:00'));

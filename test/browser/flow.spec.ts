@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import type { TestStack } from '../support/testStack';
 import {
   getVisibleText,
   openTab,
@@ -14,7 +15,6 @@ import {
   dragSlider,
   getDiagram,
   getSliderBox,
-  openFlow,
   openReplay,
 } from './support/flowActions';
 import {
@@ -22,9 +22,22 @@ import {
   getLocalTimeMs,
   setFault,
 } from './support/inverterActions';
+import { openInverterHome } from './support/openStoredHome';
 
-/** Longer than Fronius's polling interval. */
-const POLL_TIMEOUT_MS = 4500;
+const FRONIUS_POLL_INTERVAL_MS = 4000;
+const REQUEST_START_TIMEOUT_MS = 500;
+/** The test server has no weather for this day. */
+const DEFAULT_TIME_MS = Date.parse('2024-03-01T11:30+01:00');
+
+const openFlowTab = async (
+  page: Page,
+  stack: TestStack,
+  simulatorIds: string[],
+  nowMs = DEFAULT_TIME_MS,
+) => {
+  await openInverterHome(page, stack, simulatorIds, nowMs);
+  await openTab(page, 'Flow');
+};
 
 const getCurrent = (page: Page) => page.getByTestId('flow-current');
 
@@ -33,41 +46,56 @@ const waitForLive = (page: Page) =>
     /^Live\. The modules produce [\d.]+\sk?W\. The house uses [\d.]+\sk?W\./,
   );
 
+// Software rendering makes the animation expensive, so only its own tests run it.
+test.use({ opensApp: false, contextOptions: { reducedMotion: 'reduce' } });
 test.afterEach(({ stack }) => clearFaults(stack));
 
-test('the live current moves unless motion is reduced', async ({ page }) => {
-  await openFlow(page, ['kostal']);
+test('the live current moves unless motion is reduced', async ({
+  page,
+  stack,
+}) => {
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
+  await openFlowTab(page, stack, ['kostal']);
   await waitForLive(page);
   const dots = getCurrent(page).locator('path').first();
   await expect(dots).toHaveAttribute('stroke-dashoffset');
   const offset = await dots.getAttribute('stroke-dashoffset');
   await expect(dots).not.toHaveAttribute('stroke-dashoffset', offset!);
-  await auditScreen(page, 'flow-live');
 
   await page.emulateMedia({ reducedMotion: 'reduce' });
 
   await expect(getCurrent(page)).toHaveCount(0);
   await expect(page.getByTestId('arrow-modulesToInverter')).toBeVisible();
+  await auditScreen(page, 'flow-live');
 });
 
-test('another tab stops the animation and the polling', async ({ page }) => {
-  await openFlow(page, ['fronius-gen24']);
+test('another tab stops the animation and the polling', async ({
+  page,
+  stack,
+}) => {
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
+  await page.clock.install();
+  await openFlowTab(page, stack, ['fronius-gen24']);
   await waitForLive(page);
 
   await openTab(page, 'Settings');
 
   await expect(getCurrent(page)).toHaveCount(0);
   await expect(
-    page.waitForRequest(/GetPowerFlowRealtimeData/, {
-      timeout: POLL_TIMEOUT_MS,
-    }),
+    Promise.all([
+      page.waitForRequest(/GetPowerFlowRealtimeData/, {
+        timeout: REQUEST_START_TIMEOUT_MS,
+      }),
+      page.clock.fastForward(FRONIUS_POLL_INTERVAL_MS),
+    ]),
   ).rejects.toThrow('Timeout');
 });
 
 test('a past day is replayed with its sky and its expectation', async ({
   page,
+  stack,
 }) => {
-  await openFlow(page, ['kostal'], getLocalTimeMs(-1, 11.5));
+  await openFlowTab(page, stack, ['kostal'], getLocalTimeMs(-1, 11.5));
   await openReplay(page);
 
   await pressButton(page, 'Previous day');
@@ -90,8 +118,9 @@ test('a past day is replayed with its sky and its expectation', async ({
 
 test('without a battery, the diagram and the totals leave it out', async ({
   page,
+  stack,
 }) => {
-  await openFlow(page, ['fronius-symo']);
+  await openFlowTab(page, stack, ['fronius-symo']);
   await waitForLive(page);
 
   await expect(getVisibleText(page, /battery/i)).toHaveCount(0);
@@ -101,8 +130,11 @@ test('without a battery, the diagram and the totals leave it out', async ({
   await auditScreen(page, 'flow-no-battery');
 });
 
-test('an hour whose weather has not arrived says so', async ({ page }) => {
-  await openFlow(page, ['fronius-symo']);
+test('an hour whose weather has not arrived says so', async ({
+  page,
+  stack,
+}) => {
+  await openFlowTab(page, stack, ['fronius-symo']);
   await openReplay(page);
 
   await expect(getDiagram(page)).toHaveAccessibleName(
@@ -111,8 +143,13 @@ test('an hour whose weather has not arrived says so', async ({ page }) => {
   await expect(getDiagram(page)).not.toContainText('Expected');
 });
 
-test('the calendar opens a day of 23 hours', async ({ page }) => {
-  await openFlow(page, ['kostal'], Date.parse('2024-04-01T11:30+02:00'));
+test('the calendar opens a day of 23 hours', async ({ page, stack }) => {
+  await openFlowTab(
+    page,
+    stack,
+    ['kostal'],
+    Date.parse('2024-04-01T11:30+02:00'),
+  );
   await page.getByRole('group', { name: /^Charged/ }).waitFor();
   await openReplay(page);
 
@@ -124,8 +161,11 @@ test('the calendar opens a day of 23 hours', async ({ page }) => {
   await expect(page.getByRole('slider')).toHaveAttribute('aria-valuemax', '22');
 });
 
-test('without a meter, help names what each system lacks', async ({ page }) => {
-  await openFlow(page, ['fronius-no-meter', 'kaco']);
+test('without a meter, help names what each system lacks', async ({
+  page,
+  stack,
+}) => {
+  await openFlowTab(page, stack, ['fronius-no-meter', 'kaco']);
 
   await expect(
     page.getByRole('button', { name: /Primo.*reports no energy meter/ }),
@@ -141,7 +181,7 @@ test('a denied local network hides the live view and offers the settings', async
   page,
   stack,
 }) => {
-  await openFlow(page, ['fronius-gen24']);
+  await openFlowTab(page, stack, ['fronius-gen24']);
   await waitForLive(page);
 
   await page.evaluate(() =>
@@ -159,6 +199,7 @@ test('a denied local network hides the live view and offers the settings', async
 
 test('"All" adds the yields and counts a shared grid connection once', async ({
   page,
+  stack,
 }) => {
   const readTotals = async () => ({
     producedKwh: await readFigure(page, 'Produced'),
@@ -167,10 +208,10 @@ test('"All" adds the yields and counts a shared grid connection once', async ({
       await readFigure(page, 'Purchased'),
     ],
   });
-  await openFlow(page, ['fronius-symo']);
+  await openFlowTab(page, stack, ['fronius-symo']);
   const single = await readTotals();
 
-  await openFlow(page, ['fronius-symo', 'kostal']);
+  await openFlowTab(page, stack, ['fronius-symo', 'kostal']);
   await page.getByRole('radio', { name: 'All' }).click();
 
   await expect(
@@ -188,7 +229,12 @@ test('a battery that discharges into the grid raises a warning that opens its al
   page,
   stack,
 }) => {
-  await openFlow(page, ['fronius-gen24'], Date.parse('2025-06-15T15:00+02:00'));
+  await openFlowTab(
+    page,
+    stack,
+    ['fronius-gen24'],
+    Date.parse('2025-06-15T15:00+02:00'),
+  );
   setFault(
     stack,
     'fronius-gen24',
@@ -208,8 +254,11 @@ test('a battery that discharges into the grid raises a warning that opens its al
   await expect(page.getByRole('button', { name: 'Back' })).toBeVisible();
 });
 
-test('Plus sees the paywall instead of its inverter data', async ({ page }) => {
-  await openFlow(page, ['fronius-gen24']);
+test('Plus sees the paywall instead of its inverter data', async ({
+  page,
+  stack,
+}) => {
+  await openFlowTab(page, stack, ['fronius-gen24']);
 
   await setTier(page, 'plus');
 

@@ -3,17 +3,14 @@ import type { Locator, Page } from '@playwright/test';
 import { openTab, setTime } from './actions';
 import { loadInverterHome } from './inverterActions';
 
-/** The simulators' logs are still short then, and the test server has no weather. */
-const DEFAULT_TIME_MS = Date.parse('2024-03-01T11:30+01:00');
-
 export const getDiagram = (page: Page): Locator =>
   page.getByTestId('flow-diagram');
 
-/** Opens the Flow tab with Premium. */
+/** Opens the Flow tab with Premium, and reads the simulators' whole logs. */
 export const openFlow = async (
   page: Page,
   simulatorIds: string[],
-  nowMs = DEFAULT_TIME_MS,
+  nowMs: number,
 ): Promise<void> => {
   await setTime(page, nowMs);
   await loadInverterHome(page, simulatorIds, 'premium');
