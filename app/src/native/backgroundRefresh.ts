@@ -2,7 +2,7 @@ import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 
 import { getRuntime } from '@/runtime';
-import { refreshAll } from '@/tasks/refreshAll';
+import { refreshInBackground } from '@/tasks/alerts/refreshInBackground';
 import type { AppServices } from '@/types/services';
 import { logger } from '@/utils/logger';
 
@@ -15,7 +15,7 @@ export const registerBackgroundRefresh = (services: AppServices): void => {
   defineTask(TASK_NAME, async () => {
     try {
       const { store } = await getRuntime(services);
-      await store.dispatch(refreshAll());
+      await store.dispatch(refreshInBackground());
       return BackgroundTaskResult.Success;
     } catch (error) {
       logger.error('background refresh failed', error);
