@@ -7,6 +7,4 @@ const urlParameter =
     : null;
 
 export const API_URL =
-  urlParameter ??
-  (process.env.EXPO_PUBLIC_API_URL) ??
-  'http://127.0.0.1:3000';
+  urlParameter ?? process.env.EXPO_PUBLIC_API_URL ?? 'http://127.0.0.1:3000';

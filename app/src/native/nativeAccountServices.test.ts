@@ -24,12 +24,10 @@ test('Apple gets the nonce, and only its token and code are passed on', async ()
     identityToken: 'jwt',
     authorizationCode: 'code',
   };
-  jest
-    .mocked(signInAsync)
-    .mockResolvedValue({
-      ...expectedCredential,
-      email: 'a@example.org',
-    } as never);
+  jest.mocked(signInAsync).mockResolvedValue({
+    ...expectedCredential,
+    email: 'a@example.org',
+  } as never);
 
   expect(await nativeAppleSignIn.requestCredential('nonce')).toEqual(
     expectedCredential,

@@ -1,19 +1,17 @@
 import type { FC } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { PvSystem } from '@sonnensoll/core/system';
 
-import { NoticeCard } from '@/components/styled/NoticeCard';
-import { useFormatter } from '@/hooks/useFormatter';
+import { Deferred } from '@/components/layout/Deferred';
 import { useSeriesReader } from '@/hooks/useSeriesReader';
 import { useStoreSelector } from '@/hooks/useStoreSelector';
-import { useToday } from '@/hooks/useToday';
-import { getSlowDecline, listDistinctAlerts } from '@/selectors/activeAlerts';
+import { listDistinctAlerts } from '@/selectors/activeAlerts';
 import { listAlerts } from '@/selectors/alerts';
 import { selectTier } from '@/selectors/state';
 import { getSystemHistory } from '@/selectors/systemHistory';
 
 import { AlertCard } from './AlertCard';
+import { SlowDeclineNotice } from './SlowDeclineNotice';
 
 export interface SystemAlertNoticesProps {
   system: PvSystem;
@@ -25,10 +23,7 @@ export const SystemAlertNotices: FC<SystemAlertNoticesProps> = ({
   system,
   showsName,
 }) => {
-  const { t } = useTranslation();
-  const { formatDate, formatPercent } = useFormatter();
   const readSeries = useSeriesReader();
-  const today = useToday();
   const tier = useStoreSelector(selectTier);
 
   const openAlerts = listDistinctAlerts(readSeries, system, tier).filter(
@@ -44,24 +39,13 @@ export const SystemAlertNotices: FC<SystemAlertNoticesProps> = ({
       />
     ));
   }
-  const decline = getSlowDecline(
-    getSystemHistory(readSeries, system),
-    listAlerts(readSeries, system.id),
-    today,
-  );
-  const namePrefix = showsName ? `${system.name}: ` : '';
   return (
-    decline && (
-      <NoticeCard
-        tone="info"
-        icon="leaf"
-        title={namePrefix + t('alerts.slowDecline.title')}
-        message={t('alerts.slowDecline.message', {
-          date: formatDate(decline.from),
-          recent: formatPercent(100 * decline.recentRatio),
-          baseline: formatPercent(100 * decline.baselineRatio),
-        })}
+    <Deferred>
+      <SlowDeclineNotice
+        history={getSystemHistory(readSeries, system)}
+        alerts={listAlerts(readSeries, system.id)}
+        showsName={showsName}
       />
-    )
+    </Deferred>
   );
 };

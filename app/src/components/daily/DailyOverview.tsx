@@ -3,14 +3,17 @@ import type { FC } from 'react';
 import { PaywallCard } from '@/components/paywall/PaywallCard';
 import { StringsRow } from '@/components/strings/StringsRow';
 import { useIsUnlocked } from '@/hooks/useIsUnlocked';
-import { usePortfolio } from '@/hooks/usePortfolio';
+import type { SystemHistory } from '@/selectors/systemHistory';
 import { mergeRanges } from '@/utils/mergeRanges';
 
 import { DailyCard } from './DailyCard';
 
+export interface DailyOverviewProps {
+  histories: SystemHistory[];
+}
+
 /** The daily comparison and the way to the strings, on the Overview tab. */
-export const DailyOverview: FC = () => {
-  const { histories } = usePortfolio();
+export const DailyOverview: FC<DailyOverviewProps> = ({ histories }) => {
   const isUnlocked = useIsUnlocked('dailyComparison');
   if (!isUnlocked) {
     return <PaywallCard feature="dailyComparison" />;

@@ -6,6 +6,7 @@ import { addMonths } from '@sonnensoll/core/calendar';
 
 import { DailyOverview } from '@/components/daily/DailyOverview';
 import { Columns } from '@/components/layout/Columns';
+import { Deferred } from '@/components/layout/Deferred';
 import { AddReadingButton } from '@/components/meter/AddReadingButton';
 import { PaywallCard } from '@/components/paywall/PaywallCard';
 import { useIsUnlocked } from '@/hooks/useIsUnlocked';
@@ -56,8 +57,10 @@ export const MonthOverview: FC = () => {
           <>
             {!isUnlocked && <PaywallCard feature="verdict" />}
             {verdict && <VerdictFigures verdict={verdict} />}
-            {isUnlocked && <DailyOverview />}
-            {verdict && <WaterfallCard verdict={verdict} />}
+            <Deferred>
+              {verdict && <WaterfallCard verdict={verdict} />}
+              {isUnlocked && <DailyOverview histories={portfolio.histories} />}
+            </Deferred>
           </>
         }
       />

@@ -8,7 +8,7 @@ import { useAppTheme } from '@/hooks/useAppTheme';
 import type { ColorName } from '@/theme/palettes';
 import type { AppTheme } from '@/theme/themes';
 
-type Variant = keyof AppTheme['fonts'];
+type Variant = `${keyof AppTheme['fonts']}`;
 
 export interface AppTextProps extends TextProps {
   variant?: Variant;
