@@ -1,15 +1,12 @@
-import type { IsoDate } from '@sonnensoll/core/calendar';
 import { MS_PER_DAY } from '@sonnensoll/core/calendar';
 import type { MeterReading } from '@sonnensoll/core/meter';
 import type { Tier } from '@sonnensoll/core/subscription';
 import { NO_ENTITLEMENT } from '@sonnensoll/core/subscription';
 import type { PvSystem } from '@sonnensoll/core/system';
-import type { DailyYield } from '@sonnensoll/core/yields';
 
 import type { AppRuntime } from '@/runtime';
 import { getRuntime } from '@/runtime';
 import type { Preferences } from '@/slices/preferences';
-import { inverterLogDaySeries } from '@/storage/series/inverterLogDays';
 import type { Task } from '@/store';
 import { refreshAll } from '@/tasks/refreshAll';
 import { savePreferences } from '@/tasks/savePreferences';
@@ -24,10 +21,6 @@ import { updateDevSettings } from './devSettings';
 import { runDailyJob } from './runDailyJob';
 
 export interface DevControls {
-  addLogDays: (
-    systemId: string,
-    days: [IsoDate, DailyYield][],
-  ) => Promise<void>;
   addSystem: (system: PvSystem, readings: MeterReading[]) => Promise<void>;
   getRuntime: () => Promise<AppRuntime>;
   loadDemoHome: (name: DemoHomeName) => Promise<void>;
@@ -54,12 +47,6 @@ export const createDevControls = (services: AppServices): DevControls => {
     return runTask(refreshAll({ isForced: 'usesExpectationTable' in changes }));
   };
   return {
-    addLogDays: async (systemId, days) =>
-      (await getRuntime(services)).series.write(
-        inverterLogDaySeries,
-        systemId,
-        days,
-      ),
     addSystem: (system, readings) =>
       runTask(addMeteredSystem(system, readings)),
     getRuntime: () => getRuntime(services),

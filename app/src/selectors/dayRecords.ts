@@ -19,6 +19,9 @@ export const getDayRecord = (
 /** Finds the latest day whose yield and weather are precise enough for an alert. */
 export const findLastComparedDate = weakMapMemoize(
   (history: SystemHistory, today: IsoDate): IsoDate | undefined => {
+    if (!history.hasRecordedDays) {
+      return undefined;
+    }
     for (let ageDays = 0; ageDays < YIELD_WINDOW_DAY_COUNT; ageDays++) {
       const date = addDays(today, -ageDays);
       if (toYieldDay({ date, ...getDayRecord(history, date) })?.isReliable) {

@@ -34,6 +34,8 @@ export interface SystemHistory extends SystemTimeline {
   system: PvSystem;
   /** From the first to the last day with a yield. */
   yieldRange: DateRange | undefined;
+  /** False if all yields are known only as spans, such as meter readings. */
+  hasRecordedDays: boolean;
   /** Lists the spans of all sources that overlap `year`. */
   listSpans: (year: number) => YieldSpan[];
   getMonthSummary: (month: IsoMonth, today: IsoDate) => MonthSummary;
@@ -113,6 +115,9 @@ const createSystemHistory = weakMapMemoize(
     return {
       ...timeline,
       system,
+      hasRecordedDays: sources.some(
+        source => source.getRecordedDay && source.range,
+      ),
       yieldRange: mergeRanges(sources.map(source => source.range)),
       listSpans: year =>
         sources.flatMap(source => listSourceSpans(source, year)),

@@ -8,6 +8,7 @@ import {
 import { listMeterReadings } from '@/selectors/meterSource';
 import { meterReadingSeries } from '@/storage/series/meterReadings';
 import type { Task } from '@/store';
+import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 
 import { syncExpectations } from './syncExpectations';
 
@@ -41,7 +42,8 @@ export const saveMeterReading =
       }
     }
     series.writeAtomically(meterReadingSeries, systemId, changes);
-    void dispatch(syncExpectations());
+    // The screen shows the saved reading before the sync is planned.
+    void yieldToEventLoop().then(() => dispatch(syncExpectations()));
   };
 
 export const deleteMeterReading =

@@ -22,7 +22,9 @@ export const SlowDeclineNotice: FC<SlowDeclineNoticeProps> = ({
 }) => {
   const { t } = useTranslation();
   const { formatDate, formatPercent } = useFormatter();
-  const decline = getSlowDecline(history, alerts, useToday());
+  const today = useToday();
+  const decline =
+    history.hasRecordedDays && getSlowDecline(history, alerts, today);
   const namePrefix = showsName ? `${history.system.name}: ` : '';
   return (
     decline && (
