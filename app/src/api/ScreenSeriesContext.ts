@@ -1,9 +1,8 @@
 import { createContext } from 'react';
 
-import type { SeriesStore } from '@/storage/SeriesStore';
+import type { ReadSeries } from '@/storage/SeriesStore';
+import type { ExternalSource } from '@/utils/pauseWhileUnfocused';
 
 /** The series as the surrounding screen sees them. null outside the screens. */
-export const ScreenSeriesContext = createContext<Pick<
-  SeriesStore,
-  'getSnapshot' | 'subscribe'
-> | null>(null);
+export const ScreenSeriesContext =
+  createContext<ExternalSource<ReadSeries> | null>(null);

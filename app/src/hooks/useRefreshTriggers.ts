@@ -10,6 +10,8 @@ import { updateClock } from '@/tasks/updateClock';
 import { useRuntime } from './useRuntime';
 
 const REFRESH_INTERVAL_MS = 5 * MS_PER_MINUTE;
+/** The cached ring is drawn before the first refresh takes the thread. */
+const START_DELAY_MS = 100;
 
 /** Refreshes at start, on return to the foreground or the network, and periodically. */
 export const useRefreshTriggers = (): void => {
@@ -41,11 +43,12 @@ export const useRefreshTriggers = (): void => {
       MS_PER_MINUTE,
     );
     const refreshTimer = setInterval(refreshInForeground, REFRESH_INTERVAL_MS);
-    refreshInForeground();
+    const startTimer = setTimeout(refreshInForeground, START_DELAY_MS);
 
     return () => {
       unsubscribeNetwork();
       appStateSubscription.remove();
+      clearTimeout(startTimer);
       clearInterval(clockTimer);
       clearInterval(refreshTimer);
     };
