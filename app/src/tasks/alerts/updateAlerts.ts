@@ -61,14 +61,20 @@ export const updateAlerts =
       return;
     }
     const history = getSystemHistory(readSeries, system);
+    const inverter = getInverterAlertData(readSeries, system);
+    const storedAlerts = listAlerts(readSeries, system.id);
+    // Spans alone open no alert, so their year need not be spread.
+    if (!history.hasRecordedDays && !inverter && storedAlerts.length === 0) {
+      return;
+    }
     const alerts = evaluateAlerts({
       systemId: system.id,
       coordinates: system,
       timeZone: GERMAN_TIME_ZONE,
       today,
       getDay: date => getDayRecord(history, date),
-      inverter: getInverterAlertData(readSeries, system),
-      storedAlerts: listAlerts(readSeries, system.id),
+      inverter,
+      storedAlerts,
     });
     storeAlerts(series, system.id, alerts);
     evaluatedInputsBySystem.set(
