@@ -9,8 +9,8 @@ import {
   findDetectedFace,
   getCurrentSitePlan,
 } from './faceValues';
-import type { SystemFormValues } from './systemForm';
 import { toInverterFormValues } from './sourceFormMapping';
+import type { SystemFormValues } from './systemForm';
 import { STEP_SCHEMAS } from './systemForm';
 
 export const createEmptyValues = (
