@@ -38,6 +38,9 @@ const FAST_COMPRESSION = {
   brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
 };
 
+/** The bodies are typed, and validating a thousand rows again would delay each reply. */
+const serializeUnchecked = (body: unknown): string => JSON.stringify(body);
+
 export const geodataRoutes: FastifyPluginCallbackZod<{ database: Database }> = (
   app,
   { database },
@@ -53,7 +56,12 @@ export const geodataRoutes: FastifyPluginCallbackZod<{ database: Database }> = (
       '4xx': errorResponseSchema,
     };
     const schema = { querystring: roundedLocationQuerySchema, response };
-    app.get(path, { schema, compress: FAST_COMPRESSION }, ({ query }) => {
+    const options = {
+      schema,
+      compress: FAST_COMPRESSION,
+      serializerCompiler: () => serializeUnchecked,
+    };
+    app.get(path, options, ({ query }) => {
       if (!isPlausiblePosition(query)) {
         throw new HttpError(
           400,

@@ -10,7 +10,7 @@ import { computeCellBounds, listCellIds, toCellId } from '../geodata/cells';
 /** Buildings are selected by their centre, which may lie outside the plan. */
 const LARGE_BUILDING_RADIUS_M = 30;
 
-const findBuildings = (
+const findBuildings = async (
   database: Database,
   cell: Coordinates,
 ): Promise<AreaResponse['buildings']> => {
@@ -18,15 +18,16 @@ const findBuildings = (
     cell,
     SITE_PLAN_RADIUS_M + LARGE_BUILDING_RADIUS_M,
   );
-  return database
-    .selectFrom('buildings')
-    .select(['id', 'lat', 'lon', 'radiusM', 'geometry'])
-    .where('cellId', 'in', listCellIds(bounds))
-    .where('lat', '>=', bounds.southWest.lat)
-    .where('lat', '<=', bounds.northEast.lat)
-    .where('lon', '>=', bounds.southWest.lon)
-    .where('lon', '<=', bounds.northEast.lon)
-    .execute();
+  const { southWest, northEast } = bounds;
+  // Without plugins, which would copy every row to rename its keys.
+  const { rows } = await sql<AreaResponse['buildings'][number]>`
+    SELECT id, lat, lon, radius_m AS "radiusM", geometry
+    FROM buildings
+    WHERE cell_id = ANY(${listCellIds(bounds)})
+      AND lat BETWEEN ${southWest.lat} AND ${northEast.lat}
+      AND lon BETWEEN ${southWest.lon} AND ${northEast.lon}
+  `.execute(database.withoutPlugins());
+  return rows;
 };
 
 /** Official positions come first, because the phone takes the first match. */
