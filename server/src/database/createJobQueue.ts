@@ -9,8 +9,6 @@ const MAX_RECONNECT_DELAY_MS = 5000;
 /** Occurs when two new servers create their queues at the same time. */
 const DEADLOCK_DETECTED = '40P01';
 
-type QueryResult = Pick<pg.QueryResult, 'rows'>;
-
 const isTransient = (error: Error & { code?: string }): boolean =>
   isConnectionError(error) || error.code === DEADLOCK_DETECTED;
 
@@ -20,15 +18,19 @@ export const createJobQueue = (
   logger: Logger,
   shutdownSignal: AbortSignal,
 ): PgBoss => {
-  // pg-boss's timers can fire once more after it has stopped.
+  // A job fetched during shutdown can end after the pool has. Its completion must
+  // not reject, so it stays pending, and the job expires as after a kill.
   const runQuery = (
     text: string,
     values: unknown[],
-  ): Promise<QueryResult> | QueryResult =>
-    pool.ending ? { rows: [] } : pool.query(text, values);
+  ): Promise<pg.QueryResult> =>
+    pool.ending ? new Promise(() => undefined) : pool.query(text, values);
   // pg-boss does not await the query that completes a job. If that query failed
   // during a database restart, the unhandled rejection would end the process.
-  const executeSql = (text: string, values: unknown[]): Promise<QueryResult> =>
+  const executeSql = (
+    text: string,
+    values: unknown[],
+  ): Promise<pg.QueryResult> =>
     pRetry(() => runQuery(text, values), {
       forever: true,
       maxTimeout: MAX_RECONNECT_DELAY_MS,
