@@ -9,14 +9,17 @@ const OUTPUT_DIRECTORY = fileURLToPath(
   new URL('../../dev/dist', import.meta.url),
 );
 
-/** Builds the dev entry point for the browser, minified as for production. */
-export const exportWebBuild = async (): Promise<void> => {
+/** Builds the dev entry point for the browser, in production mode. */
+export const exportWebBuild = async ({
+  isMinified = true,
+} = {}): Promise<void> => {
   await runExpoCli('dev', [
     'export',
     '--platform',
     'web',
     '--output-dir',
     OUTPUT_DIRECTORY,
+    ...(isMinified ? [] : ['--no-minify']),
   ]);
 };
 

@@ -2,7 +2,8 @@ import { exportWebBuild } from '../../support/webBuild';
 
 const prepareWebBuild = async (): Promise<void> => {
   if (!process.env.REUSE_WEB_BUILD) {
-    await exportWebBuild();
+    // Minifying takes much of the build's time, and only the benchmarks need it.
+    await exportWebBuild({ isMinified: false });
   }
 };
 
