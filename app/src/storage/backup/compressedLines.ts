@@ -10,7 +10,7 @@ import { assertSizeLimit } from './BackupError';
 export const MAX_UNPACKED_BYTES = 128 * 1024 * 1024;
 
 // Each step takes a few milliseconds in an interpreter.
-const DEFLATE_STEP_BYTES = 8192;
+const DEFLATE_STEP_BYTES = 8000;
 const INFLATE_STEP_BYTES = 4096;
 
 /** Joins `lines` with line feeds and compresses them as raw DEFLATE. */
@@ -27,6 +27,8 @@ export const compressLines = async (
     assertSizeLimit(unpackedByteCount, MAX_UNPACKED_BYTES);
     for (let offset = 0; offset < bytes.length; offset += DEFLATE_STEP_BYTES) {
       deflate.push(bytes.subarray(offset, offset + DEFLATE_STEP_BYTES));
+      // Otherwise fflate buffers the first 96 KiB and compresses them in one step.
+      deflate.flush();
       await yieldIfDue();
     }
   }
