@@ -47,14 +47,10 @@ export const computeExpectation = async (
     weatherDays: siteDays.map(toWeatherDay),
     includeHours: resolution === 'hour',
   });
-  return {
-    days: days.map((day, dayIndex) => {
-      const gridFactor = siteDays[dayIndex]?.gridFactor;
-      return {
-        ...day,
-        gridFactor: gridFactor && roundToDecimals(gridFactor, 4),
-        hours: day.hours && roundHours(day.hours),
-      };
-    }),
-  };
+  for (const [dayIndex, day] of days.entries()) {
+    const gridFactor = siteDays[dayIndex]?.gridFactor;
+    day.gridFactor = gridFactor && roundToDecimals(gridFactor, 4);
+    day.hours &&= roundHours(day.hours);
+  }
+  return { days };
 };

@@ -1,10 +1,9 @@
 import type { ExpectationDay } from '@sonnensoll/core/api';
-import { roundToDecimals } from '@sonnensoll/core/math';
 
 type ExpectationHours = NonNullable<ExpectationDay['hours']>;
 
-/** 10 Wh/m². Hourly irradiation only selects the weather icon. */
-const IRRADIATION_DECIMAL_COUNT = 2;
+/** One step is 10 Wh/m². Hourly irradiation only selects the weather icon. */
+const STEPS_PER_KWH_M2 = 100;
 /** One step is 5 Wh per kWp, or 0.5 % of an hour at peak power. */
 const STEPS_PER_KWH = 200;
 
@@ -22,7 +21,7 @@ const roundYields = (hourlyKwhPerKwp: number[]): number[] => {
 };
 
 const roundIrradiation = (kwhM2: number): number =>
-  roundToDecimals(kwhM2, IRRADIATION_DECIMAL_COUNT);
+  Math.round(kwhM2 * STEPS_PER_KWH_M2) / STEPS_PER_KWH_M2;
 
 /** Drops digits below the model's accuracy, which halves a gzipped response. */
 export const roundHours = (hours: ExpectationHours): ExpectationHours => ({

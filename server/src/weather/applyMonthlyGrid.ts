@@ -50,8 +50,9 @@ export const applyMonthlyGrid = (
   }
   const gridFactor =
     (cell.totalKwhM2 * coverage) / sumBy(days, day => day.totalKwhM2);
+  // V8 is several times slower at adding a property after a spread than before.
   return days.some(({ source }) => source === 'duett')
-    ? days.map(day => ({ ...day, gridFactor }))
+    ? days.map(day => ({ gridFactor, ...day }))
     : days.map(day => ({
         ...day,
         totalKwhM2: day.totalKwhM2 * gridFactor,

@@ -38,7 +38,7 @@ export const rankSeries = (
       const penaltyKm =
         (series.elevationM - site.elevationM) * PENALTY_KM_PER_ELEVATION_M;
       const effectiveDistanceKm = Math.hypot(distanceKm, penaltyKm);
-      return { ...series, distanceKm, effectiveDistanceKm };
+      return { distanceKm, effectiveDistanceKm, ...series };
     })
     .filter(({ distanceKm }) => distanceKm <= maxDistanceKm)
     .sort(compareDistance);
