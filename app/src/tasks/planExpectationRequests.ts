@@ -13,12 +13,14 @@ import {
 import type { CachedFace, CachedYear } from '@/slices/expectationCache';
 
 const RECENT_MAX_AGE_MS = 3 * MS_PER_HOUR;
-/** Shorter than the recent window, so that no day falls between the two. */
+/** Delivers the corrections and grids of the days before the recent range. */
 const OPEN_YEAR_MAX_AGE_MS = 21 * MS_PER_DAY;
 const FIRST_GAP_RETRY_MS = 5 * MS_PER_MINUTE;
 const GAP_RETRY_GROWTH = 4;
 /** By this date of the next year, the DWD has published a year's final data. */
 const YEAR_FINAL_ON = '04-01';
+/** By this day of a month, DUETT has replaced the previous month's station values. */
+const PREVIOUS_MONTH_STABLE_ON = '10';
 
 export interface FaceDemand {
   firstYear: number;
@@ -35,6 +37,8 @@ export interface PlannedRequest extends DateRange {
 export interface PlanContext {
   nowMs: number;
   today: IsoDate;
+  /** The face's latest cached day of the current month. */
+  latestCachedDate: IsoDate | undefined;
   /** The owner asked for a refresh, so waiting periods do not apply. */
   isForced: boolean;
 }
@@ -57,6 +61,25 @@ const isYearStale = (
   const isFinal =
     cached.fetchedAtMs >= Date.parse(`${year + 1}-${YEAR_FINAL_ON}`);
   return !isFinal && ageMs >= OPEN_YEAR_MAX_AGE_MS;
+};
+
+/**
+ * Returns the months of a daily update. The cached days decide whether the
+ * previous month is included, not the clock, so an outage leaves no gap in it.
+ */
+export const getRecentRange = (
+  today: IsoDate,
+  latestCachedDate: IsoDate | undefined,
+): DateRange => {
+  const currentMonth = getMonth(today);
+  const isPreviousMonthStable =
+    latestCachedDate !== undefined &&
+    latestCachedDate >= `${currentMonth}-${PREVIOUS_MONTH_STABLE_ON}`;
+  const firstMonth = addMonths(currentMonth, isPreviousMonthStable ? 0 : -1);
+  return {
+    from: getMonthRange(firstMonth).from,
+    to: getMonthRange(currentMonth).to,
+  };
 };
 
 /**
@@ -91,11 +114,7 @@ export const planExpectationRequests = (
     }
   }
 
-  const currentMonth = getMonth(context.today);
-  const recentRange = {
-    from: getMonthRange(addMonths(currentMonth, -1)).from,
-    to: getMonthRange(currentMonth).to,
-  };
+  const recentRange = getRecentRange(context.today, context.latestCachedDate);
   const isRecentCovered = [
     Math.max(demand.firstYear, getYear(recentRange.from)),
     currentYear,

@@ -69,6 +69,28 @@ test.each([
   },
 );
 
+test('the previous month is omitted once the tenth of this one is cached', async () => {
+  const { syncAt } = await startApp();
+  await syncAt('2026-05-14T10:00Z');
+
+  expect(await syncAt('2026-05-15T10:00Z')).toEqual(['2026-05-01/2026-05-31']);
+});
+
+test('a phone that was offline since the previous month requests it', async () => {
+  const { syncAt } = await startApp();
+  await syncAt('2026-05-29T10:00Z');
+
+  expect(await syncAt('2026-06-15T10:00Z')).toEqual(['2026-05-01/2026-06-30']);
+});
+
+test('the whole year is requested after 21 days, for late corrections', async () => {
+  const { syncAt } = await startApp();
+  await syncAt('2026-05-10T10:00Z');
+  await syncAt('2026-05-30T10:00Z');
+
+  expect(await syncAt('2026-05-31T10:00Z')).toEqual(['2026-01-01/2026-12-31']);
+});
+
 test('a year that the backend could not serve yet is asked for again', async () => {
   const { syncAt, getDays } = await startApp();
   getDays.mockResolvedValueOnce({ days: [] });

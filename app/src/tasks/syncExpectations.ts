@@ -1,7 +1,7 @@
 import type { ExpectationDay } from '@sonnensoll/core/api';
 import { LOCATION_OVER_SEA_CODE } from '@sonnensoll/core/api';
 import type { DateRange, IsoDate } from '@sonnensoll/core/calendar';
-import { addDays, countDaysBetween } from '@sonnensoll/core/calendar';
+import { addDays, countDaysBetween, getMonth } from '@sonnensoll/core/calendar';
 import { toFaceDay } from '@sonnensoll/core/expectation';
 
 import { BackendError, isBackendUnreachable } from '@/api/backend/BackendError';
@@ -123,18 +123,19 @@ const planRequests =
   (demands: KeyedFaceDemand[], isForced: boolean): Task<FaceRequest[]> =>
   (_dispatch, getState, { series }) => {
     const state = getState();
-    const context = {
-      nowMs: selectNowMs(state),
-      today: selectToday(state),
-      isForced,
-    };
+    const nowMs = selectNowMs(state);
+    const today = selectToday(state);
     const requests = demands.flatMap(demand => {
       const cachedFace = state.expectationCache.faces[demand.faceKey];
+      const latestCachedDate = series
+        .read(faceDaySeries, demand.faceKey)
+        .listEntries({ from: `${getMonth(today)}-01`, to: today })
+        .at(-1)?.[0];
       const storedYears = series.listPeriods(faceDaySeries, demand.faceKey);
       return planExpectationRequests(
         demand,
         cachedFace && omitLostYears(cachedFace, storedYears),
-        context,
+        { nowMs, today, latestCachedDate, isForced },
       ).map(request => ({ ...demand, ...request }));
     });
     // A verdict needs all faces, so every face's newest days come first.
