@@ -207,13 +207,12 @@ test('beforeWakeUp completes before the tokens are read', async () => {
   expect(summary?.sentCount).toBe(1);
 });
 
-test.each([
-  ['rejects', () => Promise.reject(new Error('intake failed'))],
-  ['never settles', createPendingPromise],
-])('the wake-up proceeds when beforeWakeUp %s', async (_, beforeWakeUp) => {
+test('the wake-up proceeds when beforeWakeUp rejects', async () => {
   const tokens = await insertPushTokens(server, 1);
 
-  await runJob({ beforeWakeUp, beforeWakeUpTimeoutMs: 10 });
+  await runJob({
+    beforeWakeUp: () => Promise.reject(new Error('intake failed')),
+  });
 
   expectOneMessageEach(tokens);
   expect(server.getLogText()).toContain('beforeWakeUp failed');

@@ -1,12 +1,7 @@
 import { sql } from 'kysely';
-import pTimeout from 'p-timeout';
 
 import type { IsoDate } from '@sonnensoll/core/calendar';
-import {
-  GERMAN_TIME_ZONE,
-  getLocalDate,
-  MS_PER_MINUTE,
-} from '@sonnensoll/core/calendar';
+import { GERMAN_TIME_ZONE, getLocalDate } from '@sonnensoll/core/calendar';
 
 import { handlePushFailures } from './handlePushFailures';
 import { paginateByToken } from './paginateByToken';
@@ -18,9 +13,8 @@ import type { PacingOptions } from './wakeUpSender';
 import { createWakeUpSender } from './wakeUpSender';
 
 export interface WakeUpJobOptions extends PushJobContext, PacingOptions {
-  /** Runs first in every run. The wake-up proceeds if it fails or times out. */
+  /** Runs first, and needs its own timeout. The wake-up proceeds if it rejects. */
   beforeWakeUp?: () => Promise<unknown>;
-  beforeWakeUpTimeoutMs?: number;
   /** Ends the run after the batches in flight. */
   shutdownSignal?: AbortSignal;
 }
@@ -32,21 +26,15 @@ export interface WakeUpSummary {
   failedBatchCount: number;
 }
 
-const DEFAULT_BEFORE_WAKE_UP_TIMEOUT_MS = 10 * MS_PER_MINUTE;
-
 /** Sustains the paced rate at response times of up to one second. */
 const WORKER_COUNT = 6;
 
 const runBeforeWakeUp = async ({
   beforeWakeUp,
-  beforeWakeUpTimeoutMs = DEFAULT_BEFORE_WAKE_UP_TIMEOUT_MS,
   logger,
 }: WakeUpJobOptions): Promise<void> => {
-  if (!beforeWakeUp) {
-    return;
-  }
   try {
-    await pTimeout(beforeWakeUp(), { milliseconds: beforeWakeUpTimeoutMs });
+    await beforeWakeUp?.();
   } catch (error) {
     logger.error(`beforeWakeUp failed: ${String(error)}`);
   }
