@@ -12,9 +12,12 @@ import {
   vi,
 } from 'vitest';
 
+import { ACCOUNT_PATH } from '@sonnensoll/core/account';
+import { AREA_PATH } from '@sonnensoll/core/roofs';
 import { formatStationList } from '@sonnensoll/dev/server/weather/dwdFormats';
 import { createDwdStandIn } from '@sonnensoll/dev/server/weather/dwdStandIn';
 import { handlePvgisRequest } from '@sonnensoll/dev/server/weather/pvgisStandIn';
+import { generateToken } from '@sonnensoll/server/accounts/secrets';
 
 import { createTestDatabase } from '../support/testDatabase';
 import { createTestServer, getExpectationPath } from '../support/testServer';
@@ -63,7 +66,7 @@ describe('a database outage', () => {
     return proxy;
   };
 
-  test.each([getExpectationPath(), '/health'])(
+  test.each([getExpectationPath(), `${AREA_PATH}?lat=50&lon=10`, '/health'])(
     '%s answers 503, then recovers',
     async url => {
       const proxy = await startProxy();
@@ -77,6 +80,19 @@ describe('a database outage', () => {
       expect((await app.inject(url)).statusCode).toBe(200);
     },
   );
+
+  test('a session check answers 503, because a 401 would sign the phone out', async () => {
+    const proxy = await startProxy();
+    const { app } = await createScopedServer(proxy);
+    proxy.setAvailable(false);
+
+    const response = await app.inject({
+      url: ACCOUNT_PATH,
+      headers: { authorization: `Bearer ${generateToken()}` },
+    });
+
+    expect(response.statusCode).toBe(503);
+  });
 
   test('a job that ends during the outage is completed afterwards', async () => {
     const proxy = await startProxy();
