@@ -10,11 +10,10 @@ const EXECUTABLE_NAMES = [
 ];
 
 export const getChromiumLaunchOptions = (): LaunchOptions => {
-  const executablePath =
-    process.env.CHROMIUM_PATH ??
-    EXECUTABLE_NAMES.map(name => which.sync(name, { nothrow: true })).find(
-      Boolean,
-    );
+  const { CHROMIUM_PATH } = process.env;
+  const executablePath = (CHROMIUM_PATH ? [CHROMIUM_PATH] : EXECUTABLE_NAMES)
+    .map(name => which.sync(name, { nothrow: true }))
+    .find(Boolean);
   if (!executablePath) {
     throw new Error(
       'Chromium was not found: install it, or set CHROMIUM_PATH to its executable.',

@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
+import { createServer } from 'node:net';
 import { parseArgs } from 'node:util';
 
 import { ensureDatabase, getDatabaseUrl } from './postgres';
@@ -8,7 +9,15 @@ import { startDevBackend } from './startDevBackend';
 
 const BACKEND_PORT = 3000;
 const FIRST_INVERTER_PORT = 3101;
-const APP_URL = 'http://localhost:8081/';
+const APP_PORT = 8081;
+const APP_URL = `http://localhost:${APP_PORT}/`;
+
+/** Rejects with EADDRINUSE if another process listens on `port`. */
+const assertPortAvailable = async (port: number): Promise<void> => {
+  const server = createServer();
+  await once(server.listen(port), 'listening');
+  await once(server.close(), 'close');
+};
 
 /** Runs Expo's dev server until it exits, and returns its exit code. */
 const runExpo = async (apiUrl: string): Promise<number> => {
@@ -34,6 +43,8 @@ const runDevEnvironment = async (): Promise<number> => {
   const { live } = parseArgs({
     options: { live: { type: 'boolean', default: false } },
   }).values;
+  // Expo would offer another port, but sign-in links open APP_URL.
+  await assertPortAvailable(APP_PORT);
   // Separate databases, so that synthetic weather never mixes with real weather.
   const databaseName = live ? 'sonnensoll_dev_live' : 'sonnensoll_dev';
   await ensureDatabase(databaseName);
@@ -57,10 +68,12 @@ const runDevEnvironment = async (): Promise<number> => {
 try {
   process.exit(await runDevEnvironment());
 } catch (error) {
-  const { code, message } = error as NodeJS.ErrnoException;
+  const { code, message, port } = error as NodeJS.ErrnoException & {
+    port: number;
+  };
   console.error(
     code === 'EADDRINUSE'
-      ? `Port ${BACKEND_PORT} is in use: stop the program that listens on it.`
+      ? `Port ${port} is in use: stop the program that listens on it.`
       : message,
   );
   process.exit(1);
