@@ -2,7 +2,7 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import type { IsoDate } from '@sonnensoll/core/calendar';
 import {
-  countDaysBetween,
+  countDays,
   GERMAN_TIME_ZONE,
   getYear,
   isInRange,
@@ -64,9 +64,7 @@ const createFinerLookup = (
   });
   return (date, gapDayCount) => {
     const hasFinerSpan = [...spans, ...loadSpans(getYear(date))].some(
-      span =>
-        isInRange(date, span) &&
-        countDaysBetween(span.from, span.to) + 1 < gapDayCount,
+      span => isInRange(date, span) && countDays(span) < gapDayCount,
     );
     return (hasFinerSpan ? getLedgerDay(date) : getMeasuredDay(date))?.kwh;
   };

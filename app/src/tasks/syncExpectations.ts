@@ -1,7 +1,12 @@
 import type { ExpectationDay } from '@sonnensoll/core/api';
 import { LOCATION_OVER_SEA_CODE } from '@sonnensoll/core/api';
 import type { DateRange, IsoDate } from '@sonnensoll/core/calendar';
-import { addDays, countDaysBetween, getMonth } from '@sonnensoll/core/calendar';
+import {
+  addDays,
+  countDays,
+  countDaysBetween,
+  getMonth,
+} from '@sonnensoll/core/calendar';
 import { toFaceDay } from '@sonnensoll/core/expectation';
 
 import { BackendError, isBackendUnreachable } from '@/api/backend/BackendError';
@@ -42,7 +47,7 @@ const countGaps = (
 ): number => {
   const lastPublishedDate = addDays(today, -WEATHER_LAG_DAYS);
   const lastDueDate = to < lastPublishedDate ? to : lastPublishedDate;
-  const dueDayCount = Math.max(0, countDaysBetween(from, lastDueDate) + 1);
+  const dueDayCount = Math.max(0, countDays({ from, to: lastDueDate }));
   const completeDays = days.filter(
     day => day.date <= lastDueDate && !isGridOverdue(day, today),
   );

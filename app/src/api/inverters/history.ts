@@ -1,6 +1,7 @@
 import type { DateRange, IsoDate } from '@sonnensoll/core/calendar';
 import {
   addDays,
+  countDays,
   countDaysBetween,
   GERMAN_TIME_ZONE,
   getDayStartMs,
@@ -87,7 +88,7 @@ const getPageRange = (
   oldestDate: IsoDate | undefined,
 ): DateRange => {
   const remainingDayCount = oldestDate
-    ? Math.max(1, countDaysBetween(oldestDate, to) + 1)
+    ? Math.max(1, countDays({ from: oldestDate, to }))
     : dayCount;
   return { from: addDays(to, 1 - Math.min(dayCount, remainingDayCount)), to };
 };

@@ -1,5 +1,5 @@
 import type { IsoDate } from '../../calendar';
-import { countDaysBetween } from '../../calendar';
+import { countDays } from '../../calendar';
 import type { Coordinates } from '../../location';
 import { computeSunPosition } from '../../solar';
 import type { Finding } from '../finding';
@@ -22,7 +22,7 @@ const findOpening = (silentDays: readonly SilentDay[]): Finding['opening'] => {
   if (
     !first ||
     !last ||
-    countDaysBetween(first.date, last.date) + 1 < MIN_SILENT_DAY_COUNT
+    countDays({ from: first.date, to: last.date }) < MIN_SILENT_DAY_COUNT
   ) {
     return undefined;
   }
