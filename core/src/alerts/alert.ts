@@ -52,6 +52,13 @@ export const alertSchema = z.object({
 
 export type Alert = z.infer<typeof alertSchema>;
 
+/** The ids of all alerts of one rule start with it. */
+export const getAlertIdPrefix = (
+  systemId: string,
+  type: AlertType,
+  stringId?: string,
+): string => [systemId, type, stringId].filter(Boolean).join(':');
+
 export const listCountedDays = (alert: Alert): AlertDay[] =>
   alert.days.filter(day => day.state === 'faulty');
 

@@ -10,10 +10,13 @@ import {
 
 const REPAIR_DAY_INDEX = 4;
 
-/** Checks daily. The inverter is dead, and delivers its yields only after the repair. */
-const listStages = (ratiosAfterRepair: number[]) => {
+/** One check a day. The inverter is dead, and its yields count from `judgedDayIndex` on. */
+const listDailyInputs = (
+  ratiosAfterRepair: number[],
+  judgedDayIndex = REPAIR_DAY_INDEX,
+) => {
   const ratios = [0, 0, 0, 0, ...ratiosAfterRepair];
-  const inputs = listIndexes(ratios.length + 1).map(todayIndex =>
+  return listIndexes(ratios.length + 1).map(todayIndex =>
     createInverterInput(
       todayIndex,
       {
@@ -23,13 +26,15 @@ const listStages = (ratiosAfterRepair: number[]) => {
           network: 'home',
         })),
       },
-      todayIndex < REPAIR_DAY_INDEX
+      todayIndex < judgedDayIndex
         ? []
         : createDays(ratios.slice(0, todayIndex)),
     ),
   );
-  return runChecks(inputs).stages;
 };
+
+const listStages = (...parameters: Parameters<typeof listDailyInputs>) =>
+  runChecks(listDailyInputs(...parameters)).stages;
 
 test('the repair of a dead inverter raises no second alarm', () => {
   expect(listStages([])).toEqual(['opened']);
@@ -41,4 +46,24 @@ test('a dead inverter gets one "back to normal"', () => {
 
 test('an inverter that answers again but yields nothing is notified', () => {
   expect(listStages([0, 0])).toEqual(['opened', 'opened']);
+});
+
+test('weather that arrives after the repair brings no second "back to normal"', () => {
+  expect(listStages([1, 1], REPAIR_DAY_INDEX + 2)).toEqual([
+    'opened',
+    'closed',
+  ]);
+});
+
+test('withdrawing the yield alert brings no second "back to normal"', () => {
+  const inputs = listDailyInputs([1, 1]);
+  const correctedInput = createInverterInput(
+    inputs.length,
+    inputs.at(-1)!.inverter!,
+  );
+
+  expect(runChecks([...inputs, correctedInput]).stages).toEqual([
+    'opened',
+    'closed',
+  ]);
 });

@@ -3,7 +3,11 @@ import { z } from 'zod';
 import type { IsoDate } from '../calendar';
 import { countDaysBetween } from '../calendar';
 import type { Alert } from './alert';
-import { hasCountedDayAfter, hasCountedDayDuring } from './alert';
+import {
+  getAlertIdPrefix,
+  hasCountedDayAfter,
+  hasCountedDayDuring,
+} from './alert';
 import { SAMPLE_WINDOW_DAY_COUNT } from './inputs';
 
 const REMINDER_DELAY_DAYS = 7;
@@ -53,6 +57,19 @@ const isSameOutage = (contactAlert: Alert, yieldAlert: Alert): boolean =>
   yieldAlert.type === 'underperform' &&
   hasCountedDayDuring(yieldAlert, contactAlert);
 
+/** Reads only `log`, because the `underperform` alert may since be withdrawn or muted. */
+const isRecoveryNotified = (
+  { id, systemId, endDate }: Alert,
+  log: NotificationLog,
+): boolean =>
+  log[getNotificationId(id, 'closed')] !== undefined ||
+  Object.entries(log).some(
+    ([loggedId, date]) =>
+      date >= endDate &&
+      loggedId.startsWith(getAlertIdPrefix(systemId, 'underperform')) &&
+      loggedId.endsWith(':closed'),
+  );
+
 const findDueStage = (
   alert: Alert,
   alerts: readonly Alert[],
@@ -61,8 +78,10 @@ const findDueStage = (
 ): NotificationStage | undefined => {
   // `underperform` reports the end of a shared outage, since it has the loss.
   if (
+    alert.type === 'noContact' &&
     alert.status === 'closed' &&
-    alerts.some(other => isSameOutage(alert, other))
+    (alerts.some(other => isSameOutage(alert, other)) ||
+      isRecoveryNotified(alert, log))
   ) {
     return undefined;
   }
@@ -73,7 +92,7 @@ const findDueStage = (
     return findLifeCycleStage(alert, log, today);
   }
   if (alert.status === 'closed') {
-    return 'closed';
+    return isRecoveryNotified(contactAlert, log) ? undefined : 'closed';
   }
   return hasCountedDayAfter(alert, contactAlert.endDate) ? 'opened' : undefined;
 };

@@ -1,5 +1,6 @@
 import { countDaysBetween } from '../calendar';
 import type { Alert } from './alert';
+import { getAlertIdPrefix } from './alert';
 import type { RuleResult } from './finding';
 import type { Outage } from './lifeCycle';
 import { deriveOutages } from './lifeCycle';
@@ -72,7 +73,7 @@ export const reconcileAlerts = (
   const outages = deriveOutages(result, carriedAlert);
   const matches = matchOutages(outages, revisableAlerts);
   const matchedAlerts = new Set(matches.values());
-  const idPrefix = [systemId, type, stringId].filter(Boolean).join(':');
+  const idPrefix = getAlertIdPrefix(systemId, type, stringId);
 
   return [
     ...storedAlerts.filter(isFinal),
