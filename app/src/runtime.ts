@@ -2,7 +2,7 @@ import type { Persistor } from 'redux-persist';
 import { persistStore } from 'redux-persist';
 
 import { statusChanged } from '@/slices/status';
-import { ensureFormatVersion } from '@/storage/formatVersion';
+import { ensureFormatVersion, isNewStore } from '@/storage/formatVersion';
 import type { JsonSource } from '@/storage/readJson';
 import { SeriesStore } from '@/storage/SeriesStore';
 import { SliceStorage } from '@/storage/SliceStorage';
@@ -28,6 +28,7 @@ const rehydrateStore = (store: AppStore): Promise<Persistor> =>
 
 const createRuntime = async (services: AppServices): Promise<AppRuntime> => {
   const keyValueStore = await services.storage.open();
+  const isFirstStart = isNewStore(keyValueStore);
   ensureFormatVersion(keyValueStore);
 
   const source: JsonSource = {
@@ -69,7 +70,7 @@ const createRuntime = async (services: AppServices): Promise<AppRuntime> => {
     logger.warn('could not delete previously shared files', error);
   }
   bindLanguage(store, services.getLanguageCodes());
-  await initializeAccount(store, context.series);
+  await initializeAccount(store, context.series, isFirstStart);
   return { ...context, store };
 };
 

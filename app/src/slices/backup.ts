@@ -18,7 +18,7 @@ const pauseReasonSchema = z.enum([
 export type PauseReason = z.infer<typeof pauseReasonSchema>;
 
 export const backupStateSchema = z.object({
-  /** The code itself is in the keystore, and is ignored while this is "none". */
+  /** The code itself is in the keystore. */
   recoveryCodeState: z.enum(['none', 'unconfirmed', 'confirmed']),
   /** The account to which all following fields refer. */
   uid: z.string().nullable(),

@@ -1,6 +1,9 @@
 import type { SeriesStore } from '@/storage/SeriesStore';
 import type { AppStore } from '@/store';
-import { deleteLeftoverRecoveryCode } from '@/tasks/backup/recoveryCode';
+import {
+  deleteLeftoverRecoveryCode,
+  repairRecoveryCodeState,
+} from '@/tasks/backup/recoveryCode';
 import { trackBackupChanges } from '@/tasks/backup/trackChanges';
 import { logger } from '@/utils/logger';
 
@@ -10,12 +13,15 @@ import { resumeSession } from './session';
 export const initializeAccount = (
   store: AppStore,
   series: SeriesStore,
+  isFirstStart: boolean,
 ): Promise<void> => {
   trackBackupChanges(store, series);
   store
-    .dispatch(deleteLeftoverRecoveryCode())
+    .dispatch(
+      isFirstStart ? deleteLeftoverRecoveryCode() : repairRecoveryCodeState(),
+    )
     .catch((error: unknown) =>
-      logger.warn('could not delete a leftover recovery code', error),
+      logger.warn('could not check the stored recovery code', error),
     );
   return store.dispatch(resumeSession());
 };

@@ -11,10 +11,8 @@ const LOCK_KEY = 'recoveryCode';
 
 export const readRecoveryCode =
   (): Task<Promise<string | null>> =>
-  async (_dispatch, getState, { services }) =>
-    getState().backup.recoveryCodeState === 'none'
-      ? null
-      : services.keystore.getItem(CODE_ITEM);
+  (_dispatch, _getState, { services }) =>
+    services.keystore.getItem(CODE_ITEM);
 
 export const storeRecoveryCode =
   (
@@ -45,9 +43,18 @@ export const getOrCreateRecoveryCode =
 /** On iOS, keystore items outlive the installation that wrote them. */
 export const deleteLeftoverRecoveryCode =
   (): Task =>
-  (_dispatch, getState, { services, runExclusive }) =>
+  (_dispatch, _getState, { services, runExclusive }) =>
+    runExclusive(LOCK_KEY, () => services.keystore.deleteItem(CODE_ITEM));
+
+/** A damaged backup slice restarts as "none", while backups still need the code. */
+export const repairRecoveryCodeState =
+  (): Task =>
+  (dispatch, getState, { runExclusive }) =>
     runExclusive(LOCK_KEY, async () => {
-      if (getState().backup.recoveryCodeState === 'none') {
-        await services.keystore.deleteItem(CODE_ITEM);
+      if (
+        getState().backup.recoveryCodeState === 'none' &&
+        (await dispatch(readRecoveryCode())) !== null
+      ) {
+        dispatch(backupChanged({ recoveryCodeState: 'unconfirmed' }));
       }
     });
