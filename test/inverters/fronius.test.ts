@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
 
+import type { LogResolution } from '@/api/inverters/driver';
+
 import { serveFixedReplies } from '../fakes/fakeInverter';
 import { connectFakeInverter } from '../fakes/inverterFixture';
 
@@ -180,3 +182,109 @@ test.each([
     expect(page?.intervals.at(-1)?.gridImportKwh).toBe(expectedKwh);
   },
 );
+
+/** One record every 30 minutes of two days, except in the gap on the second. */
+const createArchiveNode = (
+  valueByChannel: Record<string, number>,
+  gapStartHour = 0,
+  gapEndHour = 0,
+) => {
+  const hours = Array.from(
+    { length: 96 },
+    (_, index) => (index + 1) / 2,
+  ).filter(hour => hour <= 24 + gapStartHour || hour >= 24 + gapEndHour);
+  const channels = Object.entries(valueByChannel).map(
+    ([channel, value]) =>
+      [
+        channel,
+        { Values: Object.fromEntries(hours.map(hour => [hour * 3600, value])) },
+      ] as const,
+  );
+  return {
+    Start: '2026-06-13T00:00:00+02:00',
+    Data: Object.fromEntries(channels),
+  };
+};
+
+const readArchive = async (
+  nodes: object,
+  inverter = {},
+  resolution: LogResolution = 'interval',
+) => {
+  const { connection } = await connectFakeInverter(
+    'fronius',
+    serveFixedReplies({
+      [POWER_FLOW_PATH]: wrapData({ Site: {}, Inverters: { 1: inverter } }),
+      [ARCHIVE_PATH]: wrapData(nodes),
+    }),
+  );
+  return (await connection.readHistoryPage({ resolution }))!;
+};
+
+test.each([
+  [11, 14, true],
+  [3, 23, true],
+  [0, 6, false],
+])(
+  'a day without records from %i to %i h has isPartial %s',
+  async (startHour, endHour, isPartial) => {
+    const { days } = await readArchive({
+      'inverter/1': createArchiveNode(
+        { EnergyReal_WAC_Sum_Produced: 500 },
+        startHour,
+        endHour,
+      ),
+    });
+    expect(days[1]).toMatchObject({ date: '2026-06-14', isPartial });
+  },
+);
+
+test('an outage during which the meter is still logged leaves the day complete', async () => {
+  const { days } = await readArchive({
+    'inverter/1': createArchiveNode(
+      { EnergyReal_WAC_Sum_Produced: 500 },
+      9,
+      18,
+    ),
+    'meter:77': createArchiveNode({ EnergyReal_WAC_Plus_Absolute: 1000 }),
+  });
+  expect(days[1]?.isPartial).toBe(false);
+});
+
+test('a record before `Start` is read', async () => {
+  const { days } = await readArchive({
+    'inverter/1': {
+      Start: '2026-06-14T00:00:00+02:00',
+      Data: { EnergyReal_WAC_Sum_Produced: { Values: { '-7200': 50 } } },
+    },
+  });
+  expect(days).toMatchObject([{ date: '2026-06-13', yieldKwh: 0.05 }]);
+});
+
+const SYMO_HYBRID_ARCHIVE = {
+  'inverter/1': createArchiveNode({
+    EnergyReal_WAC_Sum_Produced: 250,
+    Voltage_DC_String_1: 400,
+    Current_DC_String_1: 0.5,
+    Voltage_DC_String_2: 150,
+    Current_DC_String_2: 2,
+  }),
+};
+
+test.each(['interval', 'day'] as const)(
+  "a Symo Hybrid's yield at resolution %s is that of its modules",
+  async resolution => {
+    const page = await readArchive(
+      SYMO_HYBRID_ARCHIVE,
+      { SOC: 60 },
+      resolution,
+    );
+    expect(page.yieldKind).toBe('pv');
+    expect(page.days[1]?.yieldKwh).toBeCloseTo(4.8);
+  },
+);
+
+test("a Symo Hybrid's battery is not a string", async () => {
+  const { intervals } = await readArchive(SYMO_HYBRID_ARCHIVE, { SOC: 60 });
+  expect(intervals[0]?.dcInputs).toMatchObject([{ id: '1:1' }]);
+});

@@ -7,7 +7,10 @@ import {
   getDayStartMs,
   getLocalDate,
   isInRange,
+  toEpochDay,
 } from '@sonnensoll/core/calendar';
+import { sumBy } from '@sonnensoll/core/math';
+import { getElapsedShare, MAX_MISSING_SHARE } from '@sonnensoll/core/solar';
 
 import type { LogReader, LogResolution } from './driver';
 import type { LogDay, LogEntries, LogInterval } from './readings';
@@ -50,6 +53,16 @@ export const getRangeBounds = ({
   endMs: getDayStartMs(addDays(to, 1), GERMAN_TIME_ZONE),
 });
 
+const selectIntervals = (
+  intervals: LogInterval[],
+  range: DateRange,
+): LogInterval[] => {
+  const bounds = getRangeBounds(range);
+  return intervals.filter(
+    ({ startMs }) => startMs >= bounds.startMs && startMs < bounds.endMs,
+  );
+};
+
 /** Adds up chronological intervals by the date on which they start. */
 export const sumIntervalsByDay = (intervals: LogInterval[]): LogDay[] => {
   const days: LogDay[] = [];
@@ -69,6 +82,26 @@ export const sumIntervalsByDay = (intervals: LogInterval[]): LogDay[] => {
   }
   return days;
 };
+
+const hasDaylightGap = (date: IsoDate, intervals: LogInterval[]): boolean => {
+  const epochDay = toEpochDay(date);
+  const loggedShare = sumBy(
+    selectIntervals(intervals, { from: date, to: date }),
+    ({ startMs, endMs }) =>
+      getElapsedShare(epochDay, endMs) - getElapsedShare(epochDay, startMs),
+  );
+  return 1 - loggedShare > MAX_MISSING_SHARE;
+};
+
+/**
+ * For logs without a counter, which lack the energy of a gap. An interval
+ * without yield is no gap: the logger ran, so the inverter did not.
+ */
+export const listLoggedDays = (intervals: LogInterval[]): LogDay[] =>
+  sumIntervalsByDay(intervals).map(day => ({
+    ...day,
+    isPartial: hasDaylightGap(day.date, intervals),
+  }));
 
 /** Today is unfinished, and logging may have begun midway through a day. */
 const markPartialDays = (days: LogDay[], today: IsoDate): LogDay[] => {
@@ -106,12 +139,8 @@ export const readHistoryPage = async (
     resolution,
   );
 
-  const bounds = getRangeBounds(range);
   const days = markPartialDays(entries.days, today).filter(({ date }) =>
     isInRange(date, range),
-  );
-  const intervals = entries.intervals.filter(
-    ({ startMs }) => startMs >= bounds.startMs && startMs < bounds.endMs,
   );
   const emptyDayCount = days[0]
     ? countDaysBetween(range.from, days[0].date)
@@ -124,7 +153,10 @@ export const readHistoryPage = async (
     range,
     yieldKind: entries.yieldKind,
     days,
-    intervals: resolution === 'interval' ? intervals : [],
+    intervals:
+      resolution === 'interval'
+        ? selectIntervals(entries.intervals, range)
+        : [],
     nextCursor: isLastPage ? null : { date: previousDate, emptyDayCount },
   };
 };

@@ -1,5 +1,5 @@
+import { getElapsedShare, MAX_MISSING_SHARE } from '../../solar';
 import { mapPairs } from '../collections';
-import { getElapsedShare, MAX_MISSING_SHARE } from './daylight';
 import type { Period } from './period';
 import { createPeriod } from './period';
 import type { Sample } from './readSamples';

@@ -3,8 +3,8 @@ import { median } from 'simple-statistics';
 
 import { MS_PER_HOUR, MS_PER_MINUTE } from '../../calendar';
 import { groupBy } from '../../collections';
+import { getElapsedShare, MAX_MISSING_SHARE } from '../../solar';
 import { mapPairs, selectProbes } from '../collections';
-import { getElapsedShare, MAX_MISSING_SHARE } from './daylight';
 import type { Period } from './period';
 import { createPeriod } from './period';
 import type { Sample } from './readSamples';

@@ -2,7 +2,7 @@ import type { DateRange } from '@sonnensoll/core/calendar';
 import { addDays } from '@sonnensoll/core/calendar';
 
 import type { DriverContext, LogReader } from '@/api/inverters/driver';
-import { getLogDate, sumIntervalsByDay } from '@/api/inverters/history';
+import { getLogDate, listLoggedDays } from '@/api/inverters/history';
 import type { HttpRequest } from '@/api/inverters/http';
 import { LOG_LIMITS } from '@/api/inverters/http';
 import { ignoreErrors } from '@/api/inverters/InverterError';
@@ -46,8 +46,7 @@ export const findArchiveReader = async ({
   if (site && isGen24(site)) {
     return null;
   }
-  const yieldKind =
-    site && hasBattery(toPowerFlow(site)) ? 'acWithBattery' : 'ac';
+  const isHybrid = site !== null && hasBattery(toPowerFlow(site));
   const nonGridSerials = await listNonGridMeterSerials(sendRequest);
 
   const readDailySums = async (range: DateRange): Promise<LogEntries> => {
@@ -57,7 +56,7 @@ export const findArchiveReader = async ({
       archiveSchema,
     );
     const days = toDailySums(listNodes(archive, 'inverter/'));
-    return { yieldKind, days, intervals: [] };
+    return { yieldKind: 'ac', days, intervals: [] };
   };
 
   const readDetails = async (range: DateRange): Promise<LogEntries> => {
@@ -71,13 +70,24 @@ export const findArchiveReader = async ({
     const gridMeter = listNodes(archive, 'meter:').find(
       ({ key }) => !nonGridSerials.includes(key),
     );
-    const intervals = toIntervals(listNodes(archive, 'inverter/'), gridMeter);
-    return { yieldKind, days: sumIntervalsByDay(intervals), intervals };
+    const intervals = toIntervals(
+      listNodes(archive, 'inverter/'),
+      gridMeter,
+      isHybrid,
+    );
+    return {
+      yieldKind: isHybrid ? 'pv' : 'ac',
+      days: listLoggedDays(intervals),
+      intervals,
+    };
   };
 
   return {
     pageDayCount: { day: PAGE_DAY_COUNT, interval: PAGE_DAY_COUNT },
+    // A hybrid's daily sums include what its battery took from the grid.
     readRange: (range, resolution) =>
-      resolution === 'day' ? readDailySums(range) : readDetails(range),
+      resolution === 'day' && !isHybrid
+        ? readDailySums(range)
+        : readDetails(range),
   };
 };

@@ -20,6 +20,8 @@ export const YIELD_CHANNEL = 'EnergyReal_WAC_Sum_Produced';
 const IMPORT_CHANNEL = 'EnergyReal_WAC_Plus_Absolute';
 const EXPORT_CHANNEL = 'EnergyReal_WAC_Minus_Absolute';
 const INPUT_NUMBERS = [1, 2];
+/** A Symo Hybrid logs its battery as string 2. */
+const HYBRID_INPUT_NUMBERS = [1];
 const DEFAULT_INTERVAL_MS = 5 * MS_PER_MINUTE;
 const MAX_INTERVAL_MS = 35 * MS_PER_MINUTE;
 
@@ -33,11 +35,11 @@ export const DETAIL_CHANNELS = [
 
 const nodeSchema = z.object({
   Start: z.iso.datetime({ offset: true }).transform(Date.parse),
-  // `Values` is keyed by the seconds after `Start`.
+  // `Values` is keyed by the seconds after `Start`, which may be negative.
   Data: z.record(
     z.string(),
     z.object({
-      Values: z.record(z.string().regex(/^\d{1,8}$/), z.unknown()).nullable(),
+      Values: z.record(z.string().regex(/^-?\d{1,8}$/), z.unknown()).nullable(),
     }),
   ),
 });
@@ -109,19 +111,41 @@ const getCounterIncreasesKwh = (
   return increasesKwh;
 };
 
-const listDcInputs = (node: ArchiveNode, timestampMs: number): DcInput[] =>
-  INPUT_NUMBERS.map(number => {
-    const voltageV = getValue(node, `Voltage_DC_String_${number}`, timestampMs);
-    const currentA = getValue(node, `Current_DC_String_${number}`, timestampMs);
-    const powerW = multiplyValues(voltageV, currentA);
-    return createDcInput(node.key, number, { powerW, voltageV });
-  }).filter(({ voltageV }) => voltageV !== null);
+const listDcInputs = (
+  node: ArchiveNode,
+  timestampMs: number,
+  inputNumbers: number[],
+): DcInput[] =>
+  inputNumbers
+    .map(number => {
+      const voltageV = getValue(
+        node,
+        `Voltage_DC_String_${number}`,
+        timestampMs,
+      );
+      const currentA = getValue(
+        node,
+        `Current_DC_String_${number}`,
+        timestampMs,
+      );
+      const powerW = multiplyValues(voltageV, currentA);
+      return createDcInput(node.key, number, { powerW, voltageV });
+    })
+    .filter(({ voltageV }) => voltageV !== null);
+
+const computePvKwh = (dcInputs: DcInput[], durationMs: number): number | null =>
+  multiplyValues(
+    sumKnown(dcInputs.map(({ powerW }) => powerW)),
+    durationMs / MS_PER_HOUR / WH_PER_KWH,
+  );
 
 /** The logger writes each record at the end of its interval. */
 export const toIntervals = (
   inverters: ArchiveNode[],
   meter: ArchiveNode | undefined,
+  isHybrid: boolean,
 ): LogInterval[] => {
+  const inputNumbers = isHybrid ? HYBRID_INPUT_NUMBERS : INPUT_NUMBERS;
   const importsKwh = getCounterIncreasesKwh(meter, IMPORT_CHANNEL);
   const exportsKwh = getCounterIncreasesKwh(meter, EXPORT_CHANNEL);
   const timestampsMs = listTimestamps(
@@ -131,19 +155,23 @@ export const toIntervals = (
   return timestampsMs.map((endMs, index) => {
     const previousMs = timestampsMs[index - 1] ?? 0;
     const followsGap = endMs - previousMs > MAX_INTERVAL_MS;
-    const yieldKwh = getYieldKwh(inverters, endMs);
+    const startMs = followsGap ? endMs - DEFAULT_INTERVAL_MS : previousMs;
+    const dcInputs = inverters.flatMap(node =>
+      listDcInputs(node, endMs, inputNumbers),
+    );
+    const acKwh = getYieldKwh(inverters, endMs);
     const gridImportKwh = importsKwh.get(endMs) ?? null;
     const gridExportKwh = exportsKwh.get(endMs) ?? null;
     return createLogInterval({
-      startMs: followsGap ? endMs - DEFAULT_INTERVAL_MS : previousMs,
+      startMs,
       endMs,
-      yieldKwh,
+      yieldKwh: isHybrid ? computePvKwh(dcInputs, endMs - startMs) : acKwh,
       gridImportKwh,
       gridExportKwh,
       houseKwh: clampToNonNegative(
-        subtractValues(sumAll([yieldKwh, gridImportKwh]), gridExportKwh),
+        subtractValues(sumAll([acKwh, gridImportKwh]), gridExportKwh),
       ),
-      dcInputs: inverters.flatMap(node => listDcInputs(node, endMs)),
+      dcInputs,
     });
   });
 };

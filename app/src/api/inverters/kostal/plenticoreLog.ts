@@ -1,8 +1,7 @@
-import type { IsoDate } from '@sonnensoll/core/calendar';
 import { addDays, MS_PER_HOUR, MS_PER_MINUTE } from '@sonnensoll/core/calendar';
 
 import type { DriverContext, LogReader } from '@/api/inverters/driver';
-import { getLogDate, sumIntervalsByDay } from '@/api/inverters/history';
+import { listLoggedDays } from '@/api/inverters/history';
 import { createJsonPost, LOG_LIMITS } from '@/api/inverters/http';
 import {
   clampToNonNegative,
@@ -25,8 +24,6 @@ import { runInSession } from './plenticoreSession';
 
 const DEFAULT_INTERVAL_MS = 5 * MS_PER_MINUTE;
 const MAX_INTERVAL_MS = 20 * MS_PER_MINUTE;
-/** A gap beside a row with more power than this is not the night. */
-const DAYLIGHT_POWER_W = 100;
 
 interface Equipment {
   hasBattery: boolean;
@@ -85,21 +82,6 @@ const toInterval = (
   };
 };
 
-const findDatesWithGap = (intervals: LogInterval[]): Set<IsoDate> => {
-  const intervalsAtGap = intervals.filter(
-    ({ startMs, endMs }, index) =>
-      intervals[index - 1]?.endMs !== startMs ||
-      intervals[index + 1]?.startMs !== endMs,
-  );
-  return new Set(
-    intervalsAtGap
-      .filter(({ dcInputs }) =>
-        dcInputs.some(({ powerW }) => (powerW ?? 0) > DAYLIGHT_POWER_W),
-      )
-      .map(({ startMs }) => getLogDate(startMs)),
-  );
-};
-
 const toEntries = (allRows: LogRow[]): LogEntries => {
   // Event rows have a time but no measurement.
   const rows = allRows.filter(({ getValue }) =>
@@ -117,13 +99,9 @@ const toEntries = (allRows: LogRow[]): LogEntries => {
       elapsedMs > MAX_INTERVAL_MS ? DEFAULT_INTERVAL_MS : elapsedMs;
     return durationMs > 0 ? toInterval(row, durationMs, equipment) : [];
   });
-  const datesWithGap = findDatesWithGap(intervals);
   return {
     yieldKind: equipment.hasBattery ? 'pv' : 'ac',
-    days: sumIntervalsByDay(intervals).map(day => ({
-      ...day,
-      isPartial: datesWithGap.has(day.date),
-    })),
+    days: listLoggedDays(intervals),
     intervals,
   };
 };

@@ -1,6 +1,6 @@
 // A coarse clear-day curve for the centre of Germany. It only decides whether
-// a gap in the rows can hide a relevant share of a day's energy.
-import { MS_PER_DAY, MS_PER_HOUR } from '../../calendar';
+// a gap in a file or a log can hide a relevant share of a day's energy.
+import { MS_PER_DAY, MS_PER_HOUR } from '../calendar';
 
 /** A day that lacks more than this share of its energy is incomplete. */
 export const MAX_MISSING_SHARE = 0.03;
