@@ -44,6 +44,13 @@ test('AC power is negative while a hybrid charges from the grid', async () => {
   expect(await readSolax(14, { 9: 65_036 })).toMatchObject({ acW: -500 });
 });
 
+test('an X1 Hybrid reports the charge of the battery behind its counter', async () => {
+  expect(await readSolax(15, { 11: 5200, 18: 60 })).toMatchObject({
+    socPct: 60,
+    yieldCounters: [{ kind: 'acWithBattery' }],
+  });
+});
+
 test('the lifetime counter includes its high word', async () => {
   const { yieldCounters } = await readSolax(4, { 11: 4, 12: 1 });
   expect(yieldCounters).toMatchObject([{ lifetimeKwh: 6554 }]);

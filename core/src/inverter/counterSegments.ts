@@ -6,6 +6,8 @@ import { computeMaxYieldKwh } from './yieldLimits';
 
 /** Readings that deviate for longer than this count as a lasting change. */
 const MAX_BRIDGED_MS = 7 * MS_PER_DAY;
+/** A battery's estimate of its charge drifts by less than this. */
+const MAX_SOC_DRIFT_PCT = 5;
 
 /** The time between two readings whose difference is real yield. */
 export interface CounterSegment {
@@ -17,17 +19,27 @@ export interface CounterSegment {
   storedKwh: number | null;
   /** Whether a battery has moved an unknown part of `kwh` between days. */
   isTimeShifted: boolean;
+  /** Set if the battery took an unknown amount from the grid, which the counter will include. */
+  hasUnknownGridCharge?: boolean;
 }
+
+const computeSocRisePct = (
+  start: CounterReading,
+  end: CounterReading,
+): number | null =>
+  start.socPct === null || end.socPct === null
+    ? null
+    : end.socPct - start.socPct;
 
 const computeStoredKwh = (
   start: CounterReading,
   end: CounterReading,
-): number | null =>
-  start.socPct === null ||
-  end.socPct === null ||
-  end.batteryCapacityKwh === null
+): number | null => {
+  const risePct = computeSocRisePct(start, end);
+  return risePct === null || end.batteryCapacityKwh === null
     ? null
-    : ((end.socPct - start.socPct) / 100) * end.batteryCapacityKwh;
+    : (risePct / 100) * end.batteryCapacityKwh;
+};
 
 const createSegment = (
   start: CounterReading,
@@ -40,12 +52,14 @@ const createSegment = (
   if (!end.isBehindBattery) {
     return segment;
   }
-  if (storedKwh === null) {
-    return { ...segment, isTimeShifted: true };
-  }
-  // At night the balance holds only battery losses and charging from the grid.
   const isNight =
     computeMaxYieldKwh(site, start.timestampMs, end.timestampMs) === 0;
+  if (storedKwh === null) {
+    const hasUnknownGridCharge =
+      isNight && (computeSocRisePct(start, end) ?? 0) > MAX_SOC_DRIFT_PCT;
+    return { ...segment, isTimeShifted: true, hasUnknownGridCharge };
+  }
+  // At night the balance holds only battery losses and charging from the grid.
   return { ...segment, kwh: isNight ? 0 : kwh + storedKwh };
 };
 

@@ -160,6 +160,50 @@ test('a day behind a battery of unknown charge does not count for alerts', () =>
   expect(getDay(readings, '2026-06-02')?.quality).toBe('spread');
 });
 
+/** The day expects 5 kWh. Output and stored energy add up to 13 kWh. */
+const getHybridDay = (importKwh: number) => {
+  const hybrid = { isBehindBattery: true, batteryCapacityKwh: 10 };
+  const readings = [
+    buildJuneReading('01T23:00', 100, {
+      ...hybrid,
+      socPct: 10,
+      gridImportKwh: 50,
+    }),
+    buildJuneReading('02T23:00', 110, {
+      ...hybrid,
+      socPct: 40,
+      gridImportKwh: 50 + importKwh,
+    }),
+  ];
+  return getDay(readings, '2026-06-02', {
+    getSystemDay: () => buildSystemDay({ expectedKwh: 5 }),
+  });
+};
+
+test('an excess that charging from the grid explains is neither yield nor judged', () => {
+  expect(getHybridDay(12)).toEqual({
+    kwh: expect.closeTo(5),
+    quality: 'provisional',
+  });
+});
+
+test('an excess without purchases is yield', () => {
+  expect(getHybridDay(0.5)).toEqual({
+    kwh: expect.closeTo(13),
+    quality: 'measured',
+  });
+});
+
+test('a battery of unknown size that charges at night leaves its day without verdict', () => {
+  const readings = [
+    buildJuneReading('02T00:00', 100, { isBehindBattery: true, socPct: 10 }),
+    buildJuneReading('02T04:00', 100, { isBehindBattery: true, socPct: 90 }),
+    buildJuneReading('02T23:00', 130, { isBehindBattery: true, socPct: 10 }),
+  ];
+
+  expect(getDay(readings, '2026-06-02')?.quality).toBe('provisional');
+});
+
 test('hours after the latest reading are unknown', () => {
   const hours = computeCounterHours(
     listShares(NOON_READINGS, '2026-06-03'),

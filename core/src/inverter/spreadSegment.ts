@@ -19,6 +19,9 @@ const MIN_WEATHER_COVERAGE = 0.9;
 // Wide enough for a roof in the sun while its weather station is under clouds.
 const MAX_PLAUSIBLE_RATIO = 3;
 const PLAUSIBILITY_MARGIN_KWH_PER_KWP = 1;
+// What a hybrid may exceed the expectation by before its purchases are suspected.
+const GRID_CHARGE_MARGIN_SHARE = 0.3;
+const GRID_CHARGE_MARGIN_KWH_PER_KWP = 0.25;
 /** A share of a day's light that is too small to matter. */
 export const NEGLIGIBLE_DAY_SHARE = 0.02;
 /** Keeps weights positive, so that a segment at night is split by time. */
@@ -112,6 +115,29 @@ const isPlausibleYield = (
     PLAUSIBILITY_MARGIN_KWH_PER_KWP * kwp +
     (storedKwh === null ? computeMaxDischargeKwh(end, kwp) : 0);
 
+/**
+ * An AC counter behind a battery cannot tell purchased energy from yield. Returns
+ * the clear excess over `expectedKwh` that the segment's purchases can explain.
+ */
+const estimateGridChargeKwh = (
+  { kwh, storedKwh, start, end }: CounterSegment,
+  expectedKwh: number,
+  kwp: number,
+): number => {
+  if (!end.isBehindBattery || storedKwh === null) {
+    return 0;
+  }
+  const maxChargeKwh =
+    start.gridImportKwh === null || end.gridImportKwh === null
+      ? storedKwh
+      : end.gridImportKwh - start.gridImportKwh;
+  const chargeKwh = Math.min(maxChargeKwh, kwh - expectedKwh);
+  const marginKwh =
+    GRID_CHARGE_MARGIN_SHARE * expectedKwh +
+    GRID_CHARGE_MARGIN_KWH_PER_KWP * kwp;
+  return chargeKwh > marginKwh ? chargeKwh : 0;
+};
+
 /** Returns each date's part of `kwh`. A shortfall goes to excused days first. */
 const distributeEnergy = (
   kwh: number,
@@ -169,22 +195,28 @@ export const spreadSegment = (
   });
 
   const totalWeight = sumBy(days, day => day.weight);
-  const openDays = days.filter(day => day.finerKwh === undefined);
-  const remainingKwh = segment.kwh - sumBy(days, day => day.finerKwh ?? 0);
-  // A disagreement between two sources must not become the yield of a night.
-  const kwhByDate = openDays.some(day => day.dayCoverage > NEGLIGIBLE_DAY_SHARE)
-    ? distributeEnergy(remainingKwh, openDays, isExcused)
-    : distributeEnergy(segment.kwh, days, isExcused);
-
   const weatherCoverage =
     sumBy(days, day => (getSystemDay(day.date) ? day.dayCoverage : 0)) /
     sumBy(days, day => day.dayCoverage);
   const hasWeather = isAtLeast(weatherCoverage, MIN_WEATHER_COVERAGE);
+  const gridChargeKwh = hasWeather
+    ? estimateGridChargeKwh(segment, totalWeight, kwp)
+    : 0;
+  const pvSegment = { ...segment, kwh: segment.kwh - gridChargeKwh };
+
+  const openDays = days.filter(day => day.finerKwh === undefined);
+  const remainingKwh = pvSegment.kwh - sumBy(days, day => day.finerKwh ?? 0);
+  // A disagreement between two sources must not become the yield of a night.
+  const kwhByDate = openDays.some(day => day.dayCoverage > NEGLIGIBLE_DAY_SHARE)
+    ? distributeEnergy(remainingKwh, openDays, isExcused)
+    : distributeEnergy(pvSegment.kwh, days, isExcused);
+
   // No weather can change the shares of a counter that stood still.
   const isWeatherPending = segment.kwh > 0 && !hasWeather;
   const gapQuality = getGapQuality(gapDayCount, isWeatherPending);
   const isPlausible =
     !hasWeather || isPlausibleYield(segment, totalWeight, kwp);
+  const hasGridCharge = gridChargeKwh > 0 || segment.hasUnknownGridCharge;
 
   return new Map(
     days.map(({ date, dayCoverage, dayWeight, weight, finerKwh }) => {
@@ -192,10 +224,10 @@ export const spreadSegment = (
       const isExact = uncertainWeight <= NEGLIGIBLE_DAY_SHARE * dayWeight;
       const quality = isExact ? 'measured' : gapQuality;
       const share: SegmentShare = {
-        segment,
+        segment: pvSegment,
         kwh: finerKwh ?? kwhByDate.get(date) ?? 0,
         dayCoverage,
-        quality: isPlausible ? quality : 'provisional',
+        quality: isPlausible && !hasGridCharge ? quality : 'provisional',
         isSuperseded: finerKwh !== undefined,
       };
       return [date, share];

@@ -9,7 +9,7 @@ export interface Layout {
   /** The low word of the lifetime yield in 0.1 kWh. The high word follows. */
   lifetime: number;
   isLifetimePvSide?: boolean;
-  /** Tells whether an AC counter includes a battery. */
+  /** Tells whether an AC counter includes a battery, and when that charges. */
   stateOfCharge?: number;
 }
 

@@ -24,13 +24,13 @@ const toSigned = (word: number): number =>
   word >= WORD_RANGE / 2 ? word - WORD_RANGE : word;
 
 const getYieldKind = (
-  { isLifetimePvSide, stateOfCharge }: Layout,
-  getWord: (index: number) => number,
+  { isLifetimePvSide }: Layout,
+  hasBattery: boolean,
 ): YieldKind => {
   if (isLifetimePvSide) {
     return 'pv';
   }
-  return stateOfCharge && getWord(stateOfCharge) > 0 ? 'acWithBattery' : 'ac';
+  return hasBattery ? 'acWithBattery' : 'ac';
 };
 
 export const toSnapshot = ({
@@ -60,8 +60,10 @@ export const toSnapshot = ({
   const voltagesV = layout.inputVoltage.map(index => getWord(index) / 10);
   const lifetime =
     getWord(layout.lifetime) + WORD_RANGE * getWord(layout.lifetime + 1);
+  const socPct = layout.stateOfCharge ? getWord(layout.stateOfCharge) : 0;
   return {
     ...NO_METER_OR_BATTERY,
+    socPct: socPct > 0 ? socPct : null,
     pvW: sumBy(layout.inputPower, getWord),
     acW: sumBy(layout.acPower, index => toSigned(getWord(index))),
     dcInputs: layout.inputPower.map((wordIndex, inputIndex) =>
@@ -73,7 +75,7 @@ export const toSnapshot = ({
     yieldCounters: [
       {
         deviceId: typeof serial === 'string' ? serial : 'inverter',
-        kind: getYieldKind(layout, getWord),
+        kind: getYieldKind(layout, socPct > 0),
         lifetimeKwh: toCounterKwh(lifetime, 10),
       },
     ],
