@@ -28,13 +28,17 @@ const startApp = async (keyValueStore = createMemoryStore()) => {
   return {
     dispatch: environment.store.dispatch,
     keyValueStore,
-    importCsv: async (csv: string) =>
-      environment.storeDrafts(
-        await environment.editFirstDraft(
-          await environment.openFiles(createPickedFile('yields.csv', csv)),
-          { choices: { kind: csv.includes('Zähler') ? 'counter' : 'energy' } },
-        ),
-      ),
+    importCsv: async (csv: string) => {
+      const drafts = await environment.editFirstDraft(
+        await environment.openFiles(createPickedFile('yields.csv', csv)),
+        { choices: { kind: csv.includes('Zähler') ? 'counter' : 'energy' } },
+      );
+      return environment.storeDrafts(
+        await environment.editFirstDraft(drafts, {
+          confirmedCode: 'openLastPeriod',
+        }),
+      );
+    },
     listNewYearKwh: () =>
       NEW_YEAR_DATES.map(date => getHistory().getDailyYield(date)?.kwh),
     getMonthKwh: (month: string) =>

@@ -151,7 +151,7 @@ export const previewYieldImport = async (
     questions: [
       ...listConfirmations(total, kwp),
       ...(kwp && today
-        ? listBoundaryQuestions(periods, kwp, range ?? fileRange)
+        ? listBoundaryQuestions(periods, kwp, range ?? fileRange, mapping)
         : []),
     ].filter(({ code }) => !confirmedCodes.includes(code)),
     yields: summarizeYields(total, fileRange, kwp),

@@ -16,7 +16,7 @@ export type MappingQuestion =
 
 /** Answered by passing `remainingRange`, or by listing `code` as confirmed. */
 export interface BoundaryQuestion extends YieldSpan {
-  code: 'lowFirstPeriod' | 'lowLastPeriod';
+  code: 'lowFirstPeriod' | 'lowLastPeriod' | 'openLastPeriod';
   /** The import's range without the doubtful periods. Empty if `from` is after `to`. */
   remainingRange: DateRange;
 }
@@ -74,5 +74,7 @@ export const formatYieldQuestion = (question: YieldQuestion): string => {
     case 'lowFirstPeriod':
     case 'lowLastPeriod':
       return `${question.kwh} kWh from ${question.from} to ${question.to} is low for the season. Is this period complete?`;
+    case 'openLastPeriod':
+      return `The file ends with a total from ${question.from} to ${question.to}. Was it exported after that period?`;
   }
 };

@@ -35,6 +35,7 @@ const formatParameters = (
       return { energy: formatQuantity(question.kwhPerDay, 'kWh', 4) };
     case 'lowFirstPeriod':
     case 'lowLastPeriod':
+    case 'openLastPeriod':
       return {
         period: describeRange(question, formatter),
         energy: formatKwh(question.kwh),

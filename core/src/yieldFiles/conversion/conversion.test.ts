@@ -160,7 +160,7 @@ describe('hourly power', () => {
     expect(await importKwh([HEADER, ...lines])).toEqual({ '2024-06-01': 1 });
   });
 
-  it('reports generation with a negative sign instead of importing zeros', async () => {
+  it('reports negative values that may be generation or standby', async () => {
     const lines = createHourlyLines('1.6.2024', hour =>
       hour >= 6 && hour <= 20 ? -80 : 0,
     );

@@ -22,9 +22,27 @@ const createMonthlyFile = (values: number[]) => [
 const listQuestions = async (lines: string[], options?: PreviewOptions) =>
   (await previewContent(lines, { ...OPTIONS, ...options })).questions;
 
-test('months that fit their season raise no question', async () => {
-  const lines = createMonthlyFile([...JANUARY_TO_AUGUST, 540, 360, 190, 140]);
-  expect(await listQuestions(lines)).toEqual([]);
+test('a last month that fits its season may still lack days, and is asked about', async () => {
+  expect(
+    await listQuestions(createMonthlyFile([...JANUARY_TO_AUGUST, 500])),
+  ).toMatchObject([
+    {
+      code: 'openLastPeriod',
+      from: '2024-09-01',
+      remainingRange: { to: '2024-08-31' },
+    },
+  ]);
+});
+
+test('a month between two meter readings raises no question', async () => {
+  expect(
+    await listQuestions([
+      'Datum;Zählerstand (kWh)',
+      '01.06.2024;1000',
+      '01.07.2024;1830',
+      '01.08.2024;2650',
+    ]),
+  ).toEqual([]);
 });
 
 test('a last month that is low for its season is asked about', async () => {
@@ -47,6 +65,7 @@ test('zero months before the first yield are asked about', async () => {
   expect(
     await listQuestions(createMonthlyFile([0, 0, 200, 660, 800, 830, 820])),
   ).toMatchObject([
+    { code: 'openLastPeriod' },
     { code: 'lowFirstPeriod', from: '2024-01-01', to: '2024-03-31', kwh: 200 },
   ]);
 });

@@ -2,6 +2,7 @@ import type { DateRange } from '../../calendar';
 import { addDays, getMonth, getMonthRange, listDates } from '../../calendar';
 import { roundToDecimals, sumBy } from '../../math';
 import { estimateTypicalKwhPerKwp } from '../../yields';
+import type { YieldMapping } from '../mapping/yieldMapping';
 import type { BoundaryQuestion } from '../questions';
 import { isPossible } from './listConfirmations';
 import type { Period } from './period';
@@ -60,6 +61,10 @@ const listDoubtfulPeriods = (periods: Period[], kwp: number): Period[] => {
     : [];
 };
 
+/** Such a row looks the same whether or not its period had ended at the export. */
+const hasPeriodTotals = ({ kind, rowPeriod }: YieldMapping): boolean =>
+  kind !== 'counter' && ['month', 'quarter', 'year'].includes(rowPeriod);
+
 /**
  * Portals write a partial total for the period in which the system started or
  * the file was exported, and zeros beyond it. Both would look like a fault.
@@ -69,6 +74,7 @@ export const listBoundaryQuestions = (
   periods: Period[],
   kwp: number,
   range: DateRange,
+  mapping: YieldMapping,
 ): BoundaryQuestion[] => {
   const createQuestion = (
     code: BoundaryQuestion['code'],
@@ -95,10 +101,15 @@ export const listBoundaryQuestions = (
     period => isPossible(period, kwp) && !isNightFragment(period),
   );
   const descending = [...ascending].reverse();
-  const lastQuestion = createQuestion(
-    'lowLastPeriod',
-    listDoubtfulPeriods(descending, kwp).reverse(),
-  );
+  const lastQuestion =
+    createQuestion(
+      'lowLastPeriod',
+      listDoubtfulPeriods(descending, kwp).reverse(),
+    ) ??
+    createQuestion(
+      'openLastPeriod',
+      hasPeriodTotals(mapping) ? ascending.slice(-1) : [],
+    );
   const firstQuestion = createQuestion(
     'lowFirstPeriod',
     listDoubtfulPeriods(ascending, kwp).filter(

@@ -2,9 +2,9 @@ import { fromEpochDay, getMonth } from '../../calendar';
 import type { YieldQuality } from '../../yields';
 import type { ParsedDate } from '../cells/dates';
 import { parseNumber } from '../cells/numbers';
-import { KILO_FACTORS } from '../cells/units';
 import type { Series } from '../layout/listSeries';
 import type { DatedRow } from '../layout/readDatedTable';
+import { readValue } from '../mapping/readValue';
 import type { YieldMapping } from '../mapping/yieldMapping';
 import type { ProgressCallback } from '../progress';
 import { forEachWithProgress } from '../progress';
@@ -87,16 +87,20 @@ const orderOldestFirst = (
 
 /**
  * Small negative values are standby consumption, which is zero yield, only if
- * the column's generation exceeds them. Otherwise they may be generation with a
- * negative sign, and are skipped like larger negative values.
+ * the column's generation exceeds them. A column that has only such values may
+ * be either, so they are skipped like larger negative values.
  */
 const resolveNegativeValues = (
   { samples, skippedRows }: SampleResult,
-  cellIndex: number,
+  { cellIndex, sign }: Series,
 ): SampleResult => {
   const maxValue = samples.reduce((max, { value }) => Math.max(max, value), 0);
-  const negativeSamples = samples.filter(({ value }) => value < 0);
-  if (negativeSamples.every(({ value }) => -value < maxValue)) {
+  const isWrittenNegative = ({ value }: Sample): boolean => sign * value < 0;
+  const hasGeneration =
+    sign < 0
+      ? maxValue > MAX_STANDBY_CONSUMPTION
+      : samples.every(({ value }) => value >= 0 || -value < maxValue);
+  if (hasGeneration) {
     return {
       samples: samples.map(sample =>
         sample.value > 0 ? sample : { ...sample, value: 0 },
@@ -105,9 +109,9 @@ const resolveNegativeValues = (
     };
   }
   return {
-    samples: samples.filter(({ value }) => value >= 0),
+    samples: samples.filter(sample => !isWrittenNegative(sample)),
     skippedRows: skippedRows.concat(
-      negativeSamples.map(({ row }) => ({
+      samples.filter(isWrittenNegative).map(({ row }) => ({
         reason: 'unreadable',
         rowNumber: row.rowNumber,
         text: getCellText(row.cells[cellIndex]),
@@ -123,7 +127,7 @@ export const readSamples = async (
   onProgress: ProgressCallback,
 ): Promise<SampleResult> => {
   const { rows, cellIndex, qualityCellIndex } = series;
-  const { dateOrder, decimalMark, unit, rowPeriod } = mapping;
+  const { dateOrder, rowPeriod } = mapping;
   const subtotalDates = findSubtotalDates(rows, mapping);
   const minValue = rowPeriod === 'intraday' ? -MAX_STANDBY_CONSUMPTION : 0;
   const resolveTime = createTimeResolver(timeZone);
@@ -135,10 +139,7 @@ export const readSamples = async (
     onProgress,
     row => {
       const { rowNumber, cells, date, time } = row;
-      const number = parseNumber(cells[cellIndex]);
-      const value =
-        number &&
-        number.values[decimalMark] * KILO_FACTORS[number.unit ?? unit];
+      const value = readValue(cells, series, mapping);
       const writtenEpochDay = date.epochDays[dateOrder];
       if (value === undefined || value < minValue || value === Infinity) {
         const text = getCellText(cells[cellIndex]);
@@ -168,5 +169,5 @@ export const readSamples = async (
     },
   );
   samples.sort((a, b) => a.timestampMs - b.timestampMs);
-  return resolveNegativeValues({ samples, skippedRows }, cellIndex);
+  return resolveNegativeValues({ samples, skippedRows }, series);
 };

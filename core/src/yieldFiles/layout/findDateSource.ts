@@ -15,6 +15,7 @@ import {
   joinCellTexts,
   listCellIndexes,
 } from '../table/table';
+import { areShortMonths, parseShortMonth } from './shortMonths';
 import type { TitleDates } from './titleDates';
 import { findTitleDates } from './titleDates';
 
@@ -169,6 +170,9 @@ export const findDateSource = (
   const columns = listCellIndexes(selectProbes(rows)).map(index =>
     createColumnSource(rows, index),
   );
+  const shortMonthColumns = columns
+    .filter(({ getText }) => areShortMonths(probeIndexes.map(getText)))
+    .map(column => mapSource(column, text => parseShortMonth(text) ?? text));
 
   const parseTimestamp = createTimestampParser();
   const isValidTimestamp = (text: string): boolean =>
@@ -176,6 +180,7 @@ export const findDateSource = (
   const date = selectBest(
     [
       ...columns,
+      ...shortMonthColumns,
       ...listCompositeSources(rows, headerRows, titleDates, columns),
     ],
     isValidTimestamp,

@@ -5,6 +5,7 @@ import { isNumberCell } from '../cells/numbers';
 import { selectProbes } from '../collections';
 import { assertColumnCount } from '../limits';
 import { getCellText } from '../table/table';
+import { detectSign } from './detectSign';
 import type { DatedRow, DatedTable, UndatedRow } from './readDatedTable';
 
 /** One quantity over time: a column, or one device's rows of a column. */
@@ -13,6 +14,8 @@ export interface Series {
   /** The device or sheet that distinguishes series with the same heading. */
   qualifier: string;
   cellIndex: number;
+  /** The factor that makes generation positive. */
+  sign: 1 | -1;
   qualityCellIndex: number | undefined;
   rows: DatedRow[];
   undatedRows: UndatedRow[];
@@ -80,6 +83,7 @@ const listTableSeries = (table: DatedTable): Series[] => {
           heading: isNamedByKey ? `${key} ${heading}` : heading,
           qualifier: rowsByKey.size > 1 ? deviceName : table.name,
           cellIndex,
+          sign: detectSign(rows, cellIndex),
           qualityCellIndex,
           rows,
           undatedRows: table.undatedRows,

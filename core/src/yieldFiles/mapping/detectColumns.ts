@@ -19,8 +19,8 @@ const KIND_PRECEDENCE: ValueKind[] = [
 const MAX_CONVERSION_LOSS = 0.15;
 const MAX_ROUNDING_ERROR = 0.005;
 
-const sumProbes = ({ probes }: YieldColumn): number =>
-  sumBy(probes, ({ values }) => values['.']);
+const sumProbes = ({ probes, series }: YieldColumn): number =>
+  series.sign * sumBy(probes, ({ values }) => values['.']);
 
 const isClose = (a: number, b: number, tolerance: number): boolean =>
   Math.abs(a - b) <= tolerance * Math.max(a, b);

@@ -37,13 +37,15 @@ export const detectDecimalMark = (
     return mark === '.' ? ',' : '.';
   }
   // No home system reaches 1000 kW, 1000 kWh in a day or 1000 MWh.
-  const values = probes.map(number => number.values[mark]);
+  const values = probes.map(number => series.sign * number.values[mark]);
   const isCounter =
     hasTrait(series.heading, 'counter') ||
     (!hasTrait(series.heading, 'perDay') && isMostlyRising(values));
   const hasWholeHundreds = probes.some(
     number =>
-      !number.ambiguousMark && !number.unit && number.values[mark] >= 100,
+      !number.ambiguousMark &&
+      !number.unit &&
+      series.sign * number.values[mark] >= 100,
   );
   const isAtMostDaily = rowPeriod === 'intraday' || rowPeriod === 'day';
   return unit !== 'kWh' || (isAtMostDaily && !isCounter && !hasWholeHundreds)

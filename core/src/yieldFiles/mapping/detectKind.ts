@@ -2,12 +2,12 @@ import { MS_PER_MINUTE } from '../../calendar';
 import type { DateOrder } from '../cells/dates';
 import { hasTrait } from '../cells/headings';
 import type { DecimalMark } from '../cells/numbers';
-import { parseNumber } from '../cells/numbers';
 import type { YieldUnit } from '../cells/units';
-import { isPowerUnit, KILO_FACTORS } from '../cells/units';
+import { isPowerUnit } from '../cells/units';
 import { mapPairs, selectProbes } from '../collections';
 import type { Series } from '../layout/listSeries';
 import { isIntraday } from './detectRowPeriod';
+import { readValue } from './readValue';
 import type { RowPeriod, ValueKind } from './yieldMapping';
 
 interface KnownMapping {
@@ -43,16 +43,11 @@ export const isMostlyRising = (values: number[]): boolean => {
 };
 
 /** Lists the first rows that differ from their predecessor, oldest first. */
-const listChanges = (
-  { rows, cellIndex }: Series,
-  { dateOrder, unit, decimalMark }: KnownMapping,
-): Change[] => {
+const listChanges = (series: Series, mapping: KnownMapping): Change[] => {
   const changes: Change[] = [];
-  for (const { cells, date, time } of rows) {
-    const number = parseNumber(cells[cellIndex]);
-    const epochDay = date.epochDays[dateOrder];
-    const kwh =
-      number && number.values[decimalMark] * KILO_FACTORS[number.unit ?? unit];
+  for (const { cells, date, time } of series.rows) {
+    const epochDay = date.epochDays[mapping.dateOrder];
+    const kwh = readValue(cells, series, mapping);
     if (
       kwh !== undefined &&
       epochDay !== undefined &&
