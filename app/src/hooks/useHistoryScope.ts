@@ -1,7 +1,8 @@
 import { useMemo } from 'react';
 
+import { selectGridMembers } from '@/selectors/gridConnections';
 import type { HistoryScope } from '@/selectors/historyYears';
-import { selectSystems, selectVisibleSystems } from '@/selectors/state';
+import { selectVisibleSystems } from '@/selectors/state';
 
 import { useRuntime } from './useRuntime';
 import { useStoreSelector } from './useStoreSelector';
@@ -9,10 +10,10 @@ import { useStoreSelector } from './useStoreSelector';
 export const useHistoryScope = (): HistoryScope => {
   const { series } = useRuntime();
   const systems = useStoreSelector(selectVisibleSystems);
-  const allSystems = useStoreSelector(selectSystems);
+  const gridMembers = useStoreSelector(selectGridMembers);
   const tariffs = useStoreSelector(state => state.preferences.tariffs);
   return useMemo(
-    () => ({ series, systems, allSystems, tariffs }),
-    [series, systems, allSystems, tariffs],
+    () => ({ series, systems, gridMembers, tariffs }),
+    [series, systems, gridMembers, tariffs],
   );
 };

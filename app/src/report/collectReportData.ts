@@ -10,11 +10,11 @@ import type { PvSystem } from '@sonnensoll/core/system';
 
 import { listDistinctAlerts } from '@/selectors/activeAlerts';
 import { loadAllTimeFigures } from '@/selectors/allTimeFigures';
+import { selectGridMembers } from '@/selectors/gridConnections';
 import { getYearFigures } from '@/selectors/historyYears';
 import type { MonthResult } from '@/selectors/portfolio';
 import { getPortfolio, listMonthResults } from '@/selectors/portfolio';
 import {
-  selectSystems,
   selectTier,
   selectToday,
   selectVisibleSystems,
@@ -45,7 +45,12 @@ export const collectReportData = async (
   const { tariffs, co2KgPerKwh } = state.preferences;
   const systems = selectVisibleSystems(state);
   const today = selectToday(state);
-  const scope = { series, systems, allSystems: selectSystems(state), tariffs };
+  const scope = {
+    series,
+    systems,
+    gridMembers: selectGridMembers(state),
+    tariffs,
+  };
   const { ageing } = await loadAllTimeFigures(scope, today);
   const listResults = (selection: readonly PvSystem[]): MonthResult[] =>
     listMonthResults(

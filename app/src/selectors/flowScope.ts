@@ -10,7 +10,7 @@ import type { ReadSeries } from '@/storage/SeriesStore';
 import type { StoreState } from '@/store';
 import type { ConnectionStatus } from '@/types/inverterState';
 
-import { groupByGridConnection, isBehindMeterOf } from './gridConnections';
+import { listGridConnections, selectGridMembers } from './gridConnections';
 import type { InverterSystem } from './inverterState';
 import { isInverterSystem, selectInverterState } from './inverterState';
 import { selectSystems, selectVisibleSystems } from './state';
@@ -61,21 +61,31 @@ const createSite = weakMapMemoize(
   (...members: FlowMember[]): FlowMember[] => members,
 );
 
+interface FlowConnection {
+  site: FlowMember[];
+  manualSystems: PvSystem[];
+}
+
+const createConnection = weakMapMemoize(
+  (site: FlowMember[], ...manualSystems: PvSystem[]): FlowConnection => ({
+    site,
+    manualSystems,
+  }),
+);
+
 const createScope = weakMapMemoize(
   (
-    systems: PvSystem[],
     selectedSystems: PvSystem[],
-    ...allSites: FlowMember[][]
+    ...allConnections: FlowConnection[]
   ): FlowScope | undefined => {
-    const sites = allSites.filter(site =>
+    const connections = allConnections.filter(({ site }) =>
       site.some(member => member.isSelected && member.hasMeter),
     );
+    const sites = connections.map(({ site }) => site);
     const members = sites.flat();
     const firstSelected = members.find(member => member.isSelected);
-    const unmeasuredSystems = systems.filter(
-      system =>
-        !isInverterSystem(system) &&
-        members.some(member => isBehindMeterOf(system, member)),
+    const unmeasuredSystems = connections.flatMap(
+      ({ manualSystems }) => manualSystems,
     );
     const siteSystems = [
       ...members.map(member => member.system),
@@ -104,10 +114,11 @@ export const selectFlowScope: (
   [
     selectSystems,
     selectVisibleSystems,
+    selectGridMembers,
     (state: StoreState) => state.inverters.bySystemId,
     (_state: StoreState, readSeries: ReadSeries) => readSeries,
   ],
-  (systems, selectedSystems, statesById, readSeries) => {
+  (systems, selectedSystems, gridMembers, statesById, readSeries) => {
     const members = systems.filter(isInverterSystem).map(system => {
       const { equipment, snapshot } =
         statesById[system.id] ?? INITIAL_INVERTER_STATE;
@@ -120,10 +131,18 @@ export const selectFlowScope: (
         snapshot?.battery?.capacityKwh ?? null,
       );
     });
-    const sites = groupByGridConnection(readSeries, members).map(site =>
-      createSite(...site),
+    const connections = listGridConnections(readSeries, gridMembers).map(
+      connectedSystems =>
+        createConnection(
+          createSite(
+            ...members.filter(({ system }) =>
+              connectedSystems.includes(system),
+            ),
+          ),
+          ...connectedSystems.filter(system => !isInverterSystem(system)),
+        ),
     );
-    return createScope(systems, selectedSystems, ...sites);
+    return createScope(selectedSystems, ...connections);
   },
 );
 

@@ -1,10 +1,12 @@
 import { expect, test } from 'vitest';
 
+import { listDates } from '@sonnensoll/core/calendar';
 import { createEnergyHour } from '@sonnensoll/core/inverter';
 import { createFakeServices } from '@sonnensoll/test/fakes/fakeServices';
 import { buildSystem } from '@sonnensoll/test/support/builders';
 
 import { getRuntime } from '@/runtime';
+import { inverterStateChanged } from '@/slices/inverters';
 import { DEFAULT_PREFERENCES } from '@/slices/preferences';
 import { systemSaved } from '@/slices/systems';
 import { inverterHourSeries } from '@/storage/series/inverterHours';
@@ -15,6 +17,7 @@ import { syncExpectations } from '@/tasks/syncExpectations';
 import { importYields, undoYieldImport } from '@/tasks/yieldImports';
 
 import { loadAllTimeFigures } from './allTimeFigures';
+import { selectGridMembers } from './gridConnections';
 import { getYearFigures } from './historyYears';
 
 const TODAY = '2026-05-10';
@@ -37,7 +40,7 @@ const startApp = async () => {
   const scope = {
     series,
     systems: [system],
-    allSystems: [system],
+    gridMembers: selectGridMembers(store.getState()),
     tariffs: DEFAULT_PREFERENCES.tariffs,
   };
   return { store, scope, writeReading };
@@ -96,18 +99,40 @@ const writeDayYield = (series: SeriesStore, systemId: string, kwh: number) =>
     ['2026-05-01', { kwh, quality: 'measured' }],
   ]);
 
-/** On 1 May 2026 the house yields 24 kWh, and its meter sees 6 kWh of export. */
-const createMeteredScope = async (allSystems = [system]) => {
-  const { scope } = await startApp();
-  const hour = createEnergyHour(
-    channel => (channel === 'pvKwh' ? 1 : 0.25),
-    false,
+/** From 28 April to 1 May 2026, each hour imports and exports `gridKwh`. */
+const writeHours = (series: SeriesStore, systemId: string, gridKwh: number) => {
+  const hours = Array.from({ length: 24 }, () =>
+    createEnergyHour(channel => (channel === 'pvKwh' ? 1 : gridKwh), false),
   );
-  scope.series.write(inverterHourSeries, system.id, [
-    ['2026-05-01', Array.from({ length: 24 }, () => hour)],
-  ]);
+  series.write(
+    inverterHourSeries,
+    systemId,
+    listDates({ from: '2026-04-28', to: '2026-05-01' }).map(date => [
+      date,
+      hours,
+    ]),
+  );
+};
+
+/** On 1 May 2026 the house yields 24 kWh, and its meter sees 6 kWh of export. */
+const createMeteredScope = async (
+  allSystems = [system],
+  meterIds: string[] = [],
+) => {
+  const { store, scope } = await startApp();
+  allSystems.forEach((member, index) => {
+    const meterId = meterIds[index] ?? null;
+    store.dispatch(systemSaved(member));
+    store.dispatch(
+      inverterStateChanged({
+        systemId: member.id,
+        equipment: { hasMeter: meterId !== null, hasBattery: false, meterId },
+      }),
+    );
+  });
+  writeHours(scope.series, system.id, 0.25);
   writeDayYield(scope.series, system.id, 24);
-  return { ...scope, allSystems };
+  return { ...scope, gridMembers: selectGridMembers(store.getState()) };
 };
 
 test('the inverter’s metered export is the feed-in of its day', async () => {
@@ -126,6 +151,22 @@ test.each([
   writeDayYield(scope.series, garage.id, 12);
 
   expect(getYearFigures(scope, 2026)?.value.feedInKwh).toBe(expectedKwh);
+});
+
+test('a neighbouring system whose meter disagrees takes none of the export', async () => {
+  const scope = await createMeteredScope([system, garage], ['a', 'b']);
+  writeHours(scope.series, garage.id, 1);
+  writeDayYield(scope.series, garage.id, 12);
+
+  expect(getYearFigures(scope, 2026)?.value.feedInKwh).toBe(6);
+});
+
+test('a distant system that reports the same meter takes its share', async () => {
+  const distantGarage = { ...garage, lat: system.lat + 0.002 };
+  const scope = await createMeteredScope([system, distantGarage], ['a', 'a']);
+  writeDayYield(scope.series, garage.id, 12);
+
+  expect(getYearFigures(scope, 2026)?.value.feedInKwh).toBe(4);
 });
 
 test('the systems of one site together feed in what the meter saw', async () => {

@@ -10,7 +10,6 @@ import type {
 import {
   computeYearFigures,
   createSharedFeedInLookup,
-  listSystemsSharingMeter,
   summarizeSystemYear,
   sumMeteredFeedInKwh,
 } from '@sonnensoll/core/history';
@@ -19,6 +18,8 @@ import type { PvSystem } from '@sonnensoll/core/system';
 
 import type { ReadSeries, SeriesStore } from '@/storage/SeriesStore';
 
+import type { GridMember } from './gridConnections';
+import { listSystemsSharingMeter } from './gridConnections';
 import { listYieldImports } from './importSource';
 import { getEnergyHourRange, getEnergyHours } from './inverterHours';
 import { getSystemTariffs } from './portfolio';
@@ -30,7 +31,7 @@ export interface HistoryScope {
   series: SeriesStore;
   systems: readonly PvSystem[];
   /** Includes unselected systems, which may share a grid meter with the others. */
-  allSystems: readonly PvSystem[];
+  gridMembers: readonly GridMember[];
   /** Those of the settings. A system may override them. */
   tariffs: Tariffs;
 }
@@ -79,7 +80,7 @@ const createFeedInLookup = (
 
 /** Returns the same object until data of that year changes. */
 export const getSystemYear = (
-  { series, allSystems, tariffs }: HistoryScope,
+  { series, gridMembers, tariffs }: HistoryScope,
   system: PvSystem,
   year: number,
 ): SystemYear => {
@@ -87,7 +88,7 @@ export const getSystemYear = (
   const history = getSystemHistory(readSeries, system);
   const siteHistories = [
     history,
-    ...listSystemsSharingMeter(system, allSystems).map(other =>
+    ...listSystemsSharingMeter(readSeries, system, gridMembers).map(other =>
       getSystemHistory(readSeries, other),
     ),
   ];

@@ -14,7 +14,7 @@ export interface SiteMember {
 export const hasSameMeter = (left: SiteMember, right: SiteMember): boolean =>
   left.meterId !== null && left.meterId === right.meterId;
 
-export const isSameSite = (left: SiteMember, right: SiteMember): boolean =>
+const isSameSite = (left: SiteMember, right: SiteMember): boolean =>
   hasSameMeter(left, right) ||
   computeDistanceKm(left.coordinates, right.coordinates) <=
     MAX_SITE_DISTANCE_KM;

@@ -1,5 +1,4 @@
-import { groupBySite, sumIfKnown } from '../flow';
-import type { PvSystem } from '../system';
+import { sumIfKnown } from '../flow';
 import type { HistorySource } from './historyDay';
 import { hasStarted } from './historyDay';
 
@@ -8,26 +7,6 @@ type MeterSource = Pick<
   HistorySource,
   'system' | 'getDailyYield' | 'getFeedInKwh'
 >;
-
-/** A system without self-use has a grid connection of its own. */
-export const isBehindHouseMeter = (system: PvSystem): boolean =>
-  system.selfUseShare !== 0;
-
-/** Lists the other systems whose export passes the same grid meter. */
-export const listSystemsSharingMeter = (
-  system: PvSystem,
-  allSystems: readonly PvSystem[],
-): PvSystem[] => {
-  const sites = groupBySite(
-    allSystems
-      .filter(isBehindHouseMeter)
-      .map(member => ({ system: member, coordinates: member, meterId: null })),
-  ).map(members => members.map(member => member.system));
-  const site = sites.find(members =>
-    members.some(({ id }) => id === system.id),
-  );
-  return site?.filter(({ id }) => id !== system.id) ?? [];
-};
 
 /**
  * Divides the metered export among `sources` in proportion to their yields. The

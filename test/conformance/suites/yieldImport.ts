@@ -40,11 +40,12 @@ const importSample = async (samplesDirectory: string): Promise<AppRuntime> => {
     join(samplesDirectory, 'yield-exports', FILE_NAME),
     'utf8',
   );
-  const drafts = await app.openFiles(createPickedFile(FILE_NAME, content));
-  // The expected total includes the system's first month, which is low.
-  app.storeDrafts(
-    await app.editFirstDraft(drafts, { confirmedCode: 'lowFirstPeriod' }),
-  );
+  let drafts = await app.openFiles(createPickedFile(FILE_NAME, content));
+  // The expected total includes the system's first month, which is low, and its last.
+  for (const confirmedCode of ['lowFirstPeriod', 'openLastPeriod'] as const) {
+    drafts = await app.editFirstDraft(drafts, { confirmedCode });
+  }
+  app.storeDrafts(drafts);
   await app.store.dispatch(syncExpectations());
   return app;
 };
@@ -78,7 +79,7 @@ const runSuite: ConformanceSuite = async ({ samplesDirectory, runCheck }) => {
     `${FILE_NAME} gives an ageing trend over 20 years`,
     async () => {
       const { ageing } = await loadAllTimeFigures(
-        { series, systems: [system], allSystems: [system], tariffs },
+        { series, systems: [system], gridMembers: [], tariffs },
         IMPORT_DATE,
       );
       assert.ok(ageing.status === 'trend', JSON.stringify(ageing));
