@@ -112,3 +112,7 @@ describe('headings', () => {
     expect(findHeadingUnit(heading)).toBe(unit);
   });
 });
+
+it.each(['1.705E+02', '1,705E+02'])('reads %s without ambiguity', text => {
+  expect(parseNumber(text)?.values).toEqual({ '.': 170.5, ',': 170.5 });
+});

@@ -19,8 +19,9 @@ export interface ParsedNumber {
 const MAX_NUMBER_LENGTH = 40;
 const NUMBER_WITH_UNIT = /^([-+]?[\d.,]*\d[.,]?(?:e[-+]?\d+)?)([km]?wh|k?w)?$/i;
 const GROUPING_SPACE = /[\s'’](?=\d{3}(?!\d))|\s+(?=[a-z]+$)/gi;
-const POINT_NOTATION = /^[-+]?(\d*|[1-9]\d{0,2}(,\d{3})+)(\.\d*)?(e.*)?$/i;
-const COMMA_NOTATION = /^[-+]?(\d*|[1-9]\d{0,2}(\.\d{3})+)(,\d*)?(e.*)?$/i;
+// A number with an exponent has no thousands separators.
+const POINT_NOTATION = /^[-+]?(\d*|[1-9]\d{0,2}(,\d{3})+(?!e))(\.\d*)?(e.*)?$/i;
+const COMMA_NOTATION = /^[-+]?(\d*|[1-9]\d{0,2}(\.\d{3})+(?!e))(,\d*)?(e.*)?$/i;
 
 const parseDigits = (digits: string): ParsedNumber | undefined => {
   const pointValue = POINT_NOTATION.test(digits)

@@ -22,6 +22,7 @@ const DATES = listDates({ from: '2023-01-01', to: '2023-12-31' });
 test.each([
   ['days as MM/DD', DATES.map(date => `${date.slice(5, 7)}/${date.slice(8)}`)],
   ['days as DD/MM', ['01/06', '02/06', '03/06']],
+  ['month numbers with decimals', ['Monat', '1.00', '2.00']],
   ['numbers', ['5.23', '7.45', '11.20', '4.18']],
 ])('%s are not months', (_, texts) => {
   expect(areShortMonths(texts)).toBe(false);

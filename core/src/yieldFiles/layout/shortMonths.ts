@@ -5,7 +5,8 @@ import { parseDate } from '../cells/dates';
 import { hasTrait } from '../cells/headings';
 import { mapPairs } from '../collections';
 
-const SHORT_MONTH = /^\d\d?[-./]\d\d$/;
+/** "1.00" is the number of a month with two decimals, not January 2000. */
+const SHORT_MONTH = /^\d\d?(?!\.00)[-./]\d\d$/;
 /** Months of the years up to this one also read as days: 01/12, 02/12, 03/12. */
 const LAST_AMBIGUOUS_YEAR = 2012;
 
