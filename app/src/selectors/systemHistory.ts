@@ -45,13 +45,13 @@ export interface SystemHistory extends SystemTimeline {
 const listYieldSources = (
   readSeries: ReadSeries,
   system: PvSystem,
+  getSystemDay: GetSystemDay,
 ): YieldSource[] => {
   const otherSources = [
     getMeterSource(readSeries, system.id),
     getTypedMonthSource(readSeries, system.id),
     getImportSource(readSeries, system.id),
   ];
-  const getSystemDay = getExpectationLookup(readSeries, system);
   return [
     getInverterSource(readSeries, system, getSystemDay, otherSources),
     ...otherSources,
@@ -131,10 +131,12 @@ const createSystemHistory = weakMapMemoize(
 export const getSystemHistory = (
   readSeries: ReadSeries,
   system: PvSystem,
-): SystemHistory =>
-  createSystemHistory(
+): SystemHistory => {
+  const getSystemDay = getExpectationLookup(readSeries, system);
+  return createSystemHistory(
     system,
-    getExpectationLookup(readSeries, system),
+    getSystemDay,
     readSeries(excusedDaySeries, system.id),
-    ...listYieldSources(readSeries, system),
+    ...listYieldSources(readSeries, system, getSystemDay),
   );
+};

@@ -36,6 +36,22 @@ test('addMonths crosses a year boundary backwards', () => {
   expect(addMonths('2027-01', -2)).toBe('2026-11');
 });
 
+test('addMonths agrees with Date', () => {
+  fc.assert(
+    fc.property(
+      arbitraryDate,
+      fc.integer({ min: -900, max: 900 }),
+      (date, monthCount) => {
+        const expected = new Date(date);
+        expected.setUTCMonth(expected.getUTCMonth() + monthCount, 1);
+        expect(addMonths(date.slice(0, 7), monthCount)).toBe(
+          expected.toISOString().slice(0, 7),
+        );
+      },
+    ),
+  );
+});
+
 test('listMonths includes partly overlapped months', () => {
   expect(listMonths({ from: '2026-11-30', to: '2027-01-01' })).toEqual([
     '2026-11',

@@ -41,10 +41,20 @@ export const getMonth = (date: IsoDate): IsoMonth => date.slice(0, 7);
 export const getMonthIndex = (date: IsoDate): number =>
   Number(date.slice(5, 7)) - 1;
 
+const TWO_DIGIT_SUFFIXES = Array.from(
+  { length: 31 },
+  (_, index) => `-${String(index + 1).padStart(2, '0')}`,
+);
+
+/** Returns the number of months since January of the year 0. */
+const toMonthOrdinal = (month: IsoMonth): number =>
+  12 * getYear(month) + getMonthIndex(month);
+
+const fromMonthOrdinal = (ordinal: number): IsoMonth =>
+  `${String(Math.floor(ordinal / 12)).padStart(4, '0')}${TWO_DIGIT_SUFFIXES[ordinal % 12]}`;
+
 export const addMonths = (month: IsoMonth, monthCount: number): IsoMonth =>
-  new Date(Date.UTC(getYear(month), getMonthIndex(month) + monthCount))
-    .toISOString()
-    .slice(0, 7);
+  fromMonthOrdinal(toMonthOrdinal(month) + monthCount);
 
 export const getMonthRange = (month: IsoMonth): DateRange => ({
   from: `${month}-01`,
@@ -58,15 +68,11 @@ export const getYearRange = (year: number): DateRange => ({
 
 /** Lists every month that `range` overlaps. */
 export const listMonths = ({ from, to }: DateRange): IsoMonth[] => {
-  const months: IsoMonth[] = [];
-  for (
-    let month = getMonth(from);
-    month <= getMonth(to);
-    month = addMonths(month, 1)
-  ) {
-    months.push(month);
-  }
-  return months;
+  const firstOrdinal = toMonthOrdinal(from);
+  return Array.from(
+    { length: toMonthOrdinal(to) - firstOrdinal + 1 },
+    (_, index) => fromMonthOrdinal(firstOrdinal + index),
+  );
 };
 
 /** Lists every year that `range` overlaps. */
@@ -82,18 +88,13 @@ export const isInRange = (date: IsoDate, { from, to }: DateRange): boolean =>
 export const doRangesOverlap = (first: DateRange, second: DateRange): boolean =>
   first.from <= second.to && second.from <= first.to;
 
-const DAY_SUFFIXES = Array.from(
-  { length: 31 },
-  (_, dayIndex) => `-${String(dayIndex + 1).padStart(2, '0')}`,
-);
-
 /** Appends the days to each month, because formatting a Date per day is slow. */
 export const listDates = (range: DateRange): IsoDate[] =>
   listMonths(range).flatMap(month => {
     const lastDay = new Date(
       Date.UTC(getYear(month), getMonthIndex(month) + 1, 0),
     );
-    return DAY_SUFFIXES.slice(0, lastDay.getUTCDate())
+    return TWO_DIGIT_SUFFIXES.slice(0, lastDay.getUTCDate())
       .map(suffix => month + suffix)
       .filter(date => isInRange(date, range));
   });

@@ -1,7 +1,9 @@
 import type { IsoDate } from '../calendar';
 import {
   countDaysBetween,
+  doRangesOverlap,
   getYear,
+  getYearRange,
   isInRange,
   listDates,
   toEpochDay,
@@ -57,13 +59,16 @@ export const createYieldLedger = ({
   const sharesByRank = new Map<number, DailyYields>();
 
   const listRankedSpans = (year: number): RankedSpan[] => {
-    const yearSpans =
-      spansByYear.get(year) ??
-      spans
-        .filter(({ from, to }) => getYear(from) <= year && year <= getYear(to))
-        .concat(loadSpans?.(year) ?? [])
-        .map(span => ({ ...span, rank: getRank(span) }))
-        .sort((first, second) => first.rank - second.rank);
+    const cachedSpans = spansByYear.get(year);
+    if (cachedSpans) {
+      return cachedSpans;
+    }
+    const yearRange = getYearRange(year);
+    const yearSpans = spans
+      .filter(span => doRangesOverlap(span, yearRange))
+      .concat(loadSpans?.(year) ?? [])
+      .map(span => ({ ...span, rank: getRank(span) }))
+      .sort((first, second) => first.rank - second.rank);
     spansByYear.set(year, yearSpans);
     return yearSpans;
   };
