@@ -1,7 +1,16 @@
-import { useTranslation } from 'react-i18next';
+import { useSyncExternalStore } from 'react';
 
+import { i18n } from '@/translations/i18n';
 import type { Formatter } from '@/utils/getFormatter';
 import { getFormatter } from '@/utils/getFormatter';
 
+const subscribeToLanguage = (onChange: () => void): (() => void) => {
+  i18n.on('languageChanged', onChange);
+  return () => i18n.off('languageChanged', onChange);
+};
+
+const getLanguage = (): string => i18n.language;
+
+/** Avoids `useTranslation`, which copies the i18next instance on every mount. */
 export const useFormatter = (): Formatter =>
-  getFormatter(useTranslation().i18n.language);
+  getFormatter(useSyncExternalStore(subscribeToLanguage, getLanguage));

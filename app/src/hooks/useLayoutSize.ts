@@ -15,11 +15,11 @@ export const useLayoutSize = (): [
   const handleLayout = ({
     nativeEvent: { layout },
   }: LayoutChangeEvent): void => {
-    if (layout.width > 0 && layout.height > 0) {
-      setSize({
-        width: Math.ceil(layout.width),
-        height: Math.ceil(layout.height),
-      });
+    const width = Math.ceil(layout.width);
+    const height = Math.ceil(layout.height);
+    const hasChanged = width !== size?.width || height !== size.height;
+    if (hasChanged && width > 0 && height > 0) {
+      setSize({ width, height });
     }
   };
   return [size, handleLayout];

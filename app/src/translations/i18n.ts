@@ -23,6 +23,8 @@ void i18n.init({
   lng: 'de',
   fallbackLng: 'de',
   initAsync: false,
+  // There is one namespace, so no key needs to be searched for one.
+  nsSeparator: false,
   // Text is drawn by native views, which interpret no markup.
   interpolation: { escapeValue: false },
 });

@@ -115,8 +115,9 @@ export const getFormatter = weakMapMemoize((language: string): Formatter => {
     formatDate: date => formatMoment(date, conventions.date),
     formatShortDate: date => formatMoment(date, conventions.shortDate),
     formatDateInput: date => (date ? formatMoment(date, 'DD.MM.YYYY') : ''),
-    formatMonth: (month, pattern = 'MMMM YYYY') =>
-      formatMoment(`${month}-01`, pattern),
+    formatMonth: weakMapMemoize<Formatter['formatMonth']>(
+      (month, pattern = 'MMMM YYYY') => formatMoment(`${month}-01`, pattern),
+    ),
     formatTime: timestampMs => formatTimestamp(timestampMs, 'HH:mm'),
     formatDateTime: timestampMs =>
       formatTimestamp(timestampMs, `${conventions.date}, HH:mm`),

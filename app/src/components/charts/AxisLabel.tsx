@@ -1,4 +1,4 @@
-import type { FC } from 'react';
+import { memo } from 'react';
 import type { TextProps } from 'react-native-svg';
 import { Text } from 'react-native-svg';
 
@@ -13,7 +13,7 @@ export const estimateLabelWidth = (labels: readonly string[]): number =>
   CHARACTER_WIDTH * Math.max(...labels.map(label => label.length)) + LABEL_GAP;
 
 /** Text inside a chart's Svg, centred by default. */
-export const AxisLabel: FC<TextProps> = textProps => {
+export const AxisLabel = memo<TextProps>(textProps => {
   const { colors } = useAppTheme();
   return (
     <Text
@@ -24,4 +24,4 @@ export const AxisLabel: FC<TextProps> = textProps => {
       {...textProps}
     />
   );
-};
+});

@@ -1,7 +1,6 @@
 import type { FC } from 'react';
-import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import Svg, { G, Rect } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 
 import { Icon } from '@/components/icons/Icon';
 import type { IconName } from '@/components/icons/iconPaths';
@@ -10,7 +9,10 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { listAxisTicks } from '@/utils/listAxisTicks';
 
 import { AxisLabel, estimateLabelWidth } from './AxisLabel';
+import { ChartSvg } from './ChartSvg';
+import { drawBar } from './drawBar';
 import { GridLine } from './GridLine';
+import { useChartWidth } from './useChartWidth';
 
 export interface BarPair {
   key: string;
@@ -49,7 +51,7 @@ export const ComparisonBars: FC<ComparisonBarsProps> = ({
 }) => {
   const { colors } = useAppTheme();
   const { formatNumber } = useFormatter();
-  const [width, setWidth] = useState(0);
+  const [width, handleLayout] = useChartWidth();
 
   const ticks = listAxisTicks(
     Math.max(
@@ -80,70 +82,75 @@ export const ComparisonBars: FC<ComparisonBarsProps> = ({
   const hasLabel = (index: number): boolean =>
     index % labelInterval === 0 && index + labelInterval / 2 < pairs.length;
 
+  const getCenterX = (index: number): number =>
+    axisWidth + (index + 0.5) * slotWidth;
+  const getActualOffset = ({ expectedKwh }: BarPair): number =>
+    expectedKwh === undefined ? -barWidth / 2 : -barWidth - 0.5;
+  // One path per colour, because each SVG element is a native view.
+  const drawBars = (
+    getKwh: (pair: BarPair) => number | undefined,
+    getOffset: (pair: BarPair) => number,
+    drawnWidth: number,
+  ): string =>
+    pairs
+      .map((pair, index) =>
+        drawBar({
+          left: getCenterX(index) + getOffset(pair),
+          bottom: BASELINE,
+          width: drawnWidth,
+          height: getHeight(getKwh(pair) ?? 0),
+        }),
+      )
+      .join('');
+
   return (
     <View
       style={
         pairs.some(pair => pair.icon) ? styles.chartWithIcons : styles.chart
       }
-      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+      onLayout={handleLayout}
     >
-      {width > axisWidth && (
-        <Svg width={width} height={HEIGHT} aria-hidden>
-          {ticks.map(tick => (
-            <GridLine
-              key={tick}
-              label={formatNumber(tick, 1)}
-              y={BASELINE - getHeight(tick)}
-              startX={axisWidth}
-              endX={width}
-            />
-          ))}
-          {pairs.map(({ actualKwh = 0, mutedKwh = 0, expectedKwh }, index) => {
-            const actualX =
-              expectedKwh === undefined ? -barWidth / 2 : -barWidth - 0.5;
-            return (
-              // Keyed by index, so that another period updates the same views.
-              <G
-                key={index}
-                transform={`translate(${axisWidth + (index + 0.5) * slotWidth} ${BASELINE})`}
-              >
-                {mutedKwh > 0 && (
-                  <Rect
-                    x={actualX + 0.5}
-                    y={-getHeight(actualKwh + mutedKwh)}
-                    width={barWidth - 1}
-                    height={getHeight(actualKwh + mutedKwh)}
-                    rx={2}
-                    fill={colors.chartActualMuted}
-                    stroke={colors.chartActual}
-                  />
-                )}
-                <Rect
-                  x={actualX}
-                  y={-getHeight(actualKwh)}
-                  width={barWidth}
-                  height={getHeight(actualKwh)}
-                  rx={2}
-                  fill={colors.chartActual}
-                />
-                {expectedKwh !== undefined && (
-                  <Rect
-                    x={0.5}
-                    y={-getHeight(expectedKwh)}
-                    width={barWidth}
-                    height={getHeight(expectedKwh)}
-                    rx={2}
-                    fill={colors.chartExpected}
-                  />
-                )}
-                {hasLabel(index) && (
-                  <AxisLabel y={16}>{labels[index]}</AxisLabel>
-                )}
-              </G>
-            );
-          })}
-        </Svg>
-      )}
+      <ChartSvg width={width} height={HEIGHT}>
+        {ticks.map((tick, index) => (
+          // Keyed by index, so that another period updates the same views.
+          <GridLine
+            key={index}
+            label={formatNumber(tick, 1)}
+            y={BASELINE - getHeight(tick)}
+            startX={axisWidth}
+            endX={width}
+          />
+        ))}
+        <Path
+          d={drawBars(
+            ({ actualKwh = 0, mutedKwh }) => mutedKwh && actualKwh + mutedKwh,
+            pair => getActualOffset(pair) + 0.5,
+            barWidth - 1,
+          )}
+          fill={colors.chartActualMuted}
+          stroke={colors.chartActual}
+        />
+        <Path
+          d={drawBars(pair => pair.actualKwh, getActualOffset, barWidth)}
+          fill={colors.chartActual}
+        />
+        <Path
+          d={drawBars(
+            pair => pair.expectedKwh,
+            () => 0.5,
+            barWidth,
+          )}
+          fill={colors.chartExpected}
+        />
+        {labels.map(
+          (label, index) =>
+            hasLabel(index) && (
+              <AxisLabel key={index} x={getCenterX(index)} y={BASELINE + 16}>
+                {label}
+              </AxisLabel>
+            ),
+        )}
+      </ChartSvg>
       <View
         style={[StyleSheet.absoluteFill, styles.slots, { left: axisWidth }]}
       >

@@ -1,4 +1,4 @@
-import type { FC } from 'react';
+import { memo } from 'react';
 import { Line } from 'react-native-svg';
 
 import { useAppTheme } from '@/hooks/useAppTheme';
@@ -13,7 +13,7 @@ export interface GridLineProps {
 }
 
 /** A horizontal line inside a chart's Svg, with its value on the left. */
-export const GridLine: FC<GridLineProps> = ({ label, y, startX, endX }) => {
+export const GridLine = memo<GridLineProps>(({ label, y, startX, endX }) => {
   const { colors } = useAppTheme();
   return (
     <>
@@ -29,4 +29,4 @@ export const GridLine: FC<GridLineProps> = ({ label, y, startX, endX }) => {
       </AxisLabel>
     </>
   );
-};
+});

@@ -1,13 +1,14 @@
 import type { FC } from 'react';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Polyline } from 'react-native-svg';
+import { Circle, Polyline } from 'react-native-svg';
 
 import { getYear } from '@sonnensoll/core/calendar';
 import type { AgeingTrend } from '@sonnensoll/core/history';
 
 import { AxisLabel, estimateLabelWidth } from '@/components/charts/AxisLabel';
+import { ChartSvg } from '@/components/charts/ChartSvg';
 import { GridLine } from '@/components/charts/GridLine';
+import { useChartWidth } from '@/components/charts/useChartWidth';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useFormatter } from '@/hooks/useFormatter';
 import { listAxisTicks } from '@/utils/listAxisTicks';
@@ -26,7 +27,7 @@ const MIN_AXIS_SPAN_PCT = 20;
 export const AgeingChart: FC<AgeingChartProps> = ({ periods }) => {
   const { colors } = useAppTheme();
   const { formatPercent } = useFormatter();
-  const [width, setWidth] = useState(0);
+  const [width, handleLayout] = useChartWidth();
 
   const points = periods.map(({ to, ratio, fittedRatio }) => ({
     year: getYear(to),
@@ -64,47 +65,45 @@ export const AgeingChart: FC<AgeingChartProps> = ({ periods }) => {
         .map(({ year, percent }) => `${year}: ${formatPercent(percent, 1)}`)
         .join(', ')}
       style={styles.chart}
-      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+      onLayout={handleLayout}
     >
-      {width > AXIS_WIDTH && (
-        <Svg width={width} height={HEIGHT} aria-hidden>
-          {tickOffsets.map(offset => (
-            <GridLine
-              key={offset}
-              label={formatPercent(minPercent + offset)}
-              y={getY(minPercent + offset)}
-              startX={AXIS_WIDTH}
-              endX={width}
-            />
-          ))}
-          {years
-            .filter(year => (year - firstYear) % labelInterval === 0)
-            .map(year => (
-              <AxisLabel key={year} x={getX(year)} y={BASELINE + 16}>
-                {year}
-              </AxisLabel>
-            ))}
-          <Polyline
-            points={points.flatMap(({ year, fittedPercent }) => [
-              getX(year),
-              getY(fittedPercent),
-            ])}
-            fill="none"
-            stroke={colors.tertiary}
-            strokeWidth={2}
-            strokeLinecap="round"
+      <ChartSvg width={width} height={HEIGHT}>
+        {tickOffsets.map(offset => (
+          <GridLine
+            key={offset}
+            label={formatPercent(minPercent + offset)}
+            y={getY(minPercent + offset)}
+            startX={AXIS_WIDTH}
+            endX={width}
           />
-          {points.map(({ year, percent }) => (
-            <Circle
-              key={year}
-              cx={getX(year)}
-              cy={getY(percent)}
-              r={4}
-              fill={colors.chartActual}
-            />
+        ))}
+        {years
+          .filter(year => (year - firstYear) % labelInterval === 0)
+          .map(year => (
+            <AxisLabel key={year} x={getX(year)} y={BASELINE + 16}>
+              {year}
+            </AxisLabel>
           ))}
-        </Svg>
-      )}
+        <Polyline
+          points={points.flatMap(({ year, fittedPercent }) => [
+            getX(year),
+            getY(fittedPercent),
+          ])}
+          fill="none"
+          stroke={colors.tertiary}
+          strokeWidth={2}
+          strokeLinecap="round"
+        />
+        {points.map(({ year, percent }) => (
+          <Circle
+            key={year}
+            cx={getX(year)}
+            cy={getY(percent)}
+            r={4}
+            fill={colors.chartActual}
+          />
+        ))}
+      </ChartSvg>
     </View>
   );
 };

@@ -1,4 +1,4 @@
-import type { FC } from 'react';
+import { memo } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
 import { useAppTheme } from '@/hooks/useAppTheme';
@@ -12,7 +12,7 @@ export interface IconProps {
   color?: string;
 }
 
-export const Icon: FC<IconProps> = ({ name, size = 24, color }) => {
+export const Icon = memo<IconProps>(({ name, size = 24, color }) => {
   const { colors } = useAppTheme();
   return (
     <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden>
@@ -26,4 +26,4 @@ export const Icon: FC<IconProps> = ({ name, size = 24, color }) => {
       />
     </Svg>
   );
-};
+});

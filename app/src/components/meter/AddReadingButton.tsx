@@ -1,5 +1,4 @@
-import type { FC } from 'react';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BaseDialog } from '@/components/modals/BaseDialog';
@@ -11,7 +10,7 @@ import { useStoreSelector } from '@/hooks/useStoreSelector';
 import { selectVisibleSystems } from '@/selectors/state';
 
 /** Opens the meter entry. With several systems in view, it first asks for which. */
-export const AddReadingButton: FC = () => {
+export const AddReadingButton = memo(() => {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const [isChoosing, setIsChoosing] = useState(false);
@@ -57,4 +56,4 @@ export const AddReadingButton: FC = () => {
       )}
     </>
   );
-};
+});

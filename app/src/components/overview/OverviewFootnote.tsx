@@ -1,10 +1,10 @@
-import type { FC } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/styled/AppText';
 import { useLastUpdatedText } from '@/hooks/useLastUpdatedText';
 
-export const OverviewFootnote: FC = () => {
+export const OverviewFootnote = memo(() => {
   const { t } = useTranslation();
   const lastUpdatedText = useLastUpdatedText();
   return (
@@ -13,4 +13,4 @@ export const OverviewFootnote: FC = () => {
       {t('overview.footnote')}
     </AppText>
   );
-};
+});

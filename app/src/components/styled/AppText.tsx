@@ -1,4 +1,4 @@
-import type { FC } from 'react';
+import { memo } from 'react';
 import type { TextProps, TextStyle } from 'react-native';
 import { StyleSheet, Text } from 'react-native';
 
@@ -29,13 +29,15 @@ const getStyles = weakMapMemoize(
     }),
 );
 
-export const AppText: FC<AppTextProps> = ({
-  color = 'onSurface',
-  variant = 'bodyMedium',
-  align = 'left',
-  style,
-  ...textProps
-}) => {
-  const { text } = getStyles(useAppTheme(), variant, color, align);
-  return <Text style={style ? [text, style] : text} {...textProps} />;
-};
+export const AppText = memo<AppTextProps>(
+  ({
+    color = 'onSurface',
+    variant = 'bodyMedium',
+    align = 'left',
+    style,
+    ...textProps
+  }) => {
+    const { text } = getStyles(useAppTheme(), variant, color, align);
+    return <Text style={style ? [text, style] : text} {...textProps} />;
+  },
+);

@@ -1,4 +1,4 @@
-import type { FC } from 'react';
+import { memo } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Icon } from '@/components/icons/Icon';
@@ -17,39 +17,36 @@ export interface FigureCardProps {
 /** The window width at which two cards fit side by side without breaking a word. */
 const TWO_COLUMN_MIN_WIDTH = 300;
 
-export const FigureCard: FC<FigureCardProps> = ({
-  title,
-  icon,
-  value,
-  caption,
-}) => {
-  const { width, fontScale } = useWindowDimensions();
-  const hasTwoColumns = width >= TWO_COLUMN_MIN_WIDTH * fontScale;
-  return (
-    <Card
-      $gap={0.5}
-      accessible
-      role="group"
-      aria-label={[`${title}: ${value}`, caption].filter(Boolean).join(', ')}
-      style={hasTwoColumns ? styles.half : styles.full}
-    >
-      <Row $gap={0.5}>
-        <Fill>
-          <AppText variant="labelLarge" color="onSurfaceVariant">
-            {title}
+export const FigureCard = memo<FigureCardProps>(
+  ({ title, icon, value, caption }) => {
+    const { width, fontScale } = useWindowDimensions();
+    const hasTwoColumns = width >= TWO_COLUMN_MIN_WIDTH * fontScale;
+    return (
+      <Card
+        $gap={0.5}
+        accessible
+        role="group"
+        aria-label={[`${title}: ${value}`, caption].filter(Boolean).join(', ')}
+        style={hasTwoColumns ? styles.half : styles.full}
+      >
+        <Row $gap={0.5}>
+          <Fill>
+            <AppText variant="labelLarge" color="onSurfaceVariant">
+              {title}
+            </AppText>
+          </Fill>
+          <Icon name={icon} size={20} />
+        </Row>
+        <AppText variant="titleLarge">{value}</AppText>
+        {caption !== undefined && (
+          <AppText variant="bodySmall" color="onSurfaceVariant">
+            {caption}
           </AppText>
-        </Fill>
-        <Icon name={icon} size={20} />
-      </Row>
-      <AppText variant="titleLarge">{value}</AppText>
-      {caption !== undefined && (
-        <AppText variant="bodySmall" color="onSurfaceVariant">
-          {caption}
-        </AppText>
-      )}
-    </Card>
-  );
-};
+        )}
+      </Card>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   half: { flexGrow: 1, flexBasis: '40%' },

@@ -1,4 +1,4 @@
-import type { FC } from 'react';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/icons/Icon';
@@ -17,7 +17,7 @@ export interface StatusPillProps {
   label: string;
 }
 
-export const StatusPill: FC<StatusPillProps> = ({ tone, icon, label }) => {
+export const StatusPill = memo<StatusPillProps>(({ tone, icon, label }) => {
   const { colors } = useAppTheme();
   const { container, onContainer } = TONE_COLORS[tone];
   return (
@@ -35,7 +35,7 @@ export const StatusPill: FC<StatusPillProps> = ({ tone, icon, label }) => {
       </AppText>
     </Row>
   );
-};
+});
 
 const styles = StyleSheet.create({
   pill: {
