@@ -1,5 +1,6 @@
 import type { FC } from 'react';
 import { Platform } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 
 import { App } from '@/App';
 import { registerBackgroundRefresh } from '@/native/backgroundRefresh';
@@ -15,6 +16,8 @@ const services = createDevServices();
 const controls = createDevControls(services);
 
 if (Platform.OS === 'web') {
+  // Detaches inactive tabs, which is the default only on phones.
+  enableScreens();
   pollWakeUps(services);
 } else {
   registerBackgroundRefresh(services);

@@ -1,5 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import { View } from 'react-native';
+
 import { jest } from '@jest/globals';
 
 // jest-expo mocks Expo's own native modules. These libraries bring their own mocks.
@@ -19,6 +21,9 @@ jest.mock('react-native-worklets', () =>
 
 // Under Jest, MMKV keeps its data in memory, but still imports its native bridge.
 jest.mock('react-native-nitro-modules', () => ({}));
+
+// React Native's mock of a view lacks the DOM node API that real views have.
+Object.assign(View.prototype, { getBoundingClientRect: () => ({ top: 0 }) });
 
 // Hermes has no Buffer, and libraries that find one take the runtime for Node.
 Reflect.deleteProperty(globalThis, 'Buffer');

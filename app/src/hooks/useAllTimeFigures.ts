@@ -2,11 +2,13 @@ import { startTransition, useEffect, useState } from 'react';
 
 import type { AllTimeFigures } from '@/selectors/allTimeFigures';
 import { loadAllTimeFigures } from '@/selectors/allTimeFigures';
+import { runAfterFrame } from '@/utils/runAfterFrame';
 
 import { useHistoryScope } from './useHistoryScope';
 import { useRuntime } from './useRuntime';
 import { useSeriesReader } from './useSeriesReader';
 import { useToday } from './useToday';
+import { useWasFocused } from './useWasFocused';
 
 interface Outcome {
   selectionKey: string;
@@ -23,10 +25,14 @@ export const useAllTimeFigures = (): AllTimeFigures | undefined => {
   const scope = useHistoryScope();
   const today = useToday();
   const readSeries = useSeriesReader();
+  const wasFocused = useWasFocused();
   const selectionKey = scope.systems.map(({ id }) => id).join();
   const [outcome, setOutcome] = useState<Outcome>();
 
   useEffect(() => {
+    if (!wasFocused) {
+      return;
+    }
     let isCurrent = true;
     const storeOutcome = (result: Omit<Outcome, 'selectionKey'>): void => {
       if (isCurrent) {
@@ -40,7 +46,7 @@ export const useAllTimeFigures = (): AllTimeFigures | undefined => {
       }
     };
     // The frame with the chosen year's bars comes first.
-    requestAnimationFrame(() => {
+    runAfterFrame(() => {
       runExclusive('allTimeFigures', loadIfCurrent).catch((error: unknown) =>
         storeOutcome({ error }),
       );
@@ -49,7 +55,7 @@ export const useAllTimeFigures = (): AllTimeFigures | undefined => {
       isCurrent = false;
     };
     // `readSeries` changes with every write.
-  }, [runExclusive, scope, today, selectionKey, readSeries]);
+  }, [runExclusive, scope, today, selectionKey, readSeries, wasFocused]);
 
   if (outcome?.error) {
     throw new Error('could not compute the all-time figures', {

@@ -8,11 +8,14 @@ import {
 import { listMeterReadings } from '@/selectors/meterSource';
 import { meterReadingSeries } from '@/storage/series/meterReadings';
 import type { Task } from '@/store';
-import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
+import { sleep } from '@/utils/sleep';
 
 import { syncExpectations } from './syncExpectations';
 
 type Change = [date: IsoDate, reading: MeterReading | undefined];
+
+/** The screen shows the saved reading before the sync is planned. */
+const SYNC_DELAY_MS = 150;
 
 const listRemovalChanges = (
   readings: readonly MeterReading[],
@@ -42,8 +45,7 @@ export const saveMeterReading =
       }
     }
     series.writeAtomically(meterReadingSeries, systemId, changes);
-    // The screen shows the saved reading before the sync is planned.
-    void yieldToEventLoop().then(() => dispatch(syncExpectations()));
+    void sleep(SYNC_DELAY_MS).then(() => dispatch(syncExpectations()));
   };
 
 export const deleteMeterReading =

@@ -1,8 +1,9 @@
 import type { FC, ReactNode } from 'react';
-import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BelowFold } from '@/components/layout/BelowFold';
 import { Columns } from '@/components/layout/Columns';
+import { Deferred } from '@/components/layout/Deferred';
 import { LoadingState } from '@/components/layout/LoadingState';
 import { OverviewFootnote } from '@/components/overview/OverviewFootnote';
 import { useAllTimeFigures } from '@/hooks/useAllTimeFigures';
@@ -29,38 +30,38 @@ export const HistoryAnalysis: FC<HistoryAnalysisProps> = ({
 }) => {
   const { t } = useTranslation();
   const scope = useHistoryScope();
-  const allTime = useDeferredValue(useAllTimeFigures());
-  const deferred = useDeferredValue(
-    useMemo(() => ({ scope, year, months }), [scope, year, months]),
-    null,
-  );
+  const allTime = useAllTimeFigures();
   return (
     <>
       <Columns
         start={
           <>
             {yearCard}
-            {deferred && <YearSummary {...deferred} />}
+            <Deferred>
+              <YearSummary scope={scope} year={year} months={months} />
+            </Deferred>
           </>
         }
         end={
-          deferred && (
-            <>
-              <MonthList months={deferred.months} />
+          <Deferred>
+            <BelowFold>
+              <MonthList months={months} />
               <ShareReportButton year={year} />
-              {allTime && (
-                <ComparisonCard allTime={allTime} year={deferred.year} />
-              )}
-            </>
-          )
+              {allTime && <ComparisonCard allTime={allTime} year={year} />}
+            </BelowFold>
+          </Deferred>
         }
       />
-      {allTime ? (
-        <AllTimeSection allTime={allTime} />
-      ) : (
-        <LoadingState message={t('history.loading')} />
-      )}
-      <OverviewFootnote />
+      <Deferred>
+        <BelowFold>
+          {allTime ? (
+            <AllTimeSection allTime={allTime} />
+          ) : (
+            <LoadingState message={t('history.loading')} />
+          )}
+          <OverviewFootnote />
+        </BelowFold>
+      </Deferred>
     </>
   );
 };

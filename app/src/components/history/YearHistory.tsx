@@ -9,6 +9,7 @@ import { PaywallCard } from '@/components/paywall/PaywallCard';
 import { useIsUnlocked } from '@/hooks/useIsUnlocked';
 import { usePortfolio } from '@/hooks/usePortfolio';
 import { useToday } from '@/hooks/useToday';
+import { useYearPrefetch } from '@/hooks/useYearPrefetch';
 import { findDefaultMonth, listMonthResults } from '@/selectors/portfolio';
 
 import { HistoryAnalysis } from './HistoryAnalysis';
@@ -29,6 +30,7 @@ export const YearHistory: FC = () => {
     () => listMonthResults(portfolio, year),
     [portfolio, year],
   );
+  useYearPrefetch(year);
   if (selectableYears.length === 0) {
     return <NoYieldState />;
   }

@@ -5,6 +5,7 @@ import type { IsoMonth } from '@sonnensoll/core/calendar';
 import { addMonths } from '@sonnensoll/core/calendar';
 
 import { DailyOverview } from '@/components/daily/DailyOverview';
+import { BelowFold } from '@/components/layout/BelowFold';
 import { Columns } from '@/components/layout/Columns';
 import { Deferred } from '@/components/layout/Deferred';
 import { AddReadingButton } from '@/components/meter/AddReadingButton';
@@ -57,10 +58,14 @@ export const MonthOverview: FC = () => {
           <>
             {!isUnlocked && <PaywallCard feature="verdict" />}
             {verdict && <VerdictFigures verdict={verdict} />}
-            <Deferred>
-              {verdict && <WaterfallCard verdict={verdict} />}
-              {isUnlocked && <DailyOverview histories={portfolio.histories} />}
-            </Deferred>
+            {isUnlocked && (
+              <Deferred>
+                <BelowFold>
+                  {verdict && <WaterfallCard verdict={verdict} />}
+                  <DailyOverview histories={portfolio.histories} />
+                </BelowFold>
+              </Deferred>
+            )}
           </>
         }
       />

@@ -5,18 +5,18 @@ import { Provider as StoreProvider } from 'react-redux';
 import { ScreenSeriesContext } from '@/api/ScreenSeriesContext';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
-import { pauseWhileUnfocused } from '@/utils/pauseWhileUnfocused';
+import { debounceWhileUnfocused } from '@/utils/debounceWhileUnfocused';
 
-/** Hidden screens stay mounted. This keeps them from rendering for every change. */
+/** Hidden screens stay mounted. They render a change later than the visible one. */
 export const ScreenDataProvider: FC<PropsWithChildren> = ({ children }) => {
   const navigation = useStackNavigation();
   const { store, series } = useRuntime();
   const screenSeries = useMemo(
-    () => pauseWhileUnfocused(series, navigation),
+    () => debounceWhileUnfocused(series, navigation),
     [series, navigation],
   );
   const screenStore = useMemo(() => {
-    const { getSnapshot, subscribe } = pauseWhileUnfocused(
+    const { getSnapshot, subscribe } = debounceWhileUnfocused(
       {
         getSnapshot: () => store.getState(),
         subscribe: listener => store.subscribe(listener),

@@ -27,6 +27,7 @@ import { useToday } from '@/hooks/useToday';
 import type { Task } from '@/store';
 import { deleteMeterReading, saveMeterReading } from '@/tasks/meterReadings';
 import type { ScreenProps } from '@/types/navigation';
+import { runAfterFrame } from '@/utils/runAfterFrame';
 import { showToast, trySave } from '@/utils/toast';
 
 export const MeterEntryScreen: FC<ScreenProps<'MeterEntry'>> = ({
@@ -62,11 +63,16 @@ export const MeterEntryScreen: FC<ScreenProps<'MeterEntry'>> = ({
     task: Task<void>,
     successMessage: string,
   ): Promise<void> => {
-    if (!isSavedRef.current && (await trySave(() => dispatch(task)))) {
-      isSavedRef.current = true;
-      showToast(successMessage);
-      navigation.goBack();
+    if (isSavedRef.current) {
+      return;
     }
+    // Leaving in the same tick spares the form a render with the new readings.
+    await trySave(() => {
+      dispatch(task);
+      isSavedRef.current = true;
+      navigation.goBack();
+      runAfterFrame(() => showToast(successMessage));
+    });
   };
 
   const submitReading = async (reading: MeterReading): Promise<void> => {

@@ -1,0 +1,56 @@
+import type { FC, PropsWithChildren, ReactNode } from 'react';
+import { Activity, Component, createRef, startTransition } from 'react';
+import type { View } from 'react-native';
+import { Dimensions } from 'react-native';
+
+import { useIsFocused } from '@react-navigation/native';
+
+import { Column } from '@/components/styled/primitives';
+import { runAfterFrame } from '@/utils/runAfterFrame';
+
+interface SectionProps extends PropsWithChildren {
+  isFocused: boolean;
+}
+
+// A class, because no hook reads the layout before a commit detaches the screen.
+class Section extends Component<SectionProps, { isHidden: boolean }> {
+  override state = { isHidden: false };
+  private readonly viewRef = createRef<View>();
+
+  override getSnapshotBeforeUpdate(previous: SectionProps): boolean {
+    return (
+      previous.isFocused &&
+      !this.props.isFocused &&
+      (this.viewRef.current?.getBoundingClientRect().top ?? 0) >
+        Dimensions.get('window').height
+    );
+  }
+
+  override componentDidUpdate(
+    previous: SectionProps,
+    _previousState: unknown,
+    isHidden: boolean,
+  ): void {
+    if (previous.isFocused !== this.props.isFocused) {
+      runAfterFrame(() => startTransition(() => this.setState({ isHidden })));
+    }
+  }
+
+  override render(): ReactNode {
+    return (
+      <Column ref={this.viewRef}>
+        <Activity mode={this.state.isHidden ? 'hidden' : 'visible'}>
+          {this.props.children}
+        </Activity>
+      </Column>
+    );
+  }
+}
+
+/**
+ * A column of cards at the end of a long screen. If the screen is left
+ * while the column is below the window, it returns one frame after the screen.
+ */
+export const BelowFold: FC<PropsWithChildren> = ({ children }) => (
+  <Section isFocused={useIsFocused()}>{children}</Section>
+);

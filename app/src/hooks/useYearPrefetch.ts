@@ -1,0 +1,58 @@
+import { useEffect } from 'react';
+
+import { getYearRange, listMonths } from '@sonnensoll/core/calendar';
+
+import type { Portfolio } from '@/selectors/portfolio';
+import { getPortfolio } from '@/selectors/portfolio';
+import { selectToday, selectVisibleSystems } from '@/selectors/state';
+
+import { useRuntime } from './useRuntime';
+
+/** Leaves the first frames after a change to the visible screen. */
+const START_DELAY_MS = 300;
+
+/**
+ * Keeps the results of `year` and its neighbours computed, one month per task.
+ * It reads the runtime's data, because that of a hidden screen is delayed.
+ */
+export const useYearPrefetch = (year: number): void => {
+  const { store, series } = useRuntime();
+  useEffect(() => {
+    const months = [year, year - 1, year + 1]
+      .map(getYearRange)
+      .flatMap(listMonths);
+    let completedPortfolio: Portfolio | undefined;
+    let timer: ReturnType<typeof setTimeout> | undefined;
+
+    const computeMonth = (index: number): void => {
+      const state = store.getState();
+      const portfolio = getPortfolio(
+        series.getSnapshot(),
+        selectVisibleSystems(state),
+        state.preferences.tariffs,
+        selectToday(state),
+      );
+      const month = months[index];
+      if (month && portfolio !== completedPortfolio) {
+        portfolio.getMonthResult(month);
+        timer = setTimeout(() => computeMonth(index + 1), 0);
+      } else {
+        completedPortfolio = portfolio;
+      }
+    };
+    const restartPrefetch = (): void => {
+      clearTimeout(timer);
+      timer = setTimeout(() => computeMonth(0), START_DELAY_MS);
+    };
+
+    restartPrefetch();
+    const unsubscribers = [
+      store.subscribe(restartPrefetch),
+      series.subscribe(restartPrefetch),
+    ];
+    return () => {
+      clearTimeout(timer);
+      unsubscribers.forEach(unsubscribe => unsubscribe());
+    };
+  }, [store, series, year]);
+};
