@@ -156,7 +156,6 @@ test('the calendar opens a day of 23 hours', async ({ page, stack }) => {
   await pressButton(page, /Open calendar/);
   await pressButton(page, 'Previous');
   await page.getByTestId('react-native-paper-dates-day-2024-2-31').click();
-  await pressButton(page, 'Apply');
 
   await expect(page.getByRole('slider')).toHaveAttribute('aria-valuemax', '22');
 });

@@ -16,7 +16,10 @@ test('the developer panel loads an inverter home and switches its faults', async
   await pressButton(page, 'Replace all systems with this inverter');
   await page.getByRole('group', { name: /^Now: [1-9]/ }).waitFor();
   await selectSimulator();
-  const faultSwitch = page.getByLabel('offline', { exact: true });
+  const faultSwitch = page.getByRole('switch', {
+    name: 'offline',
+    exact: true,
+  });
   const banner = page.getByText('Inverter not reachable');
 
   await faultSwitch.click();

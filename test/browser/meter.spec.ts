@@ -77,10 +77,10 @@ test('editing a reading updates the list', async ({ page }) => {
 test('the calendar sets the date of a reading', async ({ page }) => {
   await pressButton(page, /^12,645.6/);
   await pressButton(page, 'Open calendar');
+  await auditScreen(page, 'calendar');
   await page
     .getByTestId(`react-native-paper-dates-day-${MARCH_YEAR}-3-3`)
     .click();
-  await pressButton(page, 'Apply');
 
   await expect(page.getByRole('textbox', { name: 'Date' })).toHaveValue(
     `03.04.${MARCH_YEAR}`,

@@ -28,10 +28,12 @@ const UNRESOLVED_TEXT_PATTERN = new RegExp(
 );
 
 const MIN_TARGET_SIZE = 44;
-// Chart slots have a list row as their alternative. Switches have the platform's size.
+// Twelve months do not fit a phone at 44 points each, so each has a list row too.
+const MONTH_SLOT_SELECTOR =
+  '[data-testid=chart-slot]:not([data-testid=daily-chart] *)';
 const TOUCH_TARGET_SELECTOR =
-  `:is(button, select, input, [role=button], [role=checkbox], [role=radio], [role=tab])` +
-  `:not([aria-hidden=true] *, [role=switch], [data-testid=chart-slot], #dev-panel-handle)`;
+  `:is(a, button, select, input, [role=button], [role=checkbox], [role=link], [role=radio], [role=slider], [role=switch], [role=tab])` +
+  `:not([aria-hidden=true] *, ${MONTH_SLOT_SELECTOR}, #dev-panel-handle)`;
 
 const listSmallTouchTargets = (page: Page): Promise<string[]> =>
   page.locator(TOUCH_TARGET_SELECTOR).evaluateAll(

@@ -75,7 +75,11 @@ export const DailyCard: FC<DailyCardProps> = ({ histories, yieldRange }) => {
           onPress={() => setPageIndex(pageIndex - 1)}
         />
       </Row>
-      <View style={styles.chart} onLayout={handleChartLayout}>
+      <View
+        testID="daily-chart"
+        style={styles.chart}
+        onLayout={handleChartLayout}
+      >
         <DailyBars
           days={days}
           selectedDate={selectedDay?.date}
@@ -88,4 +92,6 @@ export const DailyCard: FC<DailyCardProps> = ({ histories, yieldRange }) => {
   );
 };
 
-const styles = StyleSheet.create({ chart: { marginHorizontal: -SPACING } });
+const styles = StyleSheet.create({
+  chart: { gap: SPACING, marginHorizontal: -SPACING },
+});

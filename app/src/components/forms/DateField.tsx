@@ -2,7 +2,7 @@ import type { FC } from 'react';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet } from 'react-native';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
 import { getYear, getYearRange, isInRange } from '@sonnensoll/core/calendar';
@@ -39,6 +39,10 @@ export const DateField: FC<DateFieldProps> = ({
     to: allowsFuture ? getYearRange(getYear(today) + 1).to : today,
   };
   const typedDate = parseTypedDate(field.value);
+  const openCalendar = (): void => {
+    Keyboard.dismiss();
+    setIsCalendarOpen(true);
+  };
 
   return (
     <>
@@ -54,7 +58,7 @@ export const DateField: FC<DateFieldProps> = ({
             accessibilityLabel={t('common.openCalendar')}
             forceTextInputFocus={false}
             style={styles.calendarButton}
-            onPress={() => setIsCalendarOpen(true)}
+            onPress={openCalendar}
           />
         }
         {...fieldProps}

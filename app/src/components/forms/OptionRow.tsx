@@ -1,43 +1,27 @@
 import type { FC } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 
 import { Icon } from '@/components/icons/Icon';
-import { AppText } from '@/components/styled/AppText';
-import { Fill, Row } from '@/components/styled/primitives';
 import { useAppTheme } from '@/hooks/useAppTheme';
-import { CARD_RADIUS, SPACING } from '@/theme/dimensions';
 
-export interface OptionRowProps {
+import type { CheckableRowProps } from './CheckableRow';
+import { CheckableRow } from './CheckableRow';
+
+export interface OptionRowProps extends Pick<
+  CheckableRowProps,
+  'label' | 'description' | 'isChecked' | 'onPress'
+> {
   role: 'radio' | 'checkbox';
-  label: string;
-  description?: string;
-  isChecked: boolean;
-  onPress: () => void;
 }
 
-export const OptionRow: FC<OptionRowProps> = ({
-  role,
-  label,
-  description,
-  isChecked,
-  onPress,
-}) => {
+export const OptionRow: FC<OptionRowProps> = rowProps => {
   const { colors } = useAppTheme();
+  const { role, isChecked } = rowProps;
   return (
-    <TouchableRipple
-      borderless
-      role={role}
-      aria-checked={isChecked}
-      onPress={onPress}
-      style={[
-        styles.option,
-        {
-          backgroundColor: isChecked ? colors.secondaryContainer : colors.card,
-        },
-      ]}
-    >
-      <Row $gap={1.5}>
+    <CheckableRow
+      {...rowProps}
+      isHighlighted={isChecked}
+      leading={
         <View
           style={[
             styles[role],
@@ -49,23 +33,12 @@ export const OptionRow: FC<OptionRowProps> = ({
             <Icon name="check" size={16} color={colors.primary} />
           )}
         </View>
-        <Fill>
-          <AppText variant="titleMedium">{label}</AppText>
-          {description !== undefined && (
-            <AppText color="onSurfaceVariant">{description}</AppText>
-          )}
-        </Fill>
-      </Row>
-    </TouchableRipple>
+      }
+    />
   );
 };
 
 const styles = StyleSheet.create({
-  option: {
-    borderRadius: CARD_RADIUS,
-    paddingHorizontal: 2 * SPACING,
-    paddingVertical: 1.75 * SPACING,
-  },
   checkbox: { width: 20, height: 20, borderRadius: 4, borderWidth: 2 },
   radio: { width: 20, height: 20, borderRadius: 10, borderWidth: 2 },
   checkedRadio: { borderWidth: 6 },

@@ -1,9 +1,11 @@
 import type { FC } from 'react';
-import { Switch } from 'react-native-paper';
 
+import { Icon } from '@/components/icons/Icon';
 import type { ListRowProps } from '@/components/styled/ListRow';
-import { ListRow } from '@/components/styled/ListRow';
-import { SPACING } from '@/theme/dimensions';
+import { useAppTheme } from '@/hooks/useAppTheme';
+
+import { CheckableRow } from './CheckableRow';
+import { SwitchIndicator } from './SwitchIndicator';
 
 export interface SwitchRowProps extends Pick<
   ListRowProps,
@@ -15,21 +17,22 @@ export interface SwitchRowProps extends Pick<
 }
 
 export const SwitchRow: FC<SwitchRowProps> = ({
+  title,
+  icon,
   value,
   onChange,
-  isDisabled,
   ...rowProps
-}) => (
-  <ListRow
-    {...rowProps}
-    trailing={
-      <Switch
-        aria-label={rowProps.title}
-        hitSlop={2 * SPACING}
-        value={value}
-        disabled={isDisabled}
-        onValueChange={isOn => void onChange(isOn)}
-      />
-    }
-  />
-);
+}) => {
+  const { colors } = useAppTheme();
+  return (
+    <CheckableRow
+      {...rowProps}
+      role="switch"
+      label={title}
+      isChecked={value}
+      leading={icon && <Icon name={icon} color={colors.primary} />}
+      trailing={<SwitchIndicator isOn={value} />}
+      onPress={() => void onChange(!value)}
+    />
+  );
+};

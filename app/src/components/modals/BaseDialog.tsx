@@ -1,8 +1,8 @@
 import type { FC, PropsWithChildren } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
-  Modal,
   ScrollView,
   StyleSheet,
   View,
@@ -12,7 +12,11 @@ import type { AppButtonProps } from '@/components/styled/AppButton';
 import { AppButton } from '@/components/styled/AppButton';
 import { AppText } from '@/components/styled/AppText';
 import { useAppTheme } from '@/hooks/useAppTheme';
-import { SPACING } from '@/theme/dimensions';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { DIALOG_MAX_WIDTH, DIALOG_RADIUS, SPACING } from '@/theme/dimensions';
+import { MAX_HEADLINE_SCALE } from '@/theme/fonts';
+
+import { AppModal } from './AppModal';
 
 export interface BaseDialogProps extends PropsWithChildren {
   title: string;
@@ -21,7 +25,7 @@ export interface BaseDialogProps extends PropsWithChildren {
   onDismiss: () => void;
 }
 
-/** Visible while mounted. A native modal keeps screen readers inside it. */
+/** Visible while mounted. */
 export const BaseDialog: FC<BaseDialogProps> = ({
   title,
   message,
@@ -31,25 +35,25 @@ export const BaseDialog: FC<BaseDialogProps> = ({
 }) => {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const [viewportSize, handleViewportLayout] = useLayoutSize();
+  const [contentHeight, setContentHeight] = useState(0);
+  const isScrollable =
+    viewportSize !== undefined && contentHeight > viewportSize.height;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onDismiss}
-    >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.backdrop, { backgroundColor: colors.backdrop }]}
-      >
+    <AppModal label={title} onDismiss={onDismiss}>
+      <KeyboardAvoidingView behavior="padding" style={styles.container}>
         <View style={[styles.dialog, { backgroundColor: colors.dialog }]}>
           <ScrollView
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
+            onLayout={handleViewportLayout}
+            onContentSizeChange={(_, height) => setContentHeight(height)}
           >
-            <AppText role="heading" variant="titleLarge">
+            <AppText
+              role="heading"
+              variant="titleLarge"
+              maxFontSizeMultiplier={MAX_HEADLINE_SCALE}
+            >
               {title}
             </AppText>
             {message !== undefined && (
@@ -57,7 +61,16 @@ export const BaseDialog: FC<BaseDialogProps> = ({
             )}
             {children}
           </ScrollView>
-          <View style={styles.actions}>
+          <View
+            style={[
+              styles.actions,
+              {
+                borderTopColor: isScrollable
+                  ? colors.outlineVariant
+                  : colors.dialog,
+              },
+            ]}
+          >
             <AppButton
               mode="text"
               label={t(confirm ? 'common.cancel' : 'common.close')}
@@ -67,12 +80,12 @@ export const BaseDialog: FC<BaseDialogProps> = ({
           </View>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </AppModal>
   );
 };
 
 const styles = StyleSheet.create({
-  backdrop: {
+  container: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
@@ -81,9 +94,9 @@ const styles = StyleSheet.create({
   dialog: {
     flexShrink: 1,
     width: '100%',
-    maxWidth: 450,
+    maxWidth: DIALOG_MAX_WIDTH,
     marginVertical: 7 * SPACING,
-    borderRadius: 28,
+    borderRadius: DIALOG_RADIUS,
   },
   content: { gap: 2 * SPACING, padding: 3 * SPACING, paddingBottom: SPACING },
   actions: {
@@ -91,6 +104,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     gap: SPACING / 2,
+    borderTopWidth: 1,
     padding: 2 * SPACING,
   },
 });

@@ -1,71 +1,98 @@
 import type { FC } from 'react';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  DatePickerModal,
-  de,
-  enGB,
-  registerTranslation,
-} from 'react-native-paper-dates';
+import { FlatList, Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import moment from 'moment';
+import { AppIconButton } from '@/components/styled/AppIconButton';
+import { AppText } from '@/components/styled/AppText';
+import { Fill, Row } from '@/components/styled/primitives';
+import { useAppTheme } from '@/hooks/useAppTheme';
+import { DIALOG_MAX_WIDTH, DIALOG_RADIUS, SPACING } from '@/theme/dimensions';
+import { MAX_HEADLINE_SCALE } from '@/theme/fonts';
 
-import type { DateRange, IsoDate } from '@sonnensoll/core/calendar';
-import { getYear } from '@sonnensoll/core/calendar';
+import { AppModal } from './AppModal';
+import type { MonthCalendarProps } from './MonthCalendar';
+import { MonthCalendar } from './MonthCalendar';
 
-registerTranslation('de', de);
-registerTranslation('en-GB', enGB);
-
-export interface CalendarDialogProps {
+export interface CalendarDialogProps extends MonthCalendarProps {
   title: string;
-  date: IsoDate;
-  range: DateRange;
-  onSelect: (date: IsoDate) => void;
   onDismiss: () => void;
 }
 
-// The picker works in the phone's time zone, so dates cross as local midnights.
-const toLocalMidnight = (date: IsoDate): Date => moment(date).toDate();
-
+/** A bottom sheet, because seven days need the whole width of a small phone. */
 export const CalendarDialog: FC<CalendarDialogProps> = ({
   title,
-  date,
-  range,
   onSelect,
   onDismiss,
+  ...calendarProps
 }) => {
-  const { t, i18n } = useTranslation();
-  // The picker resets its selection whenever it gets a new Date object.
-  const initialDate = useMemo(() => toLocalMidnight(date), [date]);
-  const confirmDate = ({
-    date: selected,
-  }: {
-    date: Date | undefined;
-  }): void => {
-    onDismiss();
-    if (selected) {
-      onSelect(moment(selected).format('YYYY-MM-DD'));
-    }
-  };
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const insets = useSafeAreaInsets();
   return (
-    <DatePickerModal
-      visible
-      mode="single"
-      locale={i18n.language === 'de' ? 'de' : 'en-GB'}
-      label={title}
-      saveLabel={t('common.apply')}
-      startWeekOnMonday
-      allowEditing={false}
-      inputEnabled={false}
-      date={initialDate}
-      startYear={getYear(range.from)}
-      endYear={getYear(range.to)}
-      validRange={{
-        startDate: toLocalMidnight(range.from),
-        endDate: toLocalMidnight(range.to),
-      }}
-      onConfirm={confirmDate}
-      onDismiss={onDismiss}
-    />
+    <AppModal label={title} onDismiss={onDismiss}>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={onDismiss}
+        style={StyleSheet.absoluteFill}
+      />
+      <View style={{ height: insets.top }} />
+      <View
+        style={[
+          styles.sheet,
+          { backgroundColor: colors.dialog, paddingBottom: insets.bottom },
+        ]}
+      >
+        <Row style={styles.header}>
+          <Fill>
+            <AppText
+              role="heading"
+              variant="titleLarge"
+              maxFontSizeMultiplier={MAX_HEADLINE_SCALE}
+            >
+              {title}
+            </AppText>
+          </Fill>
+          <AppIconButton
+            icon="close"
+            label={t('common.close')}
+            onPress={onDismiss}
+          />
+        </Row>
+        {/* Scrolls in landscape. The calendar's year list must not be nested in a ScrollView. */}
+        <FlatList
+          data={[]}
+          renderItem={null}
+          alwaysBounceVertical={false}
+          ListHeaderComponent={
+            <MonthCalendar
+              {...calendarProps}
+              onSelect={date => {
+                onDismiss();
+                onSelect(date);
+              }}
+            />
+          }
+        />
+      </View>
+    </AppModal>
   );
 };
+
+const styles = StyleSheet.create({
+  sheet: {
+    flexShrink: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: DIALOG_MAX_WIDTH,
+    marginTop: 'auto',
+    borderTopLeftRadius: DIALOG_RADIUS,
+    borderTopRightRadius: DIALOG_RADIUS,
+  },
+  header: {
+    paddingTop: 1.5 * SPACING,
+    paddingLeft: 3 * SPACING,
+    paddingRight: SPACING / 2,
+  },
+});
