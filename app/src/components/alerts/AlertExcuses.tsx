@@ -35,6 +35,7 @@ export const AlertExcuses: FC<AlertExcusesProps> = ({ alert, system }) => {
     from: alert.startDate,
     to: listCountedDays(alert).at(-1)?.date ?? alert.endDate,
   };
+  const canBeSnow = alert.type !== 'batteryToGrid';
   const excusedRanges = listExcusedRanges(readSeries, system.id).filter(
     excused => doRangesOverlap(excused, range),
   );
@@ -44,9 +45,13 @@ export const AlertExcuses: FC<AlertExcusesProps> = ({ alert, system }) => {
       {alert.status !== 'withdrawn' && (
         <TitledCard
           title={t('alerts.details.otherReason')}
-          subtitle={t('alerts.details.otherReasonHint')}
+          subtitle={t(
+            canBeSnow
+              ? 'alerts.details.otherReasonHint'
+              : 'alerts.details.intendedHint',
+          )}
         >
-          {alert.type !== 'batteryToGrid' && (
+          {canBeSnow && (
             <AppButton
               mode="tonal"
               icon="snow"
@@ -59,8 +64,10 @@ export const AlertExcuses: FC<AlertExcusesProps> = ({ alert, system }) => {
             />
           )}
           <AppButton
-            mode="text"
-            label={t('alerts.details.anotherReason')}
+            mode={canBeSnow ? 'text' : 'tonal'}
+            label={t(
+              canBeSnow ? 'alerts.details.anotherReason' : 'alerts.excuse.add',
+            )}
             onPress={() => setIsDialogOpen(true)}
           />
         </TitledCard>

@@ -10,6 +10,7 @@ import { FigureCard } from '@/components/styled/FigureCard';
 import { Card, FigureGrid, Fill, Row } from '@/components/styled/primitives';
 import { useAlertTexts } from '@/hooks/useAlertTexts';
 import { useAppTheme } from '@/hooks/useAppTheme';
+import { MAX_HEADLINE_SCALE } from '@/theme/fonts';
 import { TONE_COLORS } from '@/theme/tones';
 
 import { getAlertStyle } from './alertStyles';
@@ -41,7 +42,12 @@ export const AlertSummary: FC<AlertSummaryProps> = ({ alert, system }) => {
             </AppText>
           </Fill>
         </Row>
-        <AppText role="heading" variant="headlineSmall" color={onContainer}>
+        <AppText
+          role="heading"
+          variant="headlineSmall"
+          maxFontSizeMultiplier={MAX_HEADLINE_SCALE}
+          color={onContainer}
+        >
           {title}
         </AppText>
         <AppText variant="labelLarge" color={onContainer}>

@@ -8,7 +8,6 @@ import { AppText } from '@/components/styled/AppText';
 import { NoticeCard } from '@/components/styled/NoticeCard';
 import { Fill, Row } from '@/components/styled/primitives';
 import { TitledCard } from '@/components/styled/TitledCard';
-import { SPACING } from '@/theme/dimensions';
 
 export interface NextStepsCardProps {
   type: AlertType;
@@ -27,27 +26,29 @@ const STEPS_BY_TYPE = {
 export const NextStepsCard: FC<NextStepsCardProps> = ({ type }) => {
   const { t } = useTranslation();
   return (
-    <TitledCard title={t('alerts.steps.title')}>
-      {STEPS_BY_TYPE[type].map((step, index) => (
-        <Row key={step} $gap={1.5} accessible style={styles.step}>
-          <AppText variant="titleSmall" color="primary" style={styles.number}>
-            {index + 1}
-          </AppText>
-          <Fill>
-            <AppText>{t(`alerts.steps.${step}`)}</AppText>
-          </Fill>
-        </Row>
-      ))}
+    <>
+      <TitledCard title={t('alerts.steps.title')}>
+        {STEPS_BY_TYPE[type].map((step, index) => (
+          <Row key={step} $gap={1.5} accessible style={styles.step}>
+            <AppText variant="titleSmall" color="primary" style={styles.number}>
+              {index + 1}
+            </AppText>
+            <Fill>
+              <AppText>{t(`alerts.steps.${step}`)}</AppText>
+            </Fill>
+          </Row>
+        ))}
+      </TitledCard>
       <NoticeCard
         tone="info"
         icon="shield"
         message={t('alerts.steps.safety')}
       />
-    </TitledCard>
+    </>
   );
 };
 
 const styles = StyleSheet.create({
   step: { alignItems: 'flex-start' },
-  number: { minWidth: 1.5 * SPACING },
+  number: { fontVariant: ['tabular-nums'] },
 });

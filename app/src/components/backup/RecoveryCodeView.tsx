@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ErrorNotice } from '@/components/account/ErrorNotice';
+import { useHasLargeText } from '@/components/forms/useHasLargeText';
 import { AppButton } from '@/components/styled/AppButton';
 import { AppText } from '@/components/styled/AppText';
 import { Card, Column } from '@/components/styled/primitives';
 import { useAccountOperation } from '@/hooks/useAccountOperation';
 import { useRuntime } from '@/hooks/useRuntime';
+import { MAX_HEADLINE_SCALE } from '@/theme/fonts';
 
 export interface RecoveryCodeViewProps {
   recoveryCode: string;
@@ -18,6 +20,7 @@ export const RecoveryCodeView: FC<RecoveryCodeViewProps> = ({
   recoveryCode,
 }) => {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { clipboard, files } = useRuntime().services;
   const { errorText, runOperation } = useAccountOperation();
   // A toast would be hidden behind the dialog, so the button shows the result.
@@ -50,9 +53,10 @@ export const RecoveryCodeView: FC<RecoveryCodeViewProps> = ({
           <AppText
             key={index}
             variant="titleLarge"
+            maxFontSizeMultiplier={MAX_HEADLINE_SCALE}
             color="onPrimaryContainer"
             align="center"
-            style={styles.group}
+            style={[styles.group, hasLargeText && styles.wideGroup]}
           >
             {group}
           </AppText>
@@ -84,4 +88,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   group: { minWidth: '31%', letterSpacing: 0.5 },
+  wideGroup: { minWidth: '48%' },
 });

@@ -14,6 +14,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useStoreDispatch } from '@/hooks/useStoreDispatch';
 import type { ComparedDay } from '@/selectors/comparedDays';
 import { setExcuseReason } from '@/tasks/alerts/setExcuseReason';
+import { MAX_HEADLINE_SCALE } from '@/theme/fonts';
 import { trySave } from '@/utils/toast';
 
 import { describeDayKind, describeDayValues } from './dayTexts';
@@ -49,7 +50,10 @@ export const DayDetails: FC<DayDetailsProps> = ({ day, systems }) => {
           )}
         </Fill>
         {day.ratio !== undefined && !day.isExcused && (
-          <AppText variant="headlineSmall">
+          <AppText
+            variant="headlineSmall"
+            maxFontSizeMultiplier={MAX_HEADLINE_SCALE}
+          >
             {formatPercent(toDisplayPercent(day.ratio))}
           </AppText>
         )}

@@ -32,7 +32,9 @@ export const BatteryCard = memo<BatteryCardProps>(
         )
       : t(transfers ? 'flow.directions.idle' : 'flow.directions.unknown');
     const socText =
-      state.socPct === null ? '' : ` · ${formatPercent(state.socPct)}`;
+      state.socPct === null
+        ? ''
+        : ` · ${t('flow.battery.soc', { percent: formatPercent(state.socPct) })}`;
     return (
       <TitledCard
         title={t('flow.battery.title')}

@@ -1,6 +1,8 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useHasLargeText } from '@/components/forms/useHasLargeText';
+import { ValueRow } from '@/components/history/ValueRow';
 import { AppText } from '@/components/styled/AppText';
 import type { ColorName } from '@/theme/palettes';
 
@@ -11,34 +13,40 @@ export interface NodeFigureProps {
   caption: string;
 }
 
+/** Two lines, so that the slider below does not move while it is dragged. */
+const CAPTION_HEIGHT = 32;
+
 export const NodeFigure = memo<NodeFigureProps>(
-  ({ title, color, value, caption }) => (
-    <View style={styles.figure}>
-      <AppText variant="labelMedium" color={color} align="center">
-        {title}
-      </AppText>
-      <AppText
-        variant="titleLarge"
-        align="center"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-      >
-        {value}
-      </AppText>
-      <AppText
-        variant="bodySmall"
-        color="onSurfaceVariant"
-        align="center"
-        style={styles.caption}
-      >
-        {caption}
-      </AppText>
-    </View>
-  ),
+  ({ title, color, value, caption }) => {
+    const { fontScale } = useWindowDimensions();
+    const hasLargeText = useHasLargeText();
+    if (hasLargeText) {
+      return <ValueRow isTotal label={title} value={value} caption={caption} />;
+    }
+    return (
+      <View style={styles.figure}>
+        <AppText variant="labelMedium" color={color} align="center">
+          {title}
+        </AppText>
+        <AppText
+          variant="titleLarge"
+          align="center"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
+          {value}
+        </AppText>
+        <AppText
+          variant="bodySmall"
+          color="onSurfaceVariant"
+          align="center"
+          style={{ minHeight: CAPTION_HEIGHT * fontScale }}
+        >
+          {caption}
+        </AppText>
+      </View>
+    );
+  },
 );
 
-const styles = StyleSheet.create({
-  figure: { flex: 1 },
-  // Two lines, so that the slider below does not move while it is dragged.
-  caption: { minHeight: 32 },
-});
+const styles = StyleSheet.create({ figure: { flex: 1 } });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { FlowState } from '@sonnensoll/core/flow';
 
+import { useHasLargeText } from '@/components/forms/useHasLargeText';
 import { useFormatter } from '@/hooks/useFormatter';
 import { SPACING } from '@/theme/dimensions';
 
@@ -25,6 +26,7 @@ export interface NodeFiguresProps {
 export const NodeFigures: FC<NodeFiguresProps> = ({ state, hasBattery }) => {
   const { t } = useTranslation();
   const { formatPower, formatPercent } = useFormatter();
+  const hasLargeText = useHasLargeText();
   const unknownTexts = {
     value: UNKNOWN_VALUE,
     caption: t('flow.directions.unknown'),
@@ -47,7 +49,7 @@ export const NodeFigures: FC<NodeFiguresProps> = ({ state, hasBattery }) => {
   };
 
   return (
-    <View style={styles.row}>
+    <View style={hasLargeText ? styles.list : styles.row}>
       {hasBattery && (
         <NodeFigure
           title={
@@ -79,5 +81,6 @@ export const NodeFigures: FC<NodeFiguresProps> = ({ state, hasBattery }) => {
 };
 
 const styles = StyleSheet.create({
+  list: { gap: SPACING, padding: 2 * SPACING },
   row: { flexDirection: 'row', paddingTop: 1.5 * SPACING },
 });

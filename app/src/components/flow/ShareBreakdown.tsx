@@ -1,9 +1,9 @@
 import type { FC } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ValueRow } from '@/components/history/ValueRow';
 import { AppText } from '@/components/styled/AppText';
-import { Fill, Row } from '@/components/styled/primitives';
-import { useFormatter } from '@/hooks/useFormatter';
+import { Row } from '@/components/styled/primitives';
 
 import type { EnergyRowProps } from './EnergyRow';
 import { EnergyRow } from './EnergyRow';
@@ -17,6 +17,9 @@ export interface ShareBreakdownProps {
   total: Omit<EnergyRowProps, 'color'>;
 }
 
+/** At a font scale of 1. With less room, the energies move beneath the ring. */
+const MIN_FIGURES_WIDTH = 150;
+
 /** A share as a ring, beside the energies that it divides. */
 export const ShareBreakdown: FC<ShareBreakdownProps> = ({
   title,
@@ -25,23 +28,30 @@ export const ShareBreakdown: FC<ShareBreakdownProps> = ({
   remainder,
   total,
 }) => {
-  const { formatKwh } = useFormatter();
+  const { fontScale } = useWindowDimensions();
   return (
-    <Row $gap={1.5}>
+    <Row $gap={1.5} style={styles.row}>
       <ShareRing
         label={title}
         share={share}
         color={part.color}
         remainderColor={remainder.color}
       />
-      <Fill>
+      <View
+        style={[styles.figures, { flexBasis: MIN_FIGURES_WIDTH * fontScale }]}
+      >
         <AppText variant="titleSmall" color="primary">
           {title}
         </AppText>
         <EnergyRow {...part} />
         <EnergyRow {...remainder} />
-        <ValueRow isTotal label={total.label} value={formatKwh(total.kwh)} />
-      </Fill>
+        <ValueRow isTotal {...total} />
+      </View>
     </Row>
   );
 };
+
+const styles = StyleSheet.create({
+  row: { flexWrap: 'wrap', justifyContent: 'center' },
+  figures: { flexGrow: 1, flexShrink: 1 },
+});

@@ -22,6 +22,7 @@ export const SkyFigure = memo<SkyFigureProps>(
         align={align}
         numberOfLines={1}
         adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.3}
         style={{ color }}
       >
         {value}

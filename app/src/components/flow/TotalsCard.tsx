@@ -9,6 +9,7 @@ import { useAppTheme } from '@/hooks/useAppTheme';
 import { useFlowPalette } from '@/hooks/useFlowPalette';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { FlowDay } from '@/selectors/flowDay';
+import type { LabelledValue } from '@/utils/historyRows';
 
 import { ShareBreakdown } from './ShareBreakdown';
 
@@ -46,14 +47,16 @@ export const TotalsCard = memo<TotalsCardProps>(
         </TitledCard>
       );
     }
-    const markLowerBound = (label: string): string =>
-      hasUnmeasuredSystem ? t('flow.totals.atLeast', { label }) : label;
-    const getEnergy = (name: EnergyName): { label: string; kwh: number } => ({
-      label: DERIVED_ENERGY_NAMES.includes(name)
-        ? markLowerBound(t(`flow.totals.${name}`))
-        : t(`flow.totals.${name}`),
-      kwh: totals[`${name}Kwh`],
+    const getEnergy = (name: EnergyName): LabelledValue => ({
+      label: t(`flow.totals.${name}`),
+      value: formatKwh(totals[`${name}Kwh`]),
+      caption:
+        hasUnmeasuredSystem && DERIVED_ENERGY_NAMES.includes(name)
+          ? t('flow.totals.atLeast')
+          : undefined,
     });
+    const markLowerBound = (label: string): string =>
+      hasUnmeasuredSystem ? `${label} (${t('flow.totals.atLeast')})` : label;
     const storedKwh =
       totals.selfUseKwh + totals.purchaseKwh - totals.consumedKwh;
 

@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import Slider from '@react-native-community/slider';
 
 import { AppText } from '@/components/styled/AppText';
-import { Fill, Row } from '@/components/styled/primitives';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { MIN_TOUCH_SIZE } from '@/theme/dimensions';
+
+import { useHasLargeText } from './useHasLargeText';
 
 export interface AppSliderProps {
   label: string;
@@ -30,18 +31,15 @@ export const AppSlider: FC<AppSliderProps> = ({
   onChange,
 }) => {
   const { colors } = useAppTheme();
+  const hasLargeText = useHasLargeText();
   return (
     <View>
-      <Row aria-hidden>
+      <View aria-hidden style={!hasLargeText && styles.labelRow}>
         <AppText variant="labelLarge" color="onSurfaceVariant">
           {label}
         </AppText>
-        <Fill>
-          <AppText variant="titleMedium" align="right">
-            {valueText}
-          </AppText>
-        </Fill>
-      </Row>
+        <AppText variant="titleMedium">{valueText}</AppText>
+      </View>
       <Slider
         tapToSeek
         aria-label={label}
@@ -63,4 +61,12 @@ export const AppSlider: FC<AppSliderProps> = ({
   );
 };
 
-const styles = StyleSheet.create({ slider: { height: MIN_TOUCH_SIZE } });
+const styles = StyleSheet.create({
+  labelRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  slider: { height: MIN_TOUCH_SIZE },
+});

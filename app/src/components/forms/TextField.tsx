@@ -4,7 +4,10 @@ import { View } from 'react-native';
 import type { TextInputProps } from 'react-native-paper';
 import { TextInput } from 'react-native-paper';
 
+import { AppText } from '@/components/styled/AppText';
+
 import { FieldMessage } from './FieldMessage';
+import { useHasLargeText } from './useHasLargeText';
 
 export interface TextFieldProps extends Omit<
   TextInputProps,
@@ -29,12 +32,19 @@ export const TextField: FC<TextFieldProps> = ({
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController<Record<string, string>>({ name });
+  // The floating label has a single line, which large text overflows.
+  const hasLabelAbove = useHasLargeText();
   return (
     <View>
+      {hasLabelAbove && (
+        <AppText aria-hidden variant="labelLarge" color="onSurfaceVariant">
+          {label}
+        </AppText>
+      )}
       <TextInput
         ref={ref}
         mode="outlined"
-        label={label}
+        label={hasLabelAbove ? undefined : label}
         aria-label={label}
         maxLength={DEFAULT_MAX_LENGTH}
         error={error !== undefined}

@@ -1,9 +1,11 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Divider } from 'react-native-paper';
 
 import type { PvSystem } from '@sonnensoll/core/system';
 
+import { useHasLargeText } from '@/components/forms/useHasLargeText';
 import { Footnote } from '@/components/history/Footnote';
 import { InverterRow } from '@/components/inverter/InverterRow';
 import { CenteredState } from '@/components/layout/CenteredState';
@@ -31,6 +33,7 @@ export interface StringOverviewProps {
 export const StringOverview: FC<StringOverviewProps> = ({ system }) => {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
+  const hasLargeText = useHasLargeText();
   const { snapshot } = useInverterState(system.id);
   const readings = listStringReadings(
     system,
@@ -68,13 +71,18 @@ export const StringOverview: FC<StringOverviewProps> = ({ system }) => {
       start={
         <>
           <Card>
-            <StringColumns
-              variant="labelMedium"
-              color="onSurfaceVariant"
-              name={t('strings.name')}
-              power={t('strings.power')}
-              voltage={t('strings.voltage')}
-            />
+            {!hasLargeText && (
+              <>
+                <StringColumns
+                  variant="labelMedium"
+                  color="onSurfaceVariant"
+                  name={t('strings.name')}
+                  power={t('strings.power')}
+                  voltage={t('strings.voltage')}
+                />
+                <Divider />
+              </>
+            )}
             {readings.map(reading => (
               <StringTableRow
                 key={reading.id}

@@ -4,13 +4,13 @@ import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import { RangeBar } from '@/components/charts/RangeBar';
-import { AppButton } from '@/components/styled/AppButton';
+import { AppIconButton } from '@/components/styled/AppIconButton';
 import { Column, Row } from '@/components/styled/primitives';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import type { StringReading } from '@/selectors/stringReadings';
 
-import { StringColumns } from './StringColumns';
+import { StringFigures } from './StringFigures';
 import { StringStatusPill } from './StringStatusPill';
 
 export interface StringTableRowProps {
@@ -19,27 +19,17 @@ export interface StringTableRowProps {
   maxModulePowerW: number;
 }
 
-const UNKNOWN_VALUE = '–';
-
 export const StringTableRow: FC<StringTableRowProps> = ({
   reading,
   maxModulePowerW,
 }) => {
   const { t } = useTranslation();
-  const { formatPower, formatQuantity } = useFormatter();
+  const { formatPower } = useFormatter();
   const navigation = useStackNavigation();
-  const { name, powerW, voltageV, moduleCount, status, openAlert } = reading;
+  const { name, powerW, moduleCount, status, openAlert } = reading;
   return (
     <Column $gap={1} role="group" aria-label={name}>
-      <Divider />
-      <StringColumns
-        variant="titleMedium"
-        name={name}
-        power={powerW === null ? UNKNOWN_VALUE : formatPower(powerW)}
-        voltage={
-          voltageV === null ? UNKNOWN_VALUE : formatQuantity(voltageV, 'V')
-        }
-      />
+      <StringFigures reading={reading} />
       {powerW !== null && maxModulePowerW > 0 && (
         <RangeBar
           label={t('strings.modules', { count: moduleCount })}
@@ -54,8 +44,8 @@ export const StringTableRow: FC<StringTableRowProps> = ({
       <Row style={styles.status}>
         <StringStatusPill status={status} />
         {openAlert && (
-          <AppButton
-            mode="text"
+          <AppIconButton
+            icon="chevron-right"
             label={t('strings.openAlert')}
             onPress={() =>
               navigation.navigate(
@@ -67,6 +57,7 @@ export const StringTableRow: FC<StringTableRowProps> = ({
           />
         )}
       </Row>
+      <Divider />
     </Column>
   );
 };

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/styled/AppText';
 import { Column, Row } from '@/components/styled/primitives';
 import { useAppTheme } from '@/hooks/useAppTheme';
+import { MAX_HEADLINE_SCALE } from '@/theme/fonts';
 import type { WizardStep } from '@/types/navigation';
 
 import { WIZARD_STEPS } from './systemForm';
@@ -46,7 +47,11 @@ export const StepHeading: FC<StepHeadingProps> = ({ step, showsProgress }) => {
           </AppText>
         </>
       )}
-      <AppText role="heading" variant="headlineSmall">
+      <AppText
+        role="heading"
+        variant="headlineSmall"
+        maxFontSizeMultiplier={MAX_HEADLINE_SCALE}
+      >
         {t(`wizard.${step}.title`)}
       </AppText>
       <AppText variant="bodyLarge" color="onSurfaceVariant">

@@ -1,0 +1,42 @@
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useHasLargeText } from '@/components/forms/useHasLargeText';
+import { ValueRow } from '@/components/history/ValueRow';
+import { AppText } from '@/components/styled/AppText';
+import { useFormatter } from '@/hooks/useFormatter';
+import type { StringReading } from '@/selectors/stringReadings';
+
+import { StringColumns } from './StringColumns';
+
+export interface StringFiguresProps {
+  reading: StringReading;
+}
+
+const UNKNOWN_VALUE = '–';
+
+/** A string's name, power and voltage: in columns, or stacked for large text. */
+export const StringFigures: FC<StringFiguresProps> = ({
+  reading: { name, powerW, voltageV },
+}) => {
+  const { t } = useTranslation();
+  const { formatPower, formatQuantity } = useFormatter();
+  const hasLargeText = useHasLargeText();
+  const power = powerW === null ? UNKNOWN_VALUE : formatPower(powerW);
+  const voltage =
+    voltageV === null ? UNKNOWN_VALUE : formatQuantity(voltageV, 'V');
+  return hasLargeText ? (
+    <>
+      <AppText variant="titleMedium">{name}</AppText>
+      <ValueRow label={t('strings.power')} value={power} />
+      <ValueRow label={t('strings.voltage')} value={voltage} />
+    </>
+  ) : (
+    <StringColumns
+      variant="titleMedium"
+      name={name}
+      power={power}
+      voltage={voltage}
+    />
+  );
+};
