@@ -30,7 +30,7 @@ test.each([
 test('formatDateTime shows German local time', () => {
   expect(
     getFormatter('de').formatDateTime(Date.parse('2026-06-30T22:30Z')),
-  ).toBe('1. Juli 2026, 00:30');
+  ).toBe('1.\u00a0Juli 2026, 00:30');
 });
 
 test('a negative value that rounds to zero has no sign', () => {

@@ -38,8 +38,8 @@ export interface Formatter {
 
 const GERMAN = {
   locale: 'de-DE',
-  date: 'D. MMMM YYYY',
-  shortDate: 'dd, D. MMM',
+  date: 'D.\u00a0MMMM YYYY',
+  shortDate: 'ddd, D.\u00a0MMM',
 };
 const ENGLISH = {
   locale: 'en-GB',
