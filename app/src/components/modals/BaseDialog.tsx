@@ -14,9 +14,9 @@ import { AppText } from '@/components/styled/AppText';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { DIALOG_MAX_WIDTH, DIALOG_RADIUS, SPACING } from '@/theme/dimensions';
-import { MAX_HEADLINE_SCALE } from '@/theme/fonts';
 
 import { AppModal } from './AppModal';
+import { DialogTitle } from './DialogTitle';
 
 export interface BaseDialogProps extends PropsWithChildren {
   title: string;
@@ -49,13 +49,7 @@ export const BaseDialog: FC<BaseDialogProps> = ({
             onLayout={handleViewportLayout}
             onContentSizeChange={(_, height) => setContentHeight(height)}
           >
-            <AppText
-              role="heading"
-              variant="titleLarge"
-              maxFontSizeMultiplier={MAX_HEADLINE_SCALE}
-            >
-              {title}
-            </AppText>
+            <DialogTitle>{title}</DialogTitle>
             {message !== undefined && (
               <AppText color="onSurfaceVariant">{message}</AppText>
             )}

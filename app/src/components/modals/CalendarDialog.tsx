@@ -4,13 +4,12 @@ import { FlatList, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppIconButton } from '@/components/styled/AppIconButton';
-import { AppText } from '@/components/styled/AppText';
 import { Fill, Row } from '@/components/styled/primitives';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { DIALOG_MAX_WIDTH, DIALOG_RADIUS, SPACING } from '@/theme/dimensions';
-import { MAX_HEADLINE_SCALE } from '@/theme/fonts';
 
 import { AppModal } from './AppModal';
+import { DialogTitle } from './DialogTitle';
 import type { MonthCalendarProps } from './MonthCalendar';
 import { MonthCalendar } from './MonthCalendar';
 
@@ -46,13 +45,7 @@ export const CalendarDialog: FC<CalendarDialogProps> = ({
       >
         <Row style={styles.header}>
           <Fill>
-            <AppText
-              role="heading"
-              variant="titleLarge"
-              maxFontSizeMultiplier={MAX_HEADLINE_SCALE}
-            >
-              {title}
-            </AppText>
+            <DialogTitle>{title}</DialogTitle>
           </Fill>
           <AppIconButton
             icon="close"
