@@ -1,6 +1,7 @@
 import {
   getVisibleText,
   loadDemoHome,
+  pressButton,
   readFigure,
   setTier,
 } from './support/actions';
@@ -49,4 +50,21 @@ test('readings typed offline get their verdict when the connection returns', asy
   await context.setOffline(false);
 
   expect(await readFigure(page, 'Produced')).toBe(300);
+});
+
+test('a location at sea leads to the address of its system', async ({
+  page,
+}) => {
+  await page.route('**/v1/expectation*', route =>
+    route.fulfill({
+      status: 422,
+      json: { code: 'location_over_sea', message: 'location is over the sea' },
+    }),
+  );
+  await addManualSystem(page);
+  await enterMarchReadings(page);
+
+  await pressButton(page, /^No solar data for “.+”/);
+
+  await expect(getVisibleText(page, 'Where is your system?')).toBeVisible();
 });

@@ -6,7 +6,9 @@ interface Status {
   nowMs: number;
   isOnline: boolean;
   isSyncingExpectations: boolean;
-  expectationError: 'unreachable' | 'refused' | 'locationOverSea' | null;
+  expectationError: 'unreachable' | 'refused' | null;
+  /** Faces for which the backend has no data, because they lie at sea. */
+  overSeaFaceKeys: string[];
   hasUnsavedChanges: boolean;
   hasDamagedData: boolean;
 }
@@ -16,6 +18,7 @@ const initialState: Status = {
   isOnline: true,
   isSyncingExpectations: false,
   expectationError: null,
+  overSeaFaceKeys: [],
   hasUnsavedChanges: false,
   hasDamagedData: false,
 };

@@ -118,17 +118,25 @@ test('an unreachable backend stops the sync and is reported', async () => {
 });
 
 test.each([
-  ['location_over_sea', 422, 'locationOverSea'],
-  ['upstream_unavailable', 503, 'refused'],
+  [
+    'location_over_sea',
+    422,
+    { expectationError: null, overSeaFaceKeys: ['49.79,9.93,30,180'] },
+  ],
+  [
+    'upstream_unavailable',
+    503,
+    { expectationError: 'refused', overSeaFaceKeys: [] },
+  ],
 ])(
-  'error code %s with status %i is reported as %s',
-  async (code, statusCode, expectedError) => {
+  'error code %s with status %i is reported as %j',
+  async (code, statusCode, expectedStatus) => {
     const { syncAt, getDays, store } = await startApp();
     getDays.mockRejectedValue(new BackendError(code, statusCode));
 
     await syncAt('2026-05-10T10:00Z');
 
-    expect(store.getState().status.expectationError).toBe(expectedError);
+    expect(store.getState().status).toMatchObject(expectedStatus);
   },
 );
 

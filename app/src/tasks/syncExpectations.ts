@@ -149,15 +149,6 @@ const planRequests =
     );
   };
 
-const classifyRefusals = (
-  errorCodes: string[],
-): 'refused' | 'locationOverSea' | null => {
-  if (errorCodes.includes(LOCATION_OVER_SEA_CODE)) {
-    return 'locationOverSea';
-  }
-  return errorCodes.length > 0 ? 'refused' : null;
-};
-
 const sendRequests =
   (requests: FaceRequest[]): Task =>
   async dispatch => {
@@ -181,9 +172,14 @@ const sendRequests =
         errorCodesByFaceKey.set(request.faceKey, error.code);
       }
     }
+    const overSeaFaceKeys = [...errorCodesByFaceKey.keys()].filter(
+      faceKey => errorCodesByFaceKey.get(faceKey) === LOCATION_OVER_SEA_CODE,
+    );
+    const hasOtherRefusals = errorCodesByFaceKey.size > overSeaFaceKeys.length;
     dispatch(
       statusChanged({
-        expectationError: classifyRefusals([...errorCodesByFaceKey.values()]),
+        overSeaFaceKeys,
+        expectationError: hasOtherRefusals ? 'refused' : null,
       }),
     );
   };

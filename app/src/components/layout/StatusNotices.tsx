@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BackupNotice } from '@/components/backup/BackupNotice';
 import { NoticeCard } from '@/components/styled/NoticeCard';
+import { OverSeaNotices } from '@/components/systems/OverSeaNotices';
 import { useLastUpdatedText } from '@/hooks/useLastUpdatedText';
 import { useStoreDispatch } from '@/hooks/useStoreDispatch';
 import { useStoreSelector } from '@/hooks/useStoreSelector';
@@ -49,15 +50,8 @@ export const StatusNotices: FC = () => {
         />
       )}
       <BackupNotice />
-      {connectionProblem === 'locationOverSea' && (
-        <NoticeCard
-          tone="error"
-          icon="map-marker"
-          title={t('common.locationOverSea.title')}
-          message={t('common.locationOverSea.message')}
-        />
-      )}
-      {connectionProblem && connectionProblem !== 'locationOverSea' && (
+      <OverSeaNotices />
+      {connectionProblem && (
         <NoticeCard
           tone="info"
           icon="cloud-off"
