@@ -138,3 +138,20 @@ test('the value of All is the sum of both systems', async ({ page }) => {
     .poll(() => readFigure(page, 'Total value'))
     .toBeCloseTo(allEur - houseEur, 1);
 });
+
+test('History keeps its scroll position and its lower cards across a change of tab', async ({
+  page,
+}) => {
+  await openHistory(page, 'basic');
+  const title = getVisibleText(page, 'Month by month');
+  await getVisibleText(page, /^Records$/).waitFor();
+  await title.scrollIntoViewIfNeeded();
+  const expectedBox = await title.boundingBox();
+
+  await openTab(page, 'Settings');
+  await getVisibleText(page, 'Electricity price').waitFor();
+  await openTab(page, 'History');
+
+  await expect(getVisibleText(page, /^Records$/)).toBeVisible();
+  expect(await title.boundingBox()).toEqual(expectedBox);
+});
