@@ -14,6 +14,3 @@ export const FONT_FAMILIES = {
   semiBold: 'Figtree_600SemiBold',
   bold: 'Figtree_700Bold',
 } satisfies Record<string, keyof typeof FONT_ASSETS>;
-
-/** Above this font scale, a headline breaks inside long German words. */
-export const MAX_HEADLINE_SCALE = 1.5;

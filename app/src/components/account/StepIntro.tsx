@@ -3,7 +3,6 @@ import type { FC } from 'react';
 import type { IconName } from '@/components/icons/iconPaths';
 import { AppText } from '@/components/styled/AppText';
 import { Column } from '@/components/styled/primitives';
-import { MAX_HEADLINE_SCALE } from '@/theme/fonts';
 
 import { IconDisc } from './IconDisc';
 
@@ -16,11 +15,7 @@ export interface StepIntroProps {
 export const StepIntro: FC<StepIntroProps> = ({ icon, title, message }) => (
   <Column $gap={1}>
     <IconDisc icon={icon} tone="accent" />
-    <AppText
-      role="heading"
-      variant="headlineSmall"
-      maxFontSizeMultiplier={MAX_HEADLINE_SCALE}
-    >
+    <AppText role="heading" variant="headlineSmall">
       {title}
     </AppText>
     <AppText variant="bodyLarge" color="onSurfaceVariant">

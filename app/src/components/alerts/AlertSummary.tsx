@@ -10,7 +10,6 @@ import { FigureCard } from '@/components/styled/FigureCard';
 import { Card, FigureGrid, Fill, Row } from '@/components/styled/primitives';
 import { useAlertTexts } from '@/hooks/useAlertTexts';
 import { useAppTheme } from '@/hooks/useAppTheme';
-import { MAX_HEADLINE_SCALE } from '@/theme/fonts';
 import { TONE_COLORS } from '@/theme/tones';
 
 import { getAlertStyle } from './alertStyles';
@@ -42,12 +41,7 @@ export const AlertSummary: FC<AlertSummaryProps> = ({ alert, system }) => {
             </AppText>
           </Fill>
         </Row>
-        <AppText
-          role="heading"
-          variant="headlineSmall"
-          maxFontSizeMultiplier={MAX_HEADLINE_SCALE}
-          color={onContainer}
-        >
+        <AppText role="heading" variant="headlineSmall" color={onContainer}>
           {title}
         </AppText>
         <AppText variant="labelLarge" color={onContainer}>

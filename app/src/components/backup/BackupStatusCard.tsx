@@ -7,7 +7,6 @@ import { IconDisc } from '@/components/account/IconDisc';
 import { AppText } from '@/components/styled/AppText';
 import { Card, Fill, Row } from '@/components/styled/primitives';
 import { useLastBackupText } from '@/hooks/useLastBackupText';
-import { MAX_HEADLINE_SCALE } from '@/theme/fonts';
 
 import type { DisplayedStatus } from './statusStyles';
 import { STATUS_STYLES } from './statusStyles';
@@ -29,11 +28,7 @@ export const BackupStatusCard: FC<BackupStatusCardProps> = ({
       <Row $gap={1.5} aria-live="polite">
         <IconDisc {...STATUS_STYLES[status]} />
         <Fill>
-          <AppText
-            role="heading"
-            variant="titleLarge"
-            maxFontSizeMultiplier={MAX_HEADLINE_SCALE}
-          >
+          <AppText role="heading" variant="titleLarge">
             {t(`backup.status.${status}.title`)}
           </AppText>
           {lastBackupText !== undefined && (

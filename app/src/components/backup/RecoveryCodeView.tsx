@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ErrorNotice } from '@/components/account/ErrorNotice';
-import { useHasLargeText } from '@/components/forms/useHasLargeText';
 import { AppButton } from '@/components/styled/AppButton';
 import { AppText } from '@/components/styled/AppText';
 import { Card, Column } from '@/components/styled/primitives';
 import { useAccountOperation } from '@/hooks/useAccountOperation';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useRuntime } from '@/hooks/useRuntime';
-import { MAX_HEADLINE_SCALE } from '@/theme/fonts';
 
 export interface RecoveryCodeViewProps {
   recoveryCode: string;
@@ -53,7 +52,6 @@ export const RecoveryCodeView: FC<RecoveryCodeViewProps> = ({
           <AppText
             key={index}
             variant="titleLarge"
-            maxFontSizeMultiplier={MAX_HEADLINE_SCALE}
             color="onPrimaryContainer"
             align="center"
             style={[styles.group, hasLargeText && styles.wideGroup]}

@@ -14,7 +14,6 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useStoreDispatch } from '@/hooks/useStoreDispatch';
 import type { ComparedDay } from '@/selectors/comparedDays';
 import { setExcuseReason } from '@/tasks/alerts/setExcuseReason';
-import { MAX_HEADLINE_SCALE } from '@/theme/fonts';
 import { trySave } from '@/utils/toast';
 
 import { describeDayKind, describeDayValues } from './dayTexts';
@@ -50,10 +49,7 @@ export const DayDetails: FC<DayDetailsProps> = ({ day, systems }) => {
           )}
         </Fill>
         {day.ratio !== undefined && !day.isExcused && (
-          <AppText
-            variant="headlineSmall"
-            maxFontSizeMultiplier={MAX_HEADLINE_SCALE}
-          >
+          <AppText variant="headlineSmall">
             {formatPercent(toDisplayPercent(day.ratio))}
           </AppText>
         )}

@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useHasLargeText } from '@/components/forms/useHasLargeText';
 import { ValueRow } from '@/components/history/ValueRow';
 import { AppText } from '@/components/styled/AppText';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { ColorName } from '@/theme/palettes';
 
 export interface NodeFigureProps {

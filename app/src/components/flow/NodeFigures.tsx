@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { FlowState } from '@sonnensoll/core/flow';
 
-import { useHasLargeText } from '@/components/forms/useHasLargeText';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { SPACING } from '@/theme/dimensions';
 
 import type { Transfer } from './describeFlow';

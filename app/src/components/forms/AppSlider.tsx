@@ -5,9 +5,8 @@ import Slider from '@react-native-community/slider';
 
 import { AppText } from '@/components/styled/AppText';
 import { useAppTheme } from '@/hooks/useAppTheme';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { MIN_TOUCH_SIZE } from '@/theme/dimensions';
-
-import { useHasLargeText } from './useHasLargeText';
 
 export interface AppSliderProps {
   label: string;

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { AppText } from '@/components/styled/AppText';
@@ -15,6 +15,8 @@ export interface ChipSelectProps<Value> {
   onChange: (value: Value) => void;
 }
 
+const MAX_CHIP_WIDTH = 240;
+
 /** A row of chips of which one is selected. It scrolls sideways if needed. */
 export const ChipSelect = <Value,>({
   label,
@@ -23,6 +25,7 @@ export const ChipSelect = <Value,>({
   onChange,
 }: ChipSelectProps<Value>): ReactElement => {
   const { colors } = useAppTheme();
+  const maxWidth = MAX_CHIP_WIDTH * useWindowDimensions().fontScale;
   return (
     <ScrollView
       horizontal
@@ -42,7 +45,10 @@ export const ChipSelect = <Value,>({
               onPress={() => onChange(option.value)}
               style={[
                 styles.chip,
-                { backgroundColor: isChecked ? colors.primary : colors.card },
+                {
+                  maxWidth,
+                  backgroundColor: isChecked ? colors.primary : colors.card,
+                },
               ]}
             >
               <AppText
@@ -64,7 +70,6 @@ const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 0 },
   chip: {
     minHeight: 44,
-    maxWidth: 240,
     justifyContent: 'center',
     paddingHorizontal: 2.5 * SPACING,
     borderRadius: 22,

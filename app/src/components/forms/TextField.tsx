@@ -5,9 +5,9 @@ import type { TextInputProps } from 'react-native-paper';
 import { TextInput } from 'react-native-paper';
 
 import { AppText } from '@/components/styled/AppText';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 import { FieldMessage } from './FieldMessage';
-import { useHasLargeText } from './useHasLargeText';
 
 export interface TextFieldProps extends Omit<
   TextInputProps,

@@ -2,6 +2,7 @@ import type { FC } from 'react';
 
 import { AppText } from '@/components/styled/AppText';
 import { Fill, Row } from '@/components/styled/primitives';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { LabelledValue } from '@/utils/historyRows';
 
 import { Footnote } from './Footnote';
@@ -13,6 +14,8 @@ export const ValueRow: FC<LabelledValue> = ({
   isTotal,
 }) => {
   const variant = isTotal ? 'titleSmall' : 'bodyMedium';
+  const isStacked = useHasLargeText();
+  const valueText = <AppText variant={variant}>{value}</AppText>;
   return (
     <Row
       accessible
@@ -21,9 +24,10 @@ export const ValueRow: FC<LabelledValue> = ({
     >
       <Fill>
         <AppText variant={variant}>{label}</AppText>
+        {isStacked && valueText}
         {caption !== undefined && <Footnote>{caption}</Footnote>}
       </Fill>
-      <AppText variant={variant}>{value}</AppText>
+      {!isStacked && valueText}
     </Row>
   );
 };

@@ -7,6 +7,7 @@ import { computeEnergyKwh } from '@sonnensoll/core/meter';
 import { AppText } from '@/components/styled/AppText';
 import { ListRow } from '@/components/styled/ListRow';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 export interface ReadingRowProps {
   reading: MeterReading;
@@ -21,17 +22,22 @@ export const ReadingRow: FC<ReadingRowProps> = ({
 }) => {
   const { t } = useTranslation();
   const { formatDate, formatKwh, formatQuantity } = useFormatter();
+  const hasLargeText = useHasLargeText();
   const energyKwh = previous ? computeEnergyKwh(previous, reading) : null;
-  const date = formatDate(reading.date);
+  const increase =
+    energyKwh !== null && energyKwh >= 0 && `+${formatKwh(energyKwh)}`;
+  const details = [
+    formatDate(reading.date),
+    reading.exchange && t('meter.exchange'),
+    hasLargeText && increase,
+  ];
   return (
     <ListRow
       title={formatQuantity(reading.counterKwh, 'kWh', 3)}
-      description={reading.exchange ? `${date} · ${t('meter.exchange')}` : date}
+      description={details.filter(Boolean).join(' · ')}
       trailing={
-        energyKwh !== null &&
-        energyKwh >= 0 && (
-          <AppText color="onSurfaceVariant">{`+${formatKwh(energyKwh)}`}</AppText>
-        )
+        !hasLargeText &&
+        increase && <AppText color="onSurfaceVariant">{increase}</AppText>
       }
       onPress={onPress}
     />

@@ -77,7 +77,7 @@ export const VerdictRing: FC<VerdictRingProps> = ({
           <AppText
             variant="titleSmall"
             color="onSurfaceVariant"
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={1.1}
           >
             {shortfall}
           </AppText>

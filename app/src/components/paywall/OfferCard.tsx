@@ -12,7 +12,6 @@ import { Card, Column, Fill, Row } from '@/components/styled/primitives';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useStoreSelector } from '@/hooks/useStoreSelector';
 import { selectTier } from '@/selectors/state';
-import { MAX_HEADLINE_SCALE } from '@/theme/fonts';
 import type { Offer } from '@/types/billing';
 
 export interface OfferCardProps {
@@ -54,10 +53,7 @@ export const OfferCard: FC<OfferCardProps> = ({
         <AppText role="heading" variant="titleMedium">
           {tierName}
         </AppText>
-        <AppText
-          variant="headlineSmall"
-          maxFontSizeMultiplier={MAX_HEADLINE_SCALE}
-        >
+        <AppText variant="headlineSmall">
           {t('subscription.pricePerYear', {
             price: formatEur(priceEurPerYear),
           })}

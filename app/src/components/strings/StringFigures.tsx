@@ -1,10 +1,10 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useHasLargeText } from '@/components/forms/useHasLargeText';
 import { ValueRow } from '@/components/history/ValueRow';
 import { AppText } from '@/components/styled/AppText';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { StringReading } from '@/selectors/stringReadings';
 
 import { StringColumns } from './StringColumns';

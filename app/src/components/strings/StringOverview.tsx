@@ -5,7 +5,6 @@ import { Divider } from 'react-native-paper';
 
 import type { PvSystem } from '@sonnensoll/core/system';
 
-import { useHasLargeText } from '@/components/forms/useHasLargeText';
 import { Footnote } from '@/components/history/Footnote';
 import { InverterRow } from '@/components/inverter/InverterRow';
 import { CenteredState } from '@/components/layout/CenteredState';
@@ -14,6 +13,7 @@ import { AppButton } from '@/components/styled/AppButton';
 import { AppText } from '@/components/styled/AppText';
 import { Card } from '@/components/styled/primitives';
 import { TitledCard } from '@/components/styled/TitledCard';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useInverterState } from '@/hooks/useInverterState';
 import { useLastReadText } from '@/hooks/useLastReadText';
 import { useSeriesReader } from '@/hooks/useSeriesReader';

@@ -64,7 +64,7 @@ export const AppButton: FC<AppButtonProps> = ({
         <AppText
           variant="titleMedium"
           color={content}
-          align="center"
+          align={icon ? 'left' : 'center'}
           style={styles.label}
         >
           {label}

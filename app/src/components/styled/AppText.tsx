@@ -8,13 +8,17 @@ import { useAppTheme } from '@/hooks/useAppTheme';
 import type { ColorName } from '@/theme/palettes';
 import type { AppTheme } from '@/theme/themes';
 
-type Variant = `${keyof AppTheme['fonts']}`;
+type Variant = Exclude<`${keyof AppTheme['fonts']}`, 'default'>;
 
 export interface AppTextProps extends TextProps {
   variant?: Variant;
   color?: ColorName;
   align?: 'left' | 'center' | 'right';
 }
+
+const MIN_HEADLINE_FONT_SIZE = 22;
+/** Above this font scale, a headline breaks inside long German words. */
+const MAX_HEADLINE_SCALE = 1.5;
 
 // A screen has hundreds of texts, and Paper's Text rebuilds its style for each.
 const getStyles = weakMapMemoize(
@@ -38,6 +42,15 @@ export const AppText = memo<AppTextProps>(
     ...textProps
   }) => {
     const { text } = getStyles(useAppTheme(), variant, color, align);
-    return <Text style={style ? [text, style] : text} {...textProps} />;
+    const isHeadline = text.fontSize >= MIN_HEADLINE_FONT_SIZE;
+    return (
+      <Text
+        maxFontSizeMultiplier={isHeadline ? MAX_HEADLINE_SCALE : undefined}
+        // Android's default ignores soft hyphens.
+        android_hyphenationFrequency="normal"
+        style={style ? [text, style] : text}
+        {...textProps}
+      />
+    );
   },
 );

@@ -1,8 +1,9 @@
 import { memo } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/icons/Icon';
 import type { IconName } from '@/components/icons/iconPaths';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 import { AppText } from './AppText';
 import { Card, Fill, Row } from './primitives';
@@ -14,20 +15,16 @@ export interface FigureCardProps {
   caption?: string;
 }
 
-/** The window width at which two cards fit side by side without breaking a word. */
-const TWO_COLUMN_MIN_WIDTH = 300;
-
 export const FigureCard = memo<FigureCardProps>(
   ({ title, icon, value, caption }) => {
-    const { width, fontScale } = useWindowDimensions();
-    const hasTwoColumns = width >= TWO_COLUMN_MIN_WIDTH * fontScale;
+    const hasLargeText = useHasLargeText();
     return (
       <Card
         $gap={0.5}
         accessible
         role="group"
         aria-label={[`${title}: ${value}`, caption].filter(Boolean).join(', ')}
-        style={hasTwoColumns ? styles.half : styles.full}
+        style={hasLargeText ? styles.full : styles.half}
       >
         <Row $gap={0.5}>
           <Fill>

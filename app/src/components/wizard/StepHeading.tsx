@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/styled/AppText';
 import { Column, Row } from '@/components/styled/primitives';
 import { useAppTheme } from '@/hooks/useAppTheme';
-import { MAX_HEADLINE_SCALE } from '@/theme/fonts';
 import type { WizardStep } from '@/types/navigation';
 
 import { WIZARD_STEPS } from './systemForm';
@@ -47,11 +46,7 @@ export const StepHeading: FC<StepHeadingProps> = ({ step, showsProgress }) => {
           </AppText>
         </>
       )}
-      <AppText
-        role="heading"
-        variant="headlineSmall"
-        maxFontSizeMultiplier={MAX_HEADLINE_SCALE}
-      >
+      <AppText role="heading" variant="headlineSmall">
         {t(`wizard.${step}.title`)}
       </AppText>
       <AppText variant="bodyLarge" color="onSurfaceVariant">

@@ -9,7 +9,6 @@ import { ListRow } from '@/components/styled/ListRow';
 import { Column } from '@/components/styled/primitives';
 import { WelcomeArtwork } from '@/components/wizard/WelcomeArtwork';
 import { useIsWide } from '@/hooks/useIsWide';
-import { MAX_HEADLINE_SCALE } from '@/theme/fonts';
 import type { ScreenProps } from '@/types/navigation';
 
 const BENEFIT_ICONS = ['sun', 'euro', 'shield'] as const;
@@ -41,12 +40,7 @@ export const WelcomeScreen: FC<ScreenProps<'Welcome'>> = ({ navigation }) => {
         <WelcomeArtwork size={isWide ? 340 : 220} />
         <Column $gap={3} style={isWide && styles.wideText}>
           <Column $gap={0.5}>
-            <AppText
-              role="heading"
-              variant="displaySmall"
-              maxFontSizeMultiplier={MAX_HEADLINE_SCALE}
-              align={align}
-            >
+            <AppText role="heading" variant="displaySmall" align={align}>
               {t('common.appName')}
             </AppText>
             <AppText variant="bodyLarge" color="onSurfaceVariant" align={align}>

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-import { useIsWide } from '@/hooks/useIsWide';
+import { useIsWide } from './useIsWide';
 
 /** Side-by-side layouts need this width per unit of `fontScale`. */
 const MIN_COLUMN_WIDTH = 300;
