@@ -8,6 +8,7 @@ import { computeMaxYieldKwh } from './yieldLimits';
 const MAX_BRIDGED_MS = 7 * MS_PER_DAY;
 /** A battery's estimate of its charge drifts by less than this. */
 const MAX_SOC_DRIFT_PCT = 5;
+const NIGHT_CHARGE_WINDOW_MS = 7 * MS_PER_DAY;
 
 /** The time between two readings whose difference is real yield. */
 export interface CounterSegment {
@@ -19,8 +20,10 @@ export interface CounterSegment {
   storedKwh: number | null;
   /** Whether a battery has moved an unknown part of `kwh` between days. */
   isTimeShifted: boolean;
-  /** Set if the battery took an unknown amount from the grid, which the counter will include. */
-  hasUnknownGridCharge?: boolean;
+  /** Set if the battery's charge rose without daylight, and so from the grid. */
+  isNightCharge?: boolean;
+  /** Set within a week of a night charge, when other charges are likely too. */
+  isNearNightCharge?: boolean;
 }
 
 const computeSocRisePct = (
@@ -54,13 +57,28 @@ const createSegment = (
   }
   const isNight =
     computeMaxYieldKwh(site, start.timestampMs, end.timestampMs) === 0;
+  const isNightCharge =
+    isNight && (computeSocRisePct(start, end) ?? 0) > MAX_SOC_DRIFT_PCT;
   if (storedKwh === null) {
-    const hasUnknownGridCharge =
-      isNight && (computeSocRisePct(start, end) ?? 0) > MAX_SOC_DRIFT_PCT;
-    return { ...segment, isTimeShifted: true, hasUnknownGridCharge };
+    return { ...segment, isTimeShifted: true, isNightCharge };
   }
   // At night the balance holds only battery losses and charging from the grid.
-  return { ...segment, kwh: isNight ? 0 : kwh + storedKwh };
+  return { ...segment, kwh: isNight ? 0 : kwh + storedKwh, isNightCharge };
+};
+
+const markNearNightCharges = (segments: CounterSegment[]): CounterSegment[] => {
+  const chargeTimesMs = segments
+    .filter(segment => segment.isNightCharge)
+    .map(segment => segment.end.timestampMs);
+  const isNear = ({ start, end }: CounterSegment): boolean =>
+    chargeTimesMs.some(
+      timeMs =>
+        timeMs >= start.timestampMs - NIGHT_CHARGE_WINDOW_MS &&
+        timeMs <= end.timestampMs + NIGHT_CHARGE_WINDOW_MS,
+    );
+  return segments.map(segment =>
+    isNear(segment) ? { ...segment, isNearNightCharge: true } : segment,
+  );
 };
 
 /** Drops each reading whose value is not between those of consistent neighbours. */
@@ -124,5 +142,5 @@ export const listCounterSegments = (
       coveredUntilMs = end.timestampMs;
     }
   }
-  return segments;
+  return markNearNightCharges(segments);
 };

@@ -160,20 +160,30 @@ test('a day behind a battery of unknown charge does not count for alerts', () =>
   expect(getDay(readings, '2026-06-02')?.quality).toBe('spread');
 });
 
+const buildHybridReading = (
+  dayAndTime: string,
+  totalKwh: number,
+  socPct: number,
+  gridImportKwh: number,
+) =>
+  buildJuneReading(dayAndTime, totalKwh, {
+    isBehindBattery: true,
+    batteryCapacityKwh: 10,
+    socPct,
+    gridImportKwh,
+  });
+
+const NIGHT_CHARGE = [
+  buildHybridReading('01T00:30', 90, 10, 40),
+  buildHybridReading('01T03:00', 90, 60, 45),
+];
+
 /** The day expects 5 kWh. Output and stored energy add up to 13 kWh. */
-const getHybridDay = (importKwh: number) => {
-  const hybrid = { isBehindBattery: true, batteryCapacityKwh: 10 };
+const getHybridDay = (earlierReadings: CounterReading[], importKwh: number) => {
   const readings = [
-    buildJuneReading('01T23:00', 100, {
-      ...hybrid,
-      socPct: 10,
-      gridImportKwh: 50,
-    }),
-    buildJuneReading('02T23:00', 110, {
-      ...hybrid,
-      socPct: 40,
-      gridImportKwh: 50 + importKwh,
-    }),
+    ...earlierReadings,
+    buildHybridReading('01T23:00', 100, 10, 50),
+    buildHybridReading('02T23:00', 110, 40, 50 + importKwh),
   ];
   return getDay(readings, '2026-06-02', {
     getSystemDay: () => buildSystemDay({ expectedKwh: 5 }),
@@ -181,17 +191,39 @@ const getHybridDay = (importKwh: number) => {
 };
 
 test('an excess that charging from the grid explains is neither yield nor judged', () => {
-  expect(getHybridDay(12)).toEqual({
+  expect(getHybridDay(NIGHT_CHARGE, 12)).toEqual({
     kwh: expect.closeTo(5),
     quality: 'provisional',
   });
 });
 
 test('an excess without purchases is yield', () => {
-  expect(getHybridDay(0.5)).toEqual({
+  expect(getHybridDay(NIGHT_CHARGE, 0.5)).toEqual({
     kwh: expect.closeTo(13),
     quality: 'measured',
   });
+});
+
+test('an excess is yield if the battery was not seen to charge at night', () => {
+  expect(getHybridDay([], 12)).toEqual({
+    kwh: expect.closeTo(13),
+    quality: 'measured',
+  });
+});
+
+test('an excess that a finer source measured is not taken for charging from the grid', () => {
+  const readings = [
+    ...NIGHT_CHARGE,
+    buildHybridReading('01T23:00', 100, 10, 50),
+    buildHybridReading('03T23:00', 120, 10, 80),
+  ];
+
+  expect(
+    getDay(readings, '2026-06-03', {
+      getSystemDay: () => buildSystemDay({ expectedKwh: 5 }),
+      getFinerKwh: date => (date === '2026-06-02' ? 15 : undefined),
+    })?.kwh,
+  ).toBeCloseTo(5);
 });
 
 test('a battery of unknown size that charges at night leaves its day without verdict', () => {

@@ -118,13 +118,14 @@ const isPlausibleYield = (
 /**
  * An AC counter behind a battery cannot tell purchased energy from yield. Returns
  * the clear excess over `expectedKwh` that the segment's purchases can explain.
+ * Local sunshine causes such an excess too, so it needs a night charge as evidence.
  */
 const estimateGridChargeKwh = (
-  { kwh, storedKwh, start, end }: CounterSegment,
+  { kwh, storedKwh, start, end, isNearNightCharge }: CounterSegment,
   expectedKwh: number,
   kwp: number,
 ): number => {
-  if (!end.isBehindBattery || storedKwh === null) {
+  if (!isNearNightCharge || storedKwh === null) {
     return 0;
   }
   const maxChargeKwh =
@@ -200,7 +201,11 @@ export const spreadSegment = (
     sumBy(days, day => day.dayCoverage);
   const hasWeather = isAtLeast(weatherCoverage, MIN_WEATHER_COVERAGE);
   const gridChargeKwh = hasWeather
-    ? estimateGridChargeKwh(segment, totalWeight, kwp)
+    ? estimateGridChargeKwh(
+        segment,
+        sumBy(days, day => day.finerKwh ?? day.weight),
+        kwp,
+      )
     : 0;
   const pvSegment = { ...segment, kwh: segment.kwh - gridChargeKwh };
 
@@ -216,7 +221,8 @@ export const spreadSegment = (
   const gapQuality = getGapQuality(gapDayCount, isWeatherPending);
   const isPlausible =
     !hasWeather || isPlausibleYield(segment, totalWeight, kwp);
-  const hasGridCharge = gridChargeKwh > 0 || segment.hasUnknownGridCharge;
+  const hasGridCharge =
+    gridChargeKwh > 0 || (segment.isNightCharge && segment.isTimeShifted);
 
   return new Map(
     days.map(({ date, dayCoverage, dayWeight, weight, finerKwh }) => {
