@@ -1,9 +1,14 @@
 import { expect, test } from 'vitest';
 
 import type { LogResolution } from '@/api/inverters/driver';
+import { selectSystem } from '@/selectors/state';
+import { systemSaved } from '@/slices/systems';
+import { backfillLog } from '@/tasks/inverter/backfillLog';
 
 import { serveFixedReplies } from '../fakes/fakeInverter';
 import { connectFakeInverter } from '../fakes/inverterFixture';
+import { buildTwoStringSystem } from '../support/alertApp';
+import { startInverterApp } from '../support/inverterApp';
 
 const POWER_FLOW_PATH = '/solar_api/v1/GetPowerFlowRealtimeData.fcgi';
 const ARCHIVE_PATH = '/solar_api/v1/GetArchiveData.cgi';
@@ -206,6 +211,12 @@ const createArchiveNode = (
   };
 };
 
+const serveArchive = (nodes: object, inverter: object) =>
+  serveFixedReplies({
+    [POWER_FLOW_PATH]: wrapData({ Site: {}, Inverters: { 1: inverter } }),
+    [ARCHIVE_PATH]: wrapData(nodes),
+  });
+
 const readArchive = async (
   nodes: object,
   inverter = {},
@@ -213,10 +224,7 @@ const readArchive = async (
 ) => {
   const { connection } = await connectFakeInverter(
     'fronius',
-    serveFixedReplies({
-      [POWER_FLOW_PATH]: wrapData({ Site: {}, Inverters: { 1: inverter } }),
-      [ARCHIVE_PATH]: wrapData(nodes),
-    }),
+    serveArchive(nodes, inverter),
   );
   return (await connection.readHistoryPage({ resolution }))!;
 };
@@ -233,6 +241,24 @@ test.each([
         { EnergyReal_WAC_Sum_Produced: 500 },
         startHour,
         endHour,
+      ),
+    });
+    expect(days[1]).toMatchObject({ date: '2026-06-14', isPartial });
+  },
+);
+
+test.each([
+  [10.5, 2, false],
+  [10.5, 200, true],
+  [21, 2, true],
+])(
+  'a day whose log starts at %d h with %i Wh has isPartial %s',
+  async (startHour, yieldWh, isPartial) => {
+    const { days } = await readArchive({
+      'inverter/1': createArchiveNode(
+        { EnergyReal_WAC_Sum_Produced: yieldWh },
+        0,
+        startHour,
       ),
     });
     expect(days[1]).toMatchObject({ date: '2026-06-14', isPartial });
@@ -287,4 +313,30 @@ test.each(['interval', 'day'] as const)(
 test("a Symo Hybrid's battery is not a string", async () => {
   const { intervals } = await readArchive(SYMO_HYBRID_ARCHIVE, { SOC: 60 });
   expect(intervals[0]?.dcInputs).toMatchObject([{ id: '1:1' }]);
+});
+
+test('a Symo Hybrid is recognized while it reports no battery', async () => {
+  const { intervals } = await readArchive(SYMO_HYBRID_ARCHIVE, { DT: 99 });
+  expect(intervals[0]?.dcInputs).toMatchObject([{ id: '1:1' }]);
+});
+
+test("a string that is configured on a Symo Hybrid's battery is removed", async () => {
+  const { address } = await connectFakeInverter(
+    'fronius',
+    serveArchive(SYMO_HYBRID_ARCHIVE, { SOC: 60 }),
+  );
+  const { store, system } = await startInverterApp({
+    make: 'fronius',
+    address,
+  });
+  const { strings } = buildTwoStringSystem().inverter!;
+  store.dispatch(
+    systemSaved({ ...system, inverter: { ...system.inverter, strings } }),
+  );
+
+  await store.dispatch(backfillLog(system.id));
+
+  expect(
+    selectSystem(store.getState(), system.id)?.inverter?.strings,
+  ).toMatchObject([{ inputId: '1:1' }]);
 });

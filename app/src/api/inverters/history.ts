@@ -7,6 +7,7 @@ import {
   getDayStartMs,
   getLocalDate,
   isInRange,
+  MS_PER_HOUR,
   toEpochDay,
 } from '@sonnensoll/core/calendar';
 import { sumBy } from '@sonnensoll/core/math';
@@ -17,6 +18,12 @@ import type { LogDay, LogEntries, LogInterval } from './readings';
 
 /** No device tells where its log ends. A shorter gap counts as an outage. */
 const LOG_END_EMPTY_DAY_COUNT = 60;
+const MAX_IDLE_POWER_KW = 0.1;
+/**
+ * On a dark day an inverter and its logger start late and stop early. They may
+ * miss this share of a clear day before an idle first or after an idle last record.
+ */
+const MAX_SLEEP_SHARE = 0.25;
 
 /** Plain JSON, so that a back-fill can resume after a restart. */
 export interface HistoryCursor {
@@ -83,13 +90,25 @@ export const sumIntervalsByDay = (intervals: LogInterval[]): LogDay[] => {
   return days;
 };
 
-const hasDaylightGap = (date: IsoDate, intervals: LogInterval[]): boolean => {
+const isIdle = ({ startMs, endMs, yieldKwh }: LogInterval): boolean =>
+  (yieldKwh ?? 0) < (MAX_IDLE_POWER_KW * (endMs - startMs)) / MS_PER_HOUR;
+
+const hasDaylightGap = (
+  date: IsoDate,
+  allIntervals: LogInterval[],
+): boolean => {
   const epochDay = toEpochDay(date);
-  const loggedShare = sumBy(
-    selectIntervals(intervals, { from: date, to: date }),
-    ({ startMs, endMs }) =>
-      getElapsedShare(epochDay, endMs) - getElapsedShare(epochDay, startMs),
-  );
+  const intervals = selectIntervals(allIntervals, { from: date, to: date });
+  const loggedShare = sumBy(intervals, interval => {
+    const startShare = getElapsedShare(epochDay, interval.startMs);
+    const endShare = getElapsedShare(epochDay, interval.endMs);
+    const sleepShare = isIdle(interval) ? MAX_SLEEP_SHARE : 0;
+    const morningShare =
+      interval === intervals[0] ? Math.min(sleepShare, startShare) : 0;
+    const eveningShare =
+      interval === intervals.at(-1) ? Math.min(sleepShare, 1 - endShare) : 0;
+    return morningShare + (endShare - startShare) + eveningShare;
+  });
   return 1 - loggedShare > MAX_MISSING_SHARE;
 };
 
@@ -152,6 +171,7 @@ export const readHistoryPage = async (
   return {
     range,
     yieldKind: entries.yieldKind,
+    batteryInputIds: entries.batteryInputIds,
     days,
     intervals:
       resolution === 'interval'

@@ -101,6 +101,8 @@ export interface LogEntries {
   yieldKind: YieldKind;
   days: LogDay[];
   intervals: LogInterval[];
+  /** Inputs that the device logs like strings. `intervals` omits them. */
+  batteryInputIds?: string[];
 }
 
 export const NO_METER_OR_BATTERY = {
@@ -112,18 +114,21 @@ export const NO_METER_OR_BATTERY = {
   battery: null,
 } satisfies Partial<Snapshot>;
 
+export const getInputId = (inverterKey: string, inputNumber: number): string =>
+  `${inverterKey}:${inputNumber}`;
+
 export const createDcInput = (
   inverterKey: string,
   inputNumber: number,
   values: Pick<DcInput, 'powerW' | 'voltageV'> & Partial<DcInput>,
 ): DcInput => ({
-  id: `${inverterKey}:${inputNumber}`,
+  id: getInputId(inverterKey, inputNumber),
   inputNumber,
   lifetimeKwh: null,
   ...values,
 });
 
-/** The inverse of the `id` that `createDcInput` builds. */
+/** The inverse of `getInputId`. */
 export const splitInputId = (
   id: string,
 ): { inverterKey: string; inputKey: string } => {

@@ -21,6 +21,7 @@ import { getOrCreate } from '@/utils/getOrCreate';
 import { logger } from '@/utils/logger';
 
 import { getInverterConnection, isStillConfigured } from './access';
+import { removeBatteryInputs } from './removeBatteryInputs';
 import { storeLogPage } from './storeLogPage';
 
 const LOG_REFRESH_INTERVAL_MS = 30 * MS_PER_MINUTE;
@@ -88,6 +89,7 @@ const readLogPage =
       return flushState();
     }
     dispatch(storeLogPage(system, page));
+    dispatch(removeBatteryInputs(system.id, page.batteryInputIds ?? []));
     // The cursor moves after the write, so a crash repeats the page.
     dispatch(
       inverterStateChanged({

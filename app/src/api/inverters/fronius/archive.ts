@@ -6,10 +6,12 @@ import { getLogDate, listLoggedDays } from '@/api/inverters/history';
 import type { HttpRequest } from '@/api/inverters/http';
 import { LOG_LIMITS } from '@/api/inverters/http';
 import { ignoreErrors } from '@/api/inverters/InverterError';
+import { getInputId } from '@/api/inverters/readings';
 import type { LogEntries } from '@/api/inverters/readings';
 
 import {
   archiveSchema,
+  BATTERY_INPUT_NUMBER,
   DETAIL_CHANNELS,
   listNodes,
   toDailySums,
@@ -17,7 +19,7 @@ import {
   YIELD_CHANNEL,
 } from './archiveEntries';
 import { listNonGridMeterSerials } from './components';
-import { hasBattery, isGen24, readSiteData, toPowerFlow } from './powerFlow';
+import { isGen24, isSymoHybrid, readSiteData } from './powerFlow';
 import { callSolarApi } from './solarApi';
 
 /** A call may span 16 days, which includes a day on each side of the page. */
@@ -46,7 +48,7 @@ export const findArchiveReader = async ({
   if (site && isGen24(site)) {
     return null;
   }
-  const isHybrid = site !== null && hasBattery(toPowerFlow(site));
+  const isHybrid = site !== null && isSymoHybrid(site);
   const nonGridSerials = await listNonGridMeterSerials(sendRequest);
 
   const readDailySums = async (range: DateRange): Promise<LogEntries> => {
@@ -70,15 +72,15 @@ export const findArchiveReader = async ({
     const gridMeter = listNodes(archive, 'meter:').find(
       ({ key }) => !nonGridSerials.includes(key),
     );
-    const intervals = toIntervals(
-      listNodes(archive, 'inverter/'),
-      gridMeter,
-      isHybrid,
-    );
+    const inverters = listNodes(archive, 'inverter/');
+    const intervals = toIntervals(inverters, gridMeter, isHybrid);
     return {
       yieldKind: isHybrid ? 'pv' : 'ac',
       days: listLoggedDays(intervals),
       intervals,
+      batteryInputIds: isHybrid
+        ? inverters.map(({ key }) => getInputId(key, BATTERY_INPUT_NUMBER))
+        : [],
     };
   };
 

@@ -21,7 +21,7 @@ const IMPORT_CHANNEL = 'EnergyReal_WAC_Plus_Absolute';
 const EXPORT_CHANNEL = 'EnergyReal_WAC_Minus_Absolute';
 const INPUT_NUMBERS = [1, 2];
 /** A Symo Hybrid logs its battery as string 2. */
-const HYBRID_INPUT_NUMBERS = [1];
+export const BATTERY_INPUT_NUMBER = 2;
 const DEFAULT_INTERVAL_MS = 5 * MS_PER_MINUTE;
 const MAX_INTERVAL_MS = 35 * MS_PER_MINUTE;
 
@@ -145,7 +145,9 @@ export const toIntervals = (
   meter: ArchiveNode | undefined,
   isHybrid: boolean,
 ): LogInterval[] => {
-  const inputNumbers = isHybrid ? HYBRID_INPUT_NUMBERS : INPUT_NUMBERS;
+  const inputNumbers = INPUT_NUMBERS.filter(
+    number => !isHybrid || number !== BATTERY_INPUT_NUMBER,
+  );
   const importsKwh = getCounterIncreasesKwh(meter, IMPORT_CHANNEL);
   const exportsKwh = getCounterIncreasesKwh(meter, EXPORT_CHANNEL);
   const timestampsMs = listTimestamps(

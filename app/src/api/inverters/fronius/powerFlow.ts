@@ -11,6 +11,7 @@ import { callSolarApi } from './solarApi';
 
 /** GEN24, Tauro and Verto, which have no archive. */
 const GEN24_DEVICE_TYPE = 1;
+const SYMO_HYBRID_DEVICE_TYPES = [82, 83, 99];
 
 const siteSchema = z.object({
   Site: z.object({
@@ -67,3 +68,10 @@ export const isGen24 = ({ Inverters }: SiteData): boolean =>
 
 export const hasBattery = ({ batteryW, socPct }: PowerFlow): boolean =>
   batteryW !== null || socPct !== null;
+
+/** For sites with an archive. A sleeping battery is absent from the power flow. */
+export const isSymoHybrid = (site: SiteData): boolean =>
+  hasBattery(toPowerFlow(site)) ||
+  Object.values(site.Inverters).some(
+    ({ DT }) => DT !== null && SYMO_HYBRID_DEVICE_TYPES.includes(DT),
+  );
