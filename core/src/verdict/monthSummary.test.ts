@@ -57,6 +57,13 @@ test('a past month with under 80 % of its weather has no verdict', () => {
   expect(summary.noVerdictReason).toBe('missingWeather');
 });
 
+test('a month of partial days is not waiting for weather that has arrived', () => {
+  const summary = summarizeApril({
+    getDailyYield: () => ({ kwh: 9, quality: 'provisional' }),
+  });
+  expect(summary.noVerdictReason).toBe('incompleteYield');
+});
+
 test.each([
   ['2026-04-07', true],
   ['2026-04-06', false],

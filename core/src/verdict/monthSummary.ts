@@ -101,7 +101,13 @@ export const summarizeMonth = (
     day => day.quality !== 'provisional' && (day.isSpanShare ?? day.systemDay),
   );
   if (!isCovered(finalDays)) {
-    return { ...summary, noVerdictReason: 'missingWeather' };
+    const mayAwaitWeather = activeDays.some(
+      day => day.isSpanShare ?? !day.systemDay,
+    );
+    return {
+      ...summary,
+      noVerdictReason: mayAwaitWeather ? 'missingWeather' : 'incompleteYield',
+    };
   }
   const comparison = compareDays(
     finalDays.flatMap(({ date, kwh, systemDay }) =>
