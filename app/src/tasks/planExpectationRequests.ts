@@ -114,7 +114,10 @@ export const planExpectationRequests = (
     }
   }
 
-  const recentRange = getRecentRange(context.today, context.latestCachedDate);
+  const recentRange = getRecentRange(
+    context.today,
+    context.isForced ? undefined : context.latestCachedDate,
+  );
   const isRecentCovered = [
     Math.max(demand.firstYear, getYear(recentRange.from)),
     currentYear,

@@ -33,10 +33,10 @@ const startApp = async (keyValueStore = createMemoryStore()) => {
   );
 
   /** Returns the requested ranges. */
-  const syncAt = async (timestamp: string) => {
+  const syncAt = async (timestamp: string, { isForced = false } = {}) => {
     nowMs = Date.parse(timestamp);
     getDays.mockClear();
-    await runtime.store.dispatch(syncExpectations());
+    await runtime.store.dispatch(syncExpectations({ isForced }));
     await runtime.flushState();
     return getDays.mock.calls.map(([{ from, to }]) => `${from}/${to}`);
   };
@@ -74,6 +74,15 @@ test('the previous month is omitted once the tenth of this one is cached', async
   await syncAt('2026-05-14T10:00Z');
 
   expect(await syncAt('2026-05-15T10:00Z')).toEqual(['2026-05-01/2026-05-31']);
+});
+
+test('a forced refresh includes the previous month, whose weather may be late', async () => {
+  const { syncAt } = await startApp();
+  await syncAt('2026-05-14T10:00Z');
+
+  expect(await syncAt('2026-05-15T10:00Z', { isForced: true })).toEqual([
+    '2026-04-01/2026-05-31',
+  ]);
 });
 
 test('a phone that was offline since the previous month requests it', async () => {
