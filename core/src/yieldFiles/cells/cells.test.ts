@@ -31,12 +31,35 @@ describe('parseNumber', () => {
     });
   });
 
-  it.each(['', '--', 'NaN', '01.03.24', '1,2,3', '12 5', '0x10', '12%'])(
-    'rejects "%s"',
-    text => {
-      expect(parseNumber(text)).toBeUndefined();
-    },
-  );
+  it.each([
+    '−17.2',
+    '(17.2)',
+    '17,2-',
+    '17.2−',
+    '(17,2 kWh)',
+    '(17.2) kWh',
+    '17,2- kWh',
+  ])('reads "%s" as negative', text => {
+    expect(parseNumber(text)?.values['.']).toBe(-17.2);
+  });
+
+  it.each([
+    '',
+    '--',
+    'NaN',
+    '01.03.24',
+    '1,2,3',
+    '12 5',
+    '0x10',
+    '12%',
+    '(kWh)',
+    '(-17)',
+    '(17',
+    '17,-',
+    '10-12',
+  ])('rejects "%s"', text => {
+    expect(parseNumber(text)).toBeUndefined();
+  });
 });
 
 describe('parseDate', () => {

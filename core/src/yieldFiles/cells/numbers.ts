@@ -18,7 +18,9 @@ export interface ParsedNumber {
 
 const MAX_NUMBER_LENGTH = 40;
 const NUMBER_WITH_UNIT = /^([-+]?[\d.,]*\d[.,]?(?:e[-+]?\d+)?)([km]?wh|k?w)?$/i;
-const GROUPING_SPACE = /[\s'’](?=\d{3}(?!\d))|\s+(?=[a-z]+$)/gi;
+const GROUPING_SPACE = /[\s'’](?=\d{3}(?!\d))|\s+(?=[a-z]+\)?$)/gi;
+/** "(17.2)" and "17.2-". In "17,-" the dash stands for zero decimals. */
+const ACCOUNTING_NEGATIVE = /^(?:\((.+)\)|(.*\d)-)(?=[a-z]*$)/i;
 // A number with an exponent has no thousands separators.
 const POINT_NOTATION = /^[-+]?(\d*|[1-9]\d{0,2}(,\d{3})+(?!e))(\.\d*)?(e.*)?$/i;
 const COMMA_NOTATION = /^[-+]?(\d*|[1-9]\d{0,2}(\.\d{3})+(?!e))(,\d*)?(e.*)?$/i;
@@ -46,6 +48,12 @@ const parseDigits = (digits: string): ParsedNumber | undefined => {
   };
 };
 
+const normalizeNumberText = (text: string): string =>
+  text
+    .replace(GROUPING_SPACE, '')
+    .replace('−', '-')
+    .replace(ACCOUNTING_NEGATIVE, '-$1$2');
+
 export const parseNumber = (
   cell: Cell | undefined,
 ): ParsedNumber | undefined => {
@@ -58,7 +66,7 @@ export const parseNumber = (
   }
   const match =
     NUMBER_WITH_UNIT.exec(text) ??
-    NUMBER_WITH_UNIT.exec(text.replace(GROUPING_SPACE, '').replace('−', '-'));
+    NUMBER_WITH_UNIT.exec(normalizeNumberText(text));
   const parsed = match?.[1] === undefined ? undefined : parseDigits(match[1]);
   return parsed && match?.[2]
     ? { ...parsed, unit: parseUnit(match[2]) }

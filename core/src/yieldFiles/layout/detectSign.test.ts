@@ -22,6 +22,19 @@ test.each([
   },
 );
 
+test.each([
+  ['(17.2)', '(20.5)'],
+  ['17,2-', '20,5-'],
+])('generation written as %s is imported', async (first, second) => {
+  expect(
+    await importKwh([
+      'Datum;Tagesertrag (kWh)',
+      `13.06.2024;${first}`,
+      `14.06.2024;${second}`,
+    ]),
+  ).toEqual({ '2024-06-13': 17.2, '2024-06-14': 20.5 });
+});
+
 test('positive standby power beside negative generation is zero', async () => {
   const lines = createHourlyLines(
     '1.6.2024',
