@@ -72,7 +72,7 @@ const isAlertOfRule = (alert: Alert, result: RuleResult): boolean =>
  * `storedAlerts`. Running it again on the same data changes nothing.
  */
 export const evaluateAlerts = (input: AlertInput): Alert[] => {
-  const { systemId, storedAlerts } = input;
+  const { systemId, storedAlerts, today } = input;
   const results = runRules(input);
   const currentAlerts = results.flatMap(result =>
     reconcileAlerts(
@@ -85,8 +85,12 @@ export const evaluateAlerts = (input: AlertInput): Alert[] => {
   const orphanedAlerts = storedAlerts
     .filter(alert => !results.some(result => isAlertOfRule(alert, result)))
     .map(alert => (alert.status === 'open' ? withdrawAlert(alert) : alert));
-
-  return [...currentAlerts, ...orphanedAlerts].sort((left, right) =>
-    countDaysBetween(right.startDate, left.startDate),
+  // A clock that is set back hides the days that closed an alert.
+  const laterClosedAlerts = storedAlerts.filter(
+    ({ status, endDate }) => status === 'closed' && endDate > today,
   );
+
+  return [...currentAlerts, ...orphanedAlerts]
+    .map(alert => laterClosedAlerts.find(({ id }) => id === alert.id) ?? alert)
+    .sort((left, right) => countDaysBetween(right.startDate, left.startDate));
 };

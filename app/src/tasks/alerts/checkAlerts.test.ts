@@ -75,6 +75,39 @@ test('an outage that has already ended is stored without a notification', async 
   expect(app.listTitles()).toEqual([]);
 });
 
+test('a clock that is set back into a past outage notifies nothing', async () => {
+  const app = await startWithOutage();
+  app.storeRatios(3, [1, 1]);
+  await app.checkOnDay(5);
+
+  await app.checkOnDay(3);
+  await app.checkOnDay(6);
+
+  expect(app.listTitles()).toEqual([]);
+});
+
+test('a clock that is set back and corrected does not repeat a notification', async () => {
+  const app = await startWithOutage();
+  await app.checkOnDay(3);
+
+  await app.checkOnDay(-30);
+  await app.checkOnDay(4);
+
+  expect(app.listAlerts()).toMatchObject([{ status: 'open' }]);
+  expect(app.listTitles()).toEqual([OPENED]);
+});
+
+test('an old alert survives a clock that is set back to before it', async () => {
+  const app = await startWithOutage();
+  app.storeRatios(3, [1, 1]);
+  await app.checkOnDay(5);
+
+  await app.checkOnDay(-30);
+  await app.checkOnDay(400);
+
+  expect(app.listAlerts()).toMatchObject([{ status: 'closed' }]);
+});
+
 test('an open alert whose data ends months ago is not notified', async () => {
   const app = await startWithOutage();
   await app.checkOnDay(90);
