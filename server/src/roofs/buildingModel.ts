@@ -41,6 +41,8 @@ export interface BuildingModel extends Coordinates {
 const RESIDENTIAL_FUNCTION_PREFIX = '31001_1';
 
 const MAX_RADIUS_M = 2000;
+/** Admits a mountain hut whose ground surface is written at sea level. */
+const MAX_HEIGHT_M = 3000;
 
 const splitCoordinates = (text: string): string[] => text.match(/\S+/g) ?? [];
 
@@ -125,7 +127,10 @@ export const parseBuilding = (
   const radiusM = roofPoints
     .map(point => Math.hypot(point[0] - eastingM, point[1] - northingM))
     .reduce((first, second) => Math.max(first, second));
-  if (!isPlausiblePosition(origin) || radiusM > MAX_RADIUS_M) {
+  const isTooHigh = roofPoints.some(
+    point => Math.abs(point[2] - groundElevationM) > MAX_HEIGHT_M,
+  );
+  if (!isPlausiblePosition(origin) || radiusM > MAX_RADIUS_M || isTooHigh) {
     return null;
   }
 

@@ -63,6 +63,7 @@ describe('LoD2 import', () => {
   it.each([
     ['a non-numeric coordinate', TILE.replace('"3">', '"3">x')],
     ['a missing coordinate', TILE.replace(/"3">\S+/, '"3">')],
+    ['an impossible height', TILE.replace(/("3">\S+ \S+) \S+/, '$1 1e20')],
     ['malformed text', TILE.replace('Sonnenfeld', 'Sonnen&#1;feld')],
   ])('skips a building with %s', async (_, content) => {
     expect(await importTile(content)).toBe('1 records imported, 1 skipped');

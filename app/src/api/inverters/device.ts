@@ -7,6 +7,7 @@ import type { HistoryPage, HistoryQuery } from './history';
 import { getLogDate, readHistoryPage } from './history';
 import { hashText, runUnlessRejected } from './passwordGuard';
 import type { PowerFlow, Snapshot } from './readings';
+import { requireFiniteValues } from './replies';
 
 /** Holds no session between reads, so it needs no closing. */
 export interface InverterConnection extends IdentityCheck {
@@ -91,7 +92,10 @@ export const createConnection = (
     read: () => Promise<Reading>,
   ): (() => Promise<Timestamped<Reading>>) =>
     cacheReading<Reading>(
-      () => runOperation(liveChannel, () => readWithTimestamp(read, now)),
+      () =>
+        runOperation(liveChannel, () =>
+          readWithTimestamp(read, now).then(requireFiniteValues),
+        ),
       driver.descriptor.pollIntervalMs,
       now,
     );

@@ -56,3 +56,16 @@ export const requestJson = async <Value>(
 export const isSupported = async (
   operation: Promise<unknown>,
 ): Promise<boolean> => (await ignoreUnsupported(operation)) !== null;
+
+const hasOnlyFiniteNumbers = (value: unknown): boolean =>
+  typeof value === 'object' && value !== null
+    ? Object.values(value).every(hasOnlyFiniteNumbers)
+    : typeof value !== 'number' || Number.isFinite(value);
+
+/** Products of reply values can overflow, and JSON would store them as null. */
+export const requireFiniteValues = <Reading>(reading: Reading): Reading => {
+  if (!hasOnlyFiniteNumbers(reading)) {
+    throw new InverterError('invalidReply', 'A reading is not a finite number');
+  }
+  return reading;
+};
