@@ -42,6 +42,16 @@ test('a damaged slice is recovered from its mirror', async () => {
   ]);
 });
 
+test('the owner is told of a damaged chunk of readings', async () => {
+  const keyValueStore = await createStoreWithSystem();
+  keyValueStore.set(`series/meterReadings/${system.id}/2026`, '{"-05');
+  const store = await startApp(keyValueStore);
+
+  await store.dispatch(refreshAll());
+
+  expect(store.getState().status.hasDamagedData).toBe(true);
+});
+
 test('a save that failed on full storage is written by the next refresh', async () => {
   const keyValueStore = createMemoryStore();
   const store = await startApp(keyValueStore);
