@@ -7,6 +7,7 @@ import { getStringStatuses } from '@sonnensoll/core/alerts';
 import { GERMAN_TIME_ZONE } from '@sonnensoll/core/calendar';
 import type { PvSystem } from '@sonnensoll/core/system';
 
+import { toStringInputs } from '@/api/inverters/readings';
 import type { InverterState } from '@/types/inverterState';
 
 import { listMonitoredStrings } from './monitoredStrings';
@@ -25,10 +26,7 @@ export const listStringReadings = (
   alerts: readonly Alert[],
 ): StringReading[] => {
   const strings = listMonitoredStrings(system);
-  const inputs = (snapshot?.dcInputs ?? []).flatMap(
-    ({ id, powerW, voltageV, isSum }) =>
-      powerW === null || isSum ? [] : { inputId: id, powerW, voltageV },
-  );
+  const inputs = toStringInputs(snapshot?.dcInputs ?? []);
   const statusesById = getStringStatuses({
     strings,
     sample: { timestampMs: snapshot?.timestampMs ?? 0, inputs },

@@ -1,10 +1,11 @@
 import { MS_PER_HOUR } from '../calendar';
 import { isAtLeast, sumBy, sumValues } from '../math';
 import type { CounterSegment } from './counterSegments';
+import type { DayProfile } from './dayProfile';
+import { computeHourOverlap } from './dayProfile';
 import type { EnergyHour, HourChannel } from './energyHour';
 import { createEnergyHour } from './energyHour';
-import type { DayProfile, SegmentShare } from './spreadSegment';
-import { computeHourOverlap } from './spreadSegment';
+import type { SegmentShare } from './spreadSegment';
 
 // The longest gaps between two readings that still say something about an hour.
 const MAX_PV_GAP_HOURS = 8 * 24;

@@ -2,6 +2,7 @@ export * from './counterDay';
 export * from './counterHours';
 export * from './counterReading';
 export * from './counterSegments';
+export * from './dayProfile';
 export * from './energyHour';
 export * from './homeNetwork';
 export * from './inverterSettings';

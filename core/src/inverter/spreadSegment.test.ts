@@ -10,8 +10,9 @@ import { computeCounterDay } from './counterDay';
 import { computeCounterHours } from './counterHours';
 import type { CounterReading } from './counterReading';
 import { listCounterSegments } from './counterSegments';
+import { computeDayProfile } from './dayProfile';
 import type { SpreadContext } from './spreadSegment';
-import { computeDayProfile, spreadSegment } from './spreadSegment';
+import { spreadSegment } from './spreadSegment';
 
 const SITE = { kwp: 6, lat: 50, lon: 10 };
 

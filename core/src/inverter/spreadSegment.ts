@@ -1,39 +1,22 @@
 import type { IsoDate } from '../calendar';
-import {
-  getDayStartMs,
-  getLocalDate,
-  listDates,
-  MS_PER_HOUR,
-} from '../calendar';
-import type { GetSystemDay, SystemDay } from '../expectation';
-import type { Coordinates } from '../location';
+import { getLocalDate, listDates } from '../calendar';
+import type { GetSystemDay } from '../expectation';
 import { isAtLeast, sumBy, sumValues } from '../math';
-import { computeClearSkyHoursKwhM2 } from '../solar';
 import type { YieldQuality } from '../yields';
 import { computeSpanWeights, reduceExcusedWeights } from '../yields';
 import { computeMaxDischargeKwh } from './counterReading';
 import type { CounterSegment } from './counterSegments';
+import type { DayProfile } from './dayProfile';
+import { computeDayCoverage, MIN_WEIGHT } from './dayProfile';
+import { estimateGridChargeKwh } from './gridCharge';
 
 const MAX_ESTIMATED_GAP_DAYS = 7;
 const MIN_WEATHER_COVERAGE = 0.9;
 // Wide enough for a roof in the sun while its weather station is under clouds.
 const MAX_PLAUSIBLE_RATIO = 3;
 const PLAUSIBILITY_MARGIN_KWH_PER_KWP = 1;
-// What a hybrid may exceed the expectation by before its purchases are suspected.
-const GRID_CHARGE_MARGIN_SHARE = 0.3;
-const GRID_CHARGE_MARGIN_KWH_PER_KWP = 0.25;
 /** A share of a day's light that is too small to matter. */
 export const NEGLIGIBLE_DAY_SHARE = 0.02;
-/** Keeps weights positive, so that a segment at night is split by time. */
-const MIN_WEIGHT = 1e-6;
-
-/** How a day's expected yield is distributed over its hours. */
-export interface DayProfile {
-  startMs: number;
-  /** One value per hour from local midnight. They add up to 1. */
-  hourShares: number[];
-}
-
 export interface SpreadContext {
   kwp: number;
   timeZone: string;
@@ -55,45 +38,6 @@ export interface SegmentShare {
   isSuperseded: boolean;
 }
 
-/** Uses the hourly expectation, or the sun's height until that has arrived. */
-export const computeDayProfile = (
-  date: IsoDate,
-  systemDay: SystemDay | undefined,
-  coordinates: Coordinates,
-  timeZone: string,
-): DayProfile => {
-  const weights = (
-    systemDay?.hours?.expectedKwh ??
-    computeClearSkyHoursKwhM2(date, coordinates, timeZone)
-  ).map(weight => Math.max(weight, MIN_WEIGHT));
-  const totalWeight = sumValues(weights);
-  return {
-    startMs: getDayStartMs(date, timeZone),
-    hourShares: weights.map(weight => weight / totalWeight),
-  };
-};
-
-/** Returns the fraction of the hour that lies within `segment`. */
-export const computeHourOverlap = (
-  { start, end }: CounterSegment,
-  hourStartMs: number,
-): number => {
-  const startMs = Math.max(start.timestampMs, hourStartMs);
-  const endMs = Math.min(end.timestampMs, hourStartMs + MS_PER_HOUR);
-  return Math.max(0, endMs - startMs) / MS_PER_HOUR;
-};
-
-const computeDayCoverage = (
-  segment: CounterSegment,
-  { startMs, hourShares }: DayProfile,
-): number =>
-  sumValues(
-    hourShares.map(
-      (share, hourIndex) =>
-        share * computeHourOverlap(segment, startMs + hourIndex * MS_PER_HOUR),
-    ),
-  );
-
 const getGapQuality = (
   gapDayCount: number,
   isWeatherPending: boolean,
@@ -114,30 +58,6 @@ const isPlausibleYield = (
   MAX_PLAUSIBLE_RATIO * expectedKwh +
     PLAUSIBILITY_MARGIN_KWH_PER_KWP * kwp +
     (storedKwh === null ? computeMaxDischargeKwh(end, kwp) : 0);
-
-/**
- * An AC counter behind a battery cannot tell purchased energy from yield. Returns
- * the clear excess over `expectedKwh` that the segment's purchases can explain.
- * Local sunshine causes such an excess too, so it needs a night charge as evidence.
- */
-const estimateGridChargeKwh = (
-  { kwh, storedKwh, start, end, isNearNightCharge }: CounterSegment,
-  expectedKwh: number,
-  kwp: number,
-): number => {
-  if (!isNearNightCharge || storedKwh === null) {
-    return 0;
-  }
-  const maxChargeKwh =
-    start.gridImportKwh === null || end.gridImportKwh === null
-      ? storedKwh
-      : end.gridImportKwh - start.gridImportKwh;
-  const chargeKwh = Math.min(maxChargeKwh, kwh - expectedKwh);
-  const marginKwh =
-    GRID_CHARGE_MARGIN_SHARE * expectedKwh +
-    GRID_CHARGE_MARGIN_KWH_PER_KWP * kwp;
-  return chargeKwh > marginKwh ? chargeKwh : 0;
-};
 
 /** Returns each date's part of `kwh`. A shortfall goes to excused days first. */
 const distributeEnergy = (
@@ -200,12 +120,9 @@ export const spreadSegment = (
     sumBy(days, day => (getSystemDay(day.date) ? day.dayCoverage : 0)) /
     sumBy(days, day => day.dayCoverage);
   const hasWeather = isAtLeast(weatherCoverage, MIN_WEATHER_COVERAGE);
+  const expectedKwh = sumBy(days, day => day.finerKwh ?? day.weight);
   const gridChargeKwh = hasWeather
-    ? estimateGridChargeKwh(
-        segment,
-        sumBy(days, day => day.finerKwh ?? day.weight),
-        kwp,
-      )
+    ? estimateGridChargeKwh(segment, expectedKwh, kwp)
     : 0;
   const pvSegment = { ...segment, kwh: segment.kwh - gridChargeKwh };
 

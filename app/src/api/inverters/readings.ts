@@ -1,3 +1,4 @@
+import type { StringSample } from '@sonnensoll/core/alerts';
 import type { IsoDate } from '@sonnensoll/core/calendar';
 
 // In all of these types null means unknown, and 0 is a measured zero.
@@ -138,6 +139,14 @@ export const splitInputId = (
     inputKey: id.slice(separatorIndex + 1),
   };
 };
+
+/** Keeps the single inputs whose power is known. */
+export const toStringInputs = (
+  dcInputs: readonly DcInput[],
+): StringSample['inputs'] =>
+  dcInputs.flatMap(({ id, powerW, voltageV, isSum }) =>
+    powerW === null || isSum ? [] : [{ inputId: id, powerW, voltageV }],
+  );
 
 /** The modules' power. Without a battery, the output can stand in for it. */
 export const getProductionW = ({

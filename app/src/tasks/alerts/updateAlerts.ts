@@ -4,6 +4,7 @@ import type { Alert } from '@sonnensoll/core/alerts';
 import { evaluateAlerts } from '@sonnensoll/core/alerts';
 import type { IsoDate } from '@sonnensoll/core/calendar';
 import { GERMAN_TIME_ZONE } from '@sonnensoll/core/calendar';
+import { groupBy } from '@sonnensoll/core/collections';
 import type { PvSystem } from '@sonnensoll/core/system';
 
 import { listAlerts } from '@/selectors/alerts';
@@ -15,7 +16,6 @@ import { alertSeries } from '@/storage/series/alerts';
 import { inverterSampleSeries } from '@/storage/series/inverterSamples';
 import type { ReadSeries, SeriesStore } from '@/storage/SeriesStore';
 import type { Task } from '@/store';
-import { getOrCreate } from '@/utils/getOrCreate';
 
 const evaluatedInputsBySystem = new WeakMap<PvSystem, unknown[]>();
 
@@ -42,11 +42,10 @@ const storeAlerts = (
       .listEntries()
       .flatMap(([date, stored]) => stored.map(({ id }) => [id, date] as const)),
   );
-  const alertsByDate = new Map<IsoDate, Alert[]>();
-  for (const alert of alerts) {
-    const date = storageDatesById.get(alert.id) ?? alert.startDate;
-    getOrCreate(alertsByDate, date, () => []).push(alert);
-  }
+  const alertsByDate = groupBy(
+    alerts,
+    ({ id, startDate }) => storageDatesById.get(id) ?? startDate,
+  );
   series.write(alertSeries, systemId, alertsByDate);
 };
 

@@ -1,5 +1,6 @@
 import type { IsoDate } from '@sonnensoll/core/calendar';
 import { MS_PER_HOUR } from '@sonnensoll/core/calendar';
+import { groupBy } from '@sonnensoll/core/collections';
 import type { EnergyHour } from '@sonnensoll/core/inverter';
 import { createEnergyHour } from '@sonnensoll/core/inverter';
 import { sumBy } from '@sonnensoll/core/math';
@@ -7,7 +8,6 @@ import { sumBy } from '@sonnensoll/core/math';
 import { getRangeBounds } from '@/api/inverters/history';
 import { sumKnown } from '@/api/inverters/nullableMath';
 import type { LogDay, LogEntries, LogInterval } from '@/api/inverters/readings';
-import { getOrCreate } from '@/utils/getOrCreate';
 
 const MIN_HOUR_COVERAGE = 0.95;
 
@@ -20,14 +20,8 @@ interface DetailedDay {
 /** Keyed by the start of the hour in which each interval starts. */
 type IntervalsByHour = Map<number, LogInterval[]>;
 
-const groupByHour = (intervals: LogInterval[]): IntervalsByHour => {
-  const intervalsByHour: IntervalsByHour = new Map();
-  for (const interval of intervals) {
-    const hourStartMs = interval.startMs - (interval.startMs % MS_PER_HOUR);
-    getOrCreate(intervalsByHour, hourStartMs, () => []).push(interval);
-  }
-  return intervalsByHour;
-};
+const groupByHour = (intervals: LogInterval[]): IntervalsByHour =>
+  groupBy(intervals, ({ startMs }) => startMs - (startMs % MS_PER_HOUR));
 
 const listHourIntervals = (
   intervalsByHour: IntervalsByHour,

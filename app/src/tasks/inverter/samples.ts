@@ -8,6 +8,7 @@ import { mergeDaySamples } from '@sonnensoll/core/inverter';
 import type { Timestamped } from '@/api/inverters/channel';
 import { getLogDate } from '@/api/inverters/history';
 import type { DcInput, PowerFlow } from '@/api/inverters/readings';
+import { toStringInputs } from '@/api/inverters/readings';
 import { inverterSampleSeries } from '@/storage/series/inverterSamples';
 import type { Task } from '@/store';
 
@@ -16,9 +17,7 @@ export const toStringSamples = (
   timestampMs: number,
   dcInputs: readonly DcInput[],
 ): StringSample[] => {
-  const inputs = dcInputs.flatMap(({ id, powerW, voltageV, isSum }) =>
-    powerW === null || isSum ? [] : [{ inputId: id, powerW, voltageV }],
-  );
+  const inputs = toStringInputs(dcInputs);
   return inputs.some(({ powerW }) => powerW >= 1)
     ? [{ timestampMs, inputs }]
     : [];

@@ -2,12 +2,13 @@ import type { DateRange } from '@sonnensoll/core/calendar';
 import { addDays } from '@sonnensoll/core/calendar';
 
 import type { DriverContext, LogReader } from '@/api/inverters/driver';
-import { getLogDate, listLoggedDays } from '@/api/inverters/history';
+import { getLogDate } from '@/api/inverters/history';
 import type { HttpRequest } from '@/api/inverters/http';
 import { LOG_LIMITS } from '@/api/inverters/http';
 import { ignoreErrors } from '@/api/inverters/InverterError';
-import { getInputId } from '@/api/inverters/readings';
+import { listLoggedDays } from '@/api/inverters/logDays';
 import type { LogEntries } from '@/api/inverters/readings';
+import { getInputId } from '@/api/inverters/readings';
 
 import {
   archiveSchema,

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { MS_PER_HOUR, MS_PER_MINUTE } from '@sonnensoll/core/calendar';
 
-import { sumIntervalsByDay } from '@/api/inverters/history';
+import { sumIntervalsByDay } from '@/api/inverters/logDays';
 import {
   clampToNonNegative,
   divideValue,

@@ -1,8 +1,8 @@
 import { addDays, MS_PER_HOUR, MS_PER_MINUTE } from '@sonnensoll/core/calendar';
 
 import type { DriverContext, LogReader } from '@/api/inverters/driver';
-import { listLoggedDays } from '@/api/inverters/history';
 import { createJsonPost, LOG_LIMITS } from '@/api/inverters/http';
+import { listLoggedDays } from '@/api/inverters/logDays';
 import {
   clampToNonNegative,
   isPositive,

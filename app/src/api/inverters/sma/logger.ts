@@ -4,14 +4,11 @@ import type { DateRange } from '@sonnensoll/core/calendar';
 import { MS_PER_HOUR } from '@sonnensoll/core/calendar';
 
 import type { LogReader, LogResolution } from '@/api/inverters/driver';
-import {
-  getLogDate,
-  getRangeBounds,
-  sumIntervalsByDay,
-} from '@/api/inverters/history';
+import { getLogDate, getRangeBounds } from '@/api/inverters/history';
 import type { SendRequest } from '@/api/inverters/http';
 import { createJsonPost, LOG_LIMITS } from '@/api/inverters/http';
 import { ignoreUnsupported } from '@/api/inverters/InverterError';
+import { sumIntervalsByDay } from '@/api/inverters/logDays';
 import {
   MS_PER_SECOND,
   sumAll,
