@@ -40,6 +40,19 @@ test('the first purchase unlocks the verdict as a trial', async ({ page }) => {
   await expect(getVisibleText(page, 'Basic · trial until')).toBeVisible();
 });
 
+test('the Flow tab stops offering a trial that is used up', async ({
+  page,
+}) => {
+  await openTab(page, 'Flow');
+  const trialOffers = getVisibleText(page, 'The first 7 days are free');
+  await expect(trialOffers).toHaveCount(3);
+
+  await pressButton(page, 'Subscribe to Basic');
+
+  await expect(getVisibleText(page, 'Your current plan')).toBeVisible();
+  await expect(trialOffers).toHaveCount(0);
+});
+
 test('expiry locks the verdict and keeps the data', async ({ page }) => {
   await pressButton(page, 'Unlock with Basic');
   await pressButton(page, 'Subscribe to Basic');

@@ -5,12 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import type { Feature } from '@sonnensoll/core/subscription';
 import { FEATURE_TIERS } from '@sonnensoll/core/subscription';
 
+import { Deferred } from '@/components/layout/Deferred';
 import { AppButton } from '@/components/styled/AppButton';
 import { AppText } from '@/components/styled/AppText';
 import { NoticeCard } from '@/components/styled/NoticeCard';
 import { Column } from '@/components/styled/primitives';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
+import { useStoreSelector } from '@/hooks/useStoreSelector';
 
 import { OfferList } from './OfferList';
 
@@ -27,6 +29,7 @@ export const Paywall: FC<PaywallProps> = ({
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { billing } = useRuntime().services;
+  const purchasedTier = useStoreSelector(state => state.entitlement.tier);
   return (
     <>
       <Column $gap={0.5}>
@@ -38,11 +41,15 @@ export const Paywall: FC<PaywallProps> = ({
         </AppText>
       </Column>
       {billing ? (
-        <OfferList
-          billing={billing}
-          suggestedTier={FEATURE_TIERS[feature]}
-          onPurchased={onPurchased}
-        />
+        <Deferred>
+          <OfferList
+            // A purchase uses up the trial, so the offers are loaded again.
+            key={purchasedTier}
+            billing={billing}
+            suggestedTier={FEATURE_TIERS[feature]}
+            onPurchased={onPurchased}
+          />
+        </Deferred>
       ) : (
         <NoticeCard
           tone="info"

@@ -12,12 +12,17 @@ export const PaywallScreen: FC<ScreenProps<'Paywall'>> = ({
 }) => {
   const { t } = useTranslation();
   const statusText = useSubscriptionStatusText();
+
+  // Billing may answer after this screen was left, and `goBack` closes the top one.
+  const closeIfFocused = (): void => {
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  };
+
   return (
     <Screen title={t('subscription.title')} subtitle={statusText}>
-      <Paywall
-        feature={route.params.feature}
-        onPurchased={() => navigation.goBack()}
-      />
+      <Paywall feature={route.params.feature} onPurchased={closeIfFocused} />
     </Screen>
   );
 };
