@@ -8,6 +8,7 @@ import type { PvSystem } from '@sonnensoll/core/system';
 
 import { Icon } from '@/components/icons/Icon';
 import { AppText } from '@/components/styled/AppText';
+import { LIVE_REGION_PROPS } from '@/components/styled/liveRegion';
 import { Column, Fill, Row } from '@/components/styled/primitives';
 import { RowSurface } from '@/components/styled/RowSurface';
 import { useAlertTexts } from '@/hooks/useAlertTexts';
@@ -45,7 +46,7 @@ export const AlertCard: FC<AlertCardProps> = ({ alert, system, showsName }) => {
         navigation.navigate('Alert', { systemId: system.id, alertId: alert.id })
       }
     >
-      <Column $gap={1} aria-live="polite" style={styles.content}>
+      <Column $gap={1} {...LIVE_REGION_PROPS} style={styles.content}>
         <Row $gap={1.5}>
           <Icon name={icon} color={colors[onContainer]} />
           <Fill>

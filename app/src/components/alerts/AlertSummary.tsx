@@ -7,6 +7,7 @@ import type { PvSystem } from '@sonnensoll/core/system';
 import { Icon } from '@/components/icons/Icon';
 import { AppText } from '@/components/styled/AppText';
 import { FigureCard } from '@/components/styled/FigureCard';
+import { LIVE_REGION_PROPS } from '@/components/styled/liveRegion';
 import { Card, FigureGrid, Fill, Row } from '@/components/styled/primitives';
 import { useAlertTexts } from '@/hooks/useAlertTexts';
 import { useAppTheme } from '@/hooks/useAppTheme';
@@ -31,12 +32,8 @@ export const AlertSummary: FC<AlertSummaryProps> = ({ alert, system }) => {
       <Card $color={container} $gap={1}>
         <Row>
           <Icon name={icon} color={colors[onContainer]} />
-          <Fill>
-            <AppText
-              variant="labelLarge"
-              color={onContainer}
-              aria-live="polite"
-            >
+          <Fill {...LIVE_REGION_PROPS}>
+            <AppText variant="labelLarge" color={onContainer}>
               {t(`alerts.statuses.${alert.status}`)}
             </AppText>
           </Fill>

@@ -5,6 +5,7 @@ import type { BackupMetadata } from '@sonnensoll/core/account';
 
 import { IconDisc } from '@/components/account/IconDisc';
 import { AppText } from '@/components/styled/AppText';
+import { LIVE_REGION_PROPS } from '@/components/styled/liveRegion';
 import { Card, Fill, Row } from '@/components/styled/primitives';
 import { useLastBackupText } from '@/hooks/useLastBackupText';
 
@@ -25,7 +26,7 @@ export const BackupStatusCard: FC<BackupStatusCardProps> = ({
   const lastBackupText = useLastBackupText(metadata);
   return (
     <Card>
-      <Row $gap={1.5} aria-live="polite">
+      <Row $gap={1.5} {...LIVE_REGION_PROPS}>
         <IconDisc {...STATUS_STYLES[status]} />
         <Fill>
           <AppText role="heading" variant="titleLarge">

@@ -9,6 +9,7 @@ import { ExcuseDialog } from '@/components/alerts/ExcuseDialog';
 import { Footnote } from '@/components/history/Footnote';
 import { AppButton } from '@/components/styled/AppButton';
 import { AppText } from '@/components/styled/AppText';
+import { LIVE_REGION_PROPS } from '@/components/styled/liveRegion';
 import { Column, Fill, Row } from '@/components/styled/primitives';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useStoreDispatch } from '@/hooks/useStoreDispatch';
@@ -35,7 +36,7 @@ export const DayDetails: FC<DayDetailsProps> = ({ day, systems }) => {
 
   return (
     <Column $gap={0.5}>
-      <Row accessible aria-live="polite">
+      <Row accessible {...LIVE_REGION_PROPS}>
         <Fill>
           <AppText variant="labelLarge" color="onSurfaceVariant">
             {formatDate(day.date)}

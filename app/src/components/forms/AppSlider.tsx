@@ -1,4 +1,5 @@
 import type { FC } from 'react';
+import type { AccessibilityActionEvent } from 'react-native';
 import { StyleSheet, View } from 'react-native';
 
 import Slider from '@react-native-community/slider';
@@ -19,6 +20,8 @@ export interface AppSliderProps {
   onChange: (value: number) => void;
 }
 
+const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
 /** A slider over integers, with its label and value above it. */
 export const AppSlider: FC<AppSliderProps> = ({
   label,
@@ -31,6 +34,12 @@ export const AppSlider: FC<AppSliderProps> = ({
 }) => {
   const { colors } = useAppTheme();
   const hasLargeText = useHasLargeText();
+
+  const adjustValue = ({ nativeEvent }: AccessibilityActionEvent): void => {
+    const offset = nativeEvent.actionName === 'increment' ? step : -step;
+    onChange(Math.min(max, Math.max(min, value + offset)));
+  };
+
   return (
     <View>
       <View aria-hidden style={!hasLargeText && styles.labelRow}>
@@ -39,23 +48,33 @@ export const AppSlider: FC<AppSliderProps> = ({
         </AppText>
         <AppText variant="titleMedium">{valueText}</AppText>
       </View>
-      <Slider
-        tapToSeek
+      {/* The native slider ignores ARIA props, so this view is the accessible control. */}
+      <View
+        accessible
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuemin={min}
         aria-valuemax={max}
         aria-valuenow={value}
         aria-valuetext={valueText}
-        minimumValue={min}
-        maximumValue={max}
-        step={step}
-        value={value}
-        onValueChange={onChange}
-        minimumTrackTintColor={colors.primary}
-        maximumTrackTintColor={colors.outline}
-        thumbTintColor={colors.primary}
-        style={styles.slider}
-      />
+        accessibilityActions={ADJUST_ACTIONS}
+        onAccessibilityAction={adjustValue}
+      >
+        <View aria-hidden>
+          <Slider
+            tapToSeek
+            minimumValue={min}
+            maximumValue={max}
+            step={step}
+            value={value}
+            onValueChange={onChange}
+            minimumTrackTintColor={colors.primary}
+            maximumTrackTintColor={colors.outline}
+            thumbTintColor={colors.primary}
+            style={styles.slider}
+          />
+        </View>
+      </View>
     </View>
   );
 };

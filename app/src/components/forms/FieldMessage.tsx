@@ -2,6 +2,7 @@ import type { FC } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/styled/AppText';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { SPACING } from '@/theme/dimensions';
 
 export interface FieldMessageProps {
@@ -10,18 +11,21 @@ export interface FieldMessageProps {
 }
 
 /** The line beneath a field: its error, or else its hint. */
-export const FieldMessage: FC<FieldMessageProps> = ({ error, hint }) =>
-  (error ?? hint) !== undefined && (
-    <AppText
-      role={error ? 'alert' : undefined}
-      aria-live="polite"
-      variant="bodySmall"
-      color={error ? 'error' : 'onSurfaceVariant'}
-      style={styles.message}
-    >
-      {error ?? hint}
-    </AppText>
+export const FieldMessage: FC<FieldMessageProps> = ({ error, hint }) => {
+  useAnnouncement(error);
+  return (
+    (error ?? hint) !== undefined && (
+      <AppText
+        role={error ? 'alert' : undefined}
+        variant="bodySmall"
+        color={error ? 'error' : 'onSurfaceVariant'}
+        style={styles.message}
+      >
+        {error ?? hint}
+      </AppText>
+    )
   );
+};
 
 const styles = StyleSheet.create({
   message: { paddingHorizontal: 2 * SPACING, paddingTop: SPACING / 2 },

@@ -46,7 +46,8 @@ export const PickerField: FC<PickerFieldProps> = ({
         {label}
       </AppText>
       <Picker
-        aria-label={label}
+        // The native pickers ignore `aria-label`.
+        accessibilityLabel={label}
         prompt={label}
         selectedValue={value}
         onValueChange={selected => onChange(selected)}

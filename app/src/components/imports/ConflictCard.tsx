@@ -7,6 +7,7 @@ import { sumInverterFiles } from '@sonnensoll/core/yieldFiles';
 
 import { RadioList } from '@/components/forms/RadioList';
 import { AppText } from '@/components/styled/AppText';
+import { LIVE_REGION_PROPS } from '@/components/styled/liveRegion';
 import { Card, Column } from '@/components/styled/primitives';
 import { useFormatter } from '@/hooks/useFormatter';
 
@@ -35,7 +36,7 @@ export const ConflictCard: FC<ConflictCardProps> = ({
   );
   return (
     <Card $color="primaryContainer">
-      <Column $gap={0.5} aria-live="polite">
+      <Column $gap={0.5} {...LIVE_REGION_PROPS}>
         <AppText role="heading" variant="titleLarge" color="onPrimaryContainer">
           {t('imports.conflict.title')}
         </AppText>
@@ -54,7 +55,7 @@ export const ConflictCard: FC<ConflictCardProps> = ({
         onChange={onChange}
       />
       {rule === 'sum' && (
-        <Column $gap={0.5} aria-live="polite">
+        <Column $gap={0.5} {...LIVE_REGION_PROPS}>
           <AppText variant="titleMedium" color="onPrimaryContainer">
             {t('imports.conflict.total', {
               summary: describeSpans(periods, formatter),

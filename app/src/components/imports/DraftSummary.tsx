@@ -6,6 +6,7 @@ import type { ImportedYields } from '@sonnensoll/core/yieldFiles';
 
 import { Icon } from '@/components/icons/Icon';
 import { AppText } from '@/components/styled/AppText';
+import { LIVE_REGION_PROPS } from '@/components/styled/liveRegion';
 import { Card, Column, Fill, Row } from '@/components/styled/primitives';
 import { useFormatter } from '@/hooks/useFormatter';
 import { mergeRanges } from '@/utils/mergeRanges';
@@ -48,7 +49,7 @@ export const DraftSummary: FC<DraftSummaryProps> = ({
 
   return (
     <Card>
-      <Column $gap={0} aria-live="polite">
+      <Column $gap={0} {...LIVE_REGION_PROPS}>
         <AppText variant="headlineMedium">
           {formatter.formatKwh(importedKwh)}
         </AppText>

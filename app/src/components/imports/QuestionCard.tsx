@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { YieldQuestion } from '@sonnensoll/core/yieldFiles';
 
 import { AppText } from '@/components/styled/AppText';
+import { LIVE_REGION_PROPS } from '@/components/styled/liveRegion';
 import { Card, Column } from '@/components/styled/primitives';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { Formatter } from '@/utils/getFormatter';
@@ -54,7 +55,7 @@ export const QuestionCard: FC<QuestionCardProps> = ({
   const parameters = formatParameters(question, useFormatter());
   return (
     <Card $color="primaryContainer">
-      <Column $gap={0.5} aria-live="polite">
+      <Column $gap={0.5} {...LIVE_REGION_PROPS}>
         {showsFileName && (
           <AppText variant="labelLarge" color="onPrimaryContainer">
             {draft.fileName}

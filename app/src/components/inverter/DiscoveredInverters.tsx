@@ -6,6 +6,7 @@ import { ActivityIndicator } from 'react-native';
 import { AppText } from '@/components/styled/AppText';
 import { ListRow } from '@/components/styled/ListRow';
 import { ListSection } from '@/components/styled/ListSection';
+import { LIVE_REGION_PROPS } from '@/components/styled/liveRegion';
 import { Card, Fill, Row } from '@/components/styled/primitives';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useRuntime } from '@/hooks/useRuntime';
@@ -64,7 +65,7 @@ export const DiscoveredInverters: FC<DiscoveredInvertersProps> = ({
   }
   return (
     address === '' && (
-      <Card aria-live="polite">
+      <Card {...LIVE_REGION_PROPS}>
         <Row $gap={1.5}>
           {isSearching && (
             <ActivityIndicator aria-hidden color={colors.primary} />

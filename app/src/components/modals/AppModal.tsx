@@ -21,7 +21,10 @@ export const AppModal: FC<AppModalProps> = ({ label, onDismiss, children }) => {
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onDismiss}
     >
-      <View style={[styles.backdrop, { backgroundColor: colors.backdrop }]}>
+      <View
+        onAccessibilityEscape={onDismiss}
+        style={[styles.backdrop, { backgroundColor: colors.backdrop }]}
+      >
         {children}
       </View>
     </Modal>

@@ -9,6 +9,7 @@ import type { Tone } from '@/theme/tones';
 import { TONE_COLORS } from '@/theme/tones';
 
 import { AppText } from './AppText';
+import { LIVE_REGION_PROPS } from './liveRegion';
 import { Fill, Row } from './primitives';
 import { RowSurface } from './RowSurface';
 
@@ -35,7 +36,7 @@ export const NoticeCard: FC<NoticeCardProps> = ({
   const { container, onContainer } = TONE_COLORS[tone];
   return (
     <RowSurface color={container} onPress={onPress}>
-      <Row $gap={1.5} aria-live="polite" style={styles.content}>
+      <Row $gap={1.5} {...LIVE_REGION_PROPS} style={styles.content}>
         <Icon name={icon} color={colors[onContainer]} />
         <Fill>
           {title !== undefined && (
