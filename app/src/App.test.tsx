@@ -1,4 +1,4 @@
-import { Appearance } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 
 import { expect, jest, test } from '@jest/globals';
 import {
@@ -24,6 +24,7 @@ type RenderedNode =
   { type: string; children: RenderedNode[] | null } | string | null;
 
 const WAIT_OPTIONS = { timeout: 60_000 };
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const createServices = (apiUrl: string) => {
   Constants.expoConfig!.extra!.apiUrl = apiUrl;
@@ -93,7 +94,7 @@ test('the production root renders every tab with stored data', async () => {
   render(<App services={await createServicesWithStoredData()} />);
 
   for (const [name, text] of Object.entries(TEXT_BY_TAB)) {
-    fireEvent.press(await screen.findByRole('tab', { name }, WAIT_OPTIONS));
+    fireEvent.press(await screen.findByRole(TAB_ROLE, { name }, WAIT_OPTIONS));
     expect(await screen.findAllByText(text, {}, WAIT_OPTIONS)).not.toEqual([]);
     expect(listStringsOutsideText([screen.toJSON()].flat())).toEqual([]);
   }

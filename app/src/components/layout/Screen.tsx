@@ -7,8 +7,7 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
-import type { Edge } from 'react-native-safe-area-context';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 
@@ -46,15 +45,20 @@ export const Screen: FC<ScreenLayoutProps> = ({
 }) => {
   const navigation = useStackNavigation();
   const isTab = useContext(TabBarLayoutContext) !== undefined;
-  // The tab bar covers the inset of its own edge.
-  const tabBarEdge: Edge = useIsWide() ? 'left' : 'bottom';
-  const edges = (['top', 'right', 'bottom', 'left'] as const).filter(
-    edge => !isTab || edge !== tabBarEdge,
-  );
+  const isWide = useIsWide();
+  // `SafeAreaView` gets its insets only once attached, so a preloaded tab would jump.
+  const insets = useSafeAreaInsets();
+  const safeAreaPadding = {
+    paddingTop: insets.top,
+    paddingRight: insets.right,
+    // The tab bar covers the inset of its own edge.
+    paddingBottom: isTab && !isWide ? 0 : insets.bottom,
+    paddingLeft: isTab && isWide ? 0 : insets.left,
+  };
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-      <SafeAreaView edges={edges} style={styles.fill}>
+      <View style={[styles.fill, safeAreaPadding]}>
         {title !== undefined && (
           <ScreenHeader
             title={title}
@@ -78,7 +82,7 @@ export const Screen: FC<ScreenLayoutProps> = ({
           </ScrollView>
         )}
         {footer && <View style={[styles.footer, styles.narrow]}>{footer}</View>}
-      </SafeAreaView>
+      </View>
     </KeyboardAvoidingView>
   );
 };

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
 
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 
@@ -32,12 +32,13 @@ export const TabBarItem = memo<TabBarItemProps>(
     const backgroundColor = isSelected ? colors.primaryContainer : colors.card;
     return (
       <Pressable
-        role="tab"
+        // iOS maps "tab" to no accessibility trait.
+        role={Platform.OS === 'ios' ? 'button' : 'tab'}
         aria-selected={isSelected}
         onPress={() => navigation.navigate(name)}
         style={({ pressed }) => [
           styles.item,
-          !isInRail && styles.barItem,
+          isInRail ? styles.railItem : styles.barItem,
           pressed && styles.pressed,
         ]}
       >
@@ -60,12 +61,10 @@ export const TabBarItem = memo<TabBarItemProps>(
 );
 
 const styles = StyleSheet.create({
-  item: {
-    alignItems: 'center',
-    gap: SPACING / 2,
-    paddingVertical: 1.25 * SPACING,
-  },
-  barItem: { flexGrow: 1 },
+  item: { alignItems: 'center', gap: SPACING / 2 },
+  barItem: { flexGrow: 1, paddingVertical: 1.25 * SPACING },
+  // Shrinks to fit between the system bars of a phone in landscape.
+  railItem: { flexBasis: 9 * SPACING, flexShrink: 1, justifyContent: 'center' },
   pressed: { opacity: 0.6 },
   pill: {
     width: 54,
