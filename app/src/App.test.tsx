@@ -17,6 +17,7 @@ import { RuntimeProvider } from './components/layout/RuntimeProvider';
 import { createProductionServices } from './native/createProductionServices';
 import fixture from './storage/fixtures/format-1.json';
 import type { Billing } from './types/billing';
+import { logger } from './utils/logger';
 
 jest.mock('expo-constants', () => ({ expoConfig: { extra: {} } }));
 
@@ -104,6 +105,43 @@ test('the production root renders every tab with stored data', async () => {
       ([message]) => !String(message).includes('act(...)'),
     ),
   ).toEqual([]);
+});
+
+/** The wizard calls `createUuid` while it renders. */
+const openThrowingWizard = async () => {
+  jest.spyOn(console, 'error').mockReturnValue();
+  jest.spyOn(logger, 'error').mockReturnValue();
+  const services = createServices('https://127.0.0.1:1');
+  const createUuid = jest
+    .spyOn(services, 'createUuid')
+    .mockImplementation(() => {
+      throw new Error('createUuid failed');
+    });
+  render(<App services={services} />);
+  fireEvent.press(
+    await screen.findByRole('button', { name: 'Add system' }, WAIT_OPTIONS),
+  );
+  await screen.findByText('Something went wrong here');
+  return createUuid;
+};
+
+test('a screen that throws can be tried again', async () => {
+  const createUuid = await openThrowingWizard();
+  createUuid.mockRestore();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+
+  expect(await screen.findByText('Where is your system?')).toBeTruthy();
+});
+
+test('a screen that throws can be left', async () => {
+  await openThrowingWizard();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+
+  expect(
+    await screen.findByRole('button', { name: 'Add system' }),
+  ).toBeTruthy();
 });
 
 test('the stored colour scheme is applied to native views', async () => {

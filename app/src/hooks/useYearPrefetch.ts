@@ -5,6 +5,7 @@ import { getYearRange, listMonths } from '@sonnensoll/core/calendar';
 import type { Portfolio } from '@/selectors/portfolio';
 import { getPortfolio } from '@/selectors/portfolio';
 import { selectToday, selectVisibleSystems } from '@/selectors/state';
+import { logger } from '@/utils/logger';
 
 import { useRuntime } from './useRuntime';
 
@@ -35,15 +36,23 @@ export const useYearPrefetch = (year: number): void => {
       const month = months[index];
       if (month && portfolio !== completedPortfolio) {
         portfolio.getMonthResult(month);
-        timer = setTimeout(() => computeMonth(index + 1), 0);
+        scheduleMonth(index + 1, 0);
       } else {
         completedPortfolio = portfolio;
       }
     };
-    const restartPrefetch = (): void => {
+    const scheduleMonth = (index: number, delayMs: number): void => {
       clearTimeout(timer);
-      timer = setTimeout(() => computeMonth(0), START_DELAY_MS);
+      timer = setTimeout(() => {
+        try {
+          computeMonth(index);
+        } catch (error) {
+          // No error boundary covers a timer, so this would terminate the app.
+          logger.error(`prefetching ${months[index]} failed`, error);
+        }
+      }, delayMs);
     };
+    const restartPrefetch = (): void => scheduleMonth(0, START_DELAY_MS);
 
     restartPrefetch();
     const unsubscribers = [
