@@ -2,11 +2,10 @@ import { startTransition, useEffect, useState } from 'react';
 
 import type { AllTimeFigures } from '@/selectors/allTimeFigures';
 import { loadAllTimeFigures } from '@/selectors/allTimeFigures';
+import type { HistoryScope } from '@/selectors/historyYears';
 import { runAfterFrame } from '@/utils/runAfterFrame';
 
-import { useHistoryScope } from './useHistoryScope';
 import { useRuntime } from './useRuntime';
-import { useSeriesReader } from './useSeriesReader';
 import { useToday } from './useToday';
 import { useWasFocused } from './useWasFocused';
 
@@ -20,11 +19,11 @@ interface Outcome {
  * Returns undefined until the selected systems' figures are first computed.
  * After a write, the previous figures stay until the new ones are ready.
  */
-export const useAllTimeFigures = (): AllTimeFigures | undefined => {
+export const useAllTimeFigures = (
+  scope: HistoryScope,
+): AllTimeFigures | undefined => {
   const { runExclusive } = useRuntime();
-  const scope = useHistoryScope();
   const today = useToday();
-  const readSeries = useSeriesReader();
   const wasFocused = useWasFocused();
   const selectionKey = scope.systems.map(({ id }) => id).join();
   const [outcome, setOutcome] = useState<Outcome>();
@@ -54,8 +53,7 @@ export const useAllTimeFigures = (): AllTimeFigures | undefined => {
     return () => {
       isCurrent = false;
     };
-    // `readSeries` changes with every write.
-  }, [runExclusive, scope, today, selectionKey, readSeries, wasFocused]);
+  }, [runExclusive, scope, today, selectionKey, wasFocused]);
 
   if (outcome?.error) {
     throw new Error('could not compute the all-time figures', {

@@ -30,7 +30,7 @@ export const HistoryAnalysis: FC<HistoryAnalysisProps> = ({
 }) => {
   const { t } = useTranslation();
   const scope = useHistoryScope();
-  const allTime = useAllTimeFigures();
+  const allTime = useAllTimeFigures(scope);
   return (
     <>
       <Columns
