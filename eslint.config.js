@@ -223,5 +223,6 @@ export default defineConfig(
   {
     files: ['**/*.cjs'],
     languageOptions: { sourceType: 'commonjs', globals: { __dirname: false } },
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
 );
