@@ -1,5 +1,5 @@
 import type { FC } from 'react';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import type { IsoMonth } from '@sonnensoll/core/calendar';
 import { addMonths } from '@sonnensoll/core/calendar';
@@ -29,17 +29,19 @@ export const MonthOverview: FC = () => {
   const defaultMonth = findDefaultMonth(portfolio);
   const month =
     months.find(candidate => candidate === chosenMonth) ?? defaultMonth;
+  const stepMonth = useCallback(
+    (offset: number): void => {
+      const nextMonth = month && addMonths(month, offset);
+      // Back on the default month, follow it again when a newer verdict arrives.
+      setChosenMonth(nextMonth === defaultMonth ? undefined : nextMonth);
+    },
+    [month, defaultMonth],
+  );
   if (!month) {
     return <NoYieldState />;
   }
   const result = portfolio.getMonthResult(month);
   const verdict = isUnlocked ? result.verdict : undefined;
-
-  const stepMonth = (offset: number): void => {
-    const nextMonth = addMonths(month, offset);
-    // Back on the default month, follow it again when a newer verdict arrives.
-    setChosenMonth(nextMonth === defaultMonth ? undefined : nextMonth);
-  };
 
   return (
     <>

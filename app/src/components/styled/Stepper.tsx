@@ -1,4 +1,4 @@
-import type { FC } from 'react';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
@@ -21,55 +21,57 @@ export interface StepperProps {
 }
 
 /** Steps through days, months or years. */
-export const Stepper: FC<StepperProps> = ({
-  title,
-  titleAction,
-  previousLabel,
-  nextLabel,
-  hasPrevious,
-  hasNext,
-  onStep,
-}) => (
-  <Row $gap={0} style={styles.row}>
-    <AppIconButton
-      icon="chevron-left"
-      label={previousLabel}
-      isDisabled={!hasPrevious}
-      onPress={() => onStep(-1)}
-    />
-    <Fill>
-      {titleAction ? (
-        <TouchableRipple
-          borderless
-          role="button"
-          aria-label={`${title}, ${titleAction.label}`}
-          aria-live="polite"
-          onPress={titleAction.onPress}
-          style={styles.titleButton}
-        >
-          <Row $gap={0.5}>
-            <AppText variant="titleLarge">{title}</AppText>
-            <Icon name="chevron-down" size={20} />
-          </Row>
-        </TouchableRipple>
-      ) : (
-        <AppText
-          role="heading"
-          aria-live="polite"
-          variant="titleLarge"
-          align="center"
-        >
-          {title}
-        </AppText>
-      )}
-    </Fill>
-    <AppIconButton
-      icon="chevron-right"
-      label={nextLabel}
-      isDisabled={!hasNext}
-      onPress={() => onStep(1)}
-    />
-  </Row>
+export const Stepper = memo<StepperProps>(
+  ({
+    title,
+    titleAction,
+    previousLabel,
+    nextLabel,
+    hasPrevious,
+    hasNext,
+    onStep,
+  }) => (
+    <Row $gap={0} style={styles.row}>
+      <AppIconButton
+        icon="chevron-left"
+        label={previousLabel}
+        isDisabled={!hasPrevious}
+        onPress={() => onStep(-1)}
+      />
+      <Fill>
+        {titleAction ? (
+          <TouchableRipple
+            borderless
+            role="button"
+            aria-label={`${title}, ${titleAction.label}`}
+            aria-live="polite"
+            onPress={titleAction.onPress}
+            style={styles.titleButton}
+          >
+            <Row $gap={0.5}>
+              <AppText variant="titleLarge">{title}</AppText>
+              <Icon name="chevron-down" size={20} />
+            </Row>
+          </TouchableRipple>
+        ) : (
+          <AppText
+            role="heading"
+            aria-live="polite"
+            variant="titleLarge"
+            align="center"
+          >
+            {title}
+          </AppText>
+        )}
+      </Fill>
+      <AppIconButton
+        icon="chevron-right"
+        label={nextLabel}
+        isDisabled={!hasNext}
+        onPress={() => onStep(1)}
+      />
+    </Row>
+  ),
 );
 
 const styles = StyleSheet.create({
