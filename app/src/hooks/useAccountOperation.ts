@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-import { getErrorText } from '@/components/account/getErrorText';
+import { getErrorText } from '@/utils/getErrorText';
 import { logger } from '@/utils/logger';
 
 export interface AccountOperation {

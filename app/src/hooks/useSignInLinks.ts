@@ -2,10 +2,10 @@ import { useEffect } from 'react';
 
 import { parseSignInLink } from '@sonnensoll/core/account';
 
-import { getErrorText } from '@/components/account/getErrorText';
 import { selectIsSignedIn } from '@/selectors/account';
 import { completeMailSignIn } from '@/tasks/account/signIn';
 import { i18n } from '@/translations/i18n';
+import { getErrorText } from '@/utils/getErrorText';
 import { showToast } from '@/utils/toast';
 
 import { useRuntime } from './useRuntime';

@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { LoadingState } from '@/components/layout/LoadingState';
 import { AppText } from '@/components/styled/AppText';
+import { ErrorNotice } from '@/components/styled/ErrorNotice';
 import { useAccountOperation } from '@/hooks/useAccountOperation';
 import { useRuntime } from '@/hooks/useRuntime';
 import { signInWithApple } from '@/tasks/account/signIn';
-
-import { ErrorNotice } from './ErrorNotice';
 
 export const AppleSignInOption: FC = () => {
   const { t } = useTranslation();

@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import type { AccountDeletion } from '@sonnensoll/core/account';
 
 import { BaseDialog } from '@/components/modals/BaseDialog';
+import { ErrorNotice } from '@/components/styled/ErrorNotice';
 import { useAccountOperation } from '@/hooks/useAccountOperation';
 import { useStoreDispatch } from '@/hooks/useStoreDispatch';
 import { deleteAccount } from '@/tasks/account/session';
-
-import { ErrorNotice } from './ErrorNotice';
 
 export interface DeleteAccountDialogProps {
   onDeleted: (deletion: AccountDeletion) => void;

@@ -9,11 +9,10 @@ import { emailAddressSchema } from '@sonnensoll/core/account';
 
 import { TextField } from '@/components/forms/TextField';
 import { AppButton } from '@/components/styled/AppButton';
+import { ErrorNotice } from '@/components/styled/ErrorNotice';
 import { useAccountOperation } from '@/hooks/useAccountOperation';
 import { useStoreDispatch } from '@/hooks/useStoreDispatch';
 import { requestSignInMail } from '@/tasks/account/signIn';
-
-import { ErrorNotice } from './ErrorNotice';
 
 export interface EmailFormProps {
   initialEmail: string;

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { SIGN_IN_LIFETIME_MINUTES } from '@sonnensoll/core/account';
 
 import { FieldMessage } from '@/components/forms/FieldMessage';
+import { StepIntro } from '@/components/layout/StepIntro';
 import { AppButton } from '@/components/styled/AppButton';
 import { Column } from '@/components/styled/primitives';
 import { useAccountOperation } from '@/hooks/useAccountOperation';
@@ -13,7 +14,6 @@ import { completeMailSignIn, requestSignInMail } from '@/tasks/account/signIn';
 import { showToast } from '@/utils/toast';
 
 import { SignInCodeInput } from './SignInCodeInput';
-import { StepIntro } from './StepIntro';
 
 export interface SignInCodeFormProps {
   email: string;

@@ -6,10 +6,10 @@ import type { Alert, AlertDay } from '@sonnensoll/core/alerts';
 import { listCountedDays } from '@sonnensoll/core/alerts';
 
 import { RangeBar } from '@/components/charts/RangeBar';
-import { Footnote } from '@/components/history/Footnote';
-import { ValueRow } from '@/components/history/ValueRow';
 import { AppButton } from '@/components/styled/AppButton';
+import { Footnote } from '@/components/styled/Footnote';
 import { TitledCard } from '@/components/styled/TitledCard';
+import { ValueRow } from '@/components/styled/ValueRow';
 import { useFormatter } from '@/hooks/useFormatter';
 
 import { describeCountedDay } from './describeCountedDay';

@@ -5,9 +5,9 @@ import { StyleSheet } from 'react-native';
 import type { IsoDate } from '@sonnensoll/core/calendar';
 import type { PvSystem } from '@sonnensoll/core/system';
 
-import { Footnote } from '@/components/history/Footnote';
 import { Icon } from '@/components/icons/Icon';
 import { AppText } from '@/components/styled/AppText';
+import { Footnote } from '@/components/styled/Footnote';
 import { Fill, Row } from '@/components/styled/primitives';
 import { RowSurface } from '@/components/styled/RowSurface';
 import { useFormatter } from '@/hooks/useFormatter';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { BackupMetadata } from '@sonnensoll/core/account';
 
-import { IconDisc } from '@/components/account/IconDisc';
 import { AppText } from '@/components/styled/AppText';
+import { IconDisc } from '@/components/styled/IconDisc';
 import { LIVE_REGION_PROPS } from '@/components/styled/liveRegion';
 import { Card, Fill, Row } from '@/components/styled/primitives';
 import { useLastBackupText } from '@/hooks/useLastBackupText';

@@ -1,15 +1,15 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorNotice } from '@/components/account/ErrorNotice';
-import { getErrorText } from '@/components/account/getErrorText';
 import { BaseDialog } from '@/components/modals/BaseDialog';
 import { AppText } from '@/components/styled/AppText';
+import { ErrorNotice } from '@/components/styled/ErrorNotice';
 import { useAccountOperation } from '@/hooks/useAccountOperation';
 import { useAsyncValue } from '@/hooks/useAsyncValue';
 import { useLastBackupText } from '@/hooks/useLastBackupText';
 import { useRuntime } from '@/hooks/useRuntime';
 import { discardBackup } from '@/tasks/backup/upload';
+import { getErrorText } from '@/utils/getErrorText';
 import { showToast } from '@/utils/toast';
 
 export interface DiscardBackupDialogProps {

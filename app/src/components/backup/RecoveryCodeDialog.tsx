@@ -2,16 +2,16 @@ import type { FC } from 'react';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorNotice } from '@/components/account/ErrorNotice';
-import { getErrorText } from '@/components/account/getErrorText';
 import { SwitchRow } from '@/components/forms/SwitchRow';
 import { BaseDialog } from '@/components/modals/BaseDialog';
+import { ErrorNotice } from '@/components/styled/ErrorNotice';
 import { useAsyncValue } from '@/hooks/useAsyncValue';
 import { useStoreDispatch } from '@/hooks/useStoreDispatch';
 import { useStoreSelector } from '@/hooks/useStoreSelector';
 import { selectIsRecoveryCodeConfirmed } from '@/selectors/backup';
 import { backupChanged } from '@/slices/backup';
 import { getOrCreateRecoveryCode } from '@/tasks/backup/recoveryCode';
+import { getErrorText } from '@/utils/getErrorText';
 
 import { RecoveryCodeView } from './RecoveryCodeView';
 

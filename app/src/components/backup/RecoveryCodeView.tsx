@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ErrorNotice } from '@/components/account/ErrorNotice';
 import { AppButton } from '@/components/styled/AppButton';
 import { AppText } from '@/components/styled/AppText';
+import { ErrorNotice } from '@/components/styled/ErrorNotice';
 import { Card, Column } from '@/components/styled/primitives';
 import { useAccountOperation } from '@/hooks/useAccountOperation';
 import { useHasLargeText } from '@/hooks/useHasLargeText';

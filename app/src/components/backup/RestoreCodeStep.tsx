@@ -8,11 +8,11 @@ import { z } from 'zod';
 
 import { parseRecoveryCode } from '@sonnensoll/core/account';
 
-import { ErrorNotice } from '@/components/account/ErrorNotice';
-import { StepIntro } from '@/components/account/StepIntro';
 import { TextField } from '@/components/forms/TextField';
 import { Screen } from '@/components/layout/Screen';
+import { StepIntro } from '@/components/layout/StepIntro';
 import { AppButton } from '@/components/styled/AppButton';
+import { ErrorNotice } from '@/components/styled/ErrorNotice';
 import { ListRow } from '@/components/styled/ListRow';
 import { useAccountOperation } from '@/hooks/useAccountOperation';
 

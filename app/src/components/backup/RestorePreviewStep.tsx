@@ -2,11 +2,11 @@ import type { FC } from 'react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorNotice } from '@/components/account/ErrorNotice';
-import { StepIntro } from '@/components/account/StepIntro';
 import { SwitchRow } from '@/components/forms/SwitchRow';
 import { Screen } from '@/components/layout/Screen';
+import { StepIntro } from '@/components/layout/StepIntro';
 import { AppButton } from '@/components/styled/AppButton';
+import { ErrorNotice } from '@/components/styled/ErrorNotice';
 import { NoticeCard } from '@/components/styled/NoticeCard';
 import { TitledCard } from '@/components/styled/TitledCard';
 import { useAccountOperation } from '@/hooks/useAccountOperation';

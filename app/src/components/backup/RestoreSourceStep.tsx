@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccountRow } from '@/components/account/AccountRow';
-import { ErrorNotice } from '@/components/account/ErrorNotice';
-import { StepIntro } from '@/components/account/StepIntro';
 import { LoadingState } from '@/components/layout/LoadingState';
 import { Screen } from '@/components/layout/Screen';
+import { StepIntro } from '@/components/layout/StepIntro';
+import { ErrorNotice } from '@/components/styled/ErrorNotice';
 import { ListRow } from '@/components/styled/ListRow';
 import { NoticeCard } from '@/components/styled/NoticeCard';
 import { Column } from '@/components/styled/primitives';

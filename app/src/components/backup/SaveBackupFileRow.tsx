@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { ErrorNotice } from '@/components/account/ErrorNotice';
+import { ErrorNotice } from '@/components/styled/ErrorNotice';
 import { ListRow } from '@/components/styled/ListRow';
 import { useAccountOperation } from '@/hooks/useAccountOperation';
 import { useAppTheme } from '@/hooks/useAppTheme';

@@ -1,4 +1,4 @@
-import type { IconDiscProps } from '@/components/account/IconDisc';
+import type { IconDiscProps } from '@/components/styled/IconDisc';
 import type { BackupStatus } from '@/selectors/backup';
 
 /** "notRestored": the account has a backup that this phone has never opened. */

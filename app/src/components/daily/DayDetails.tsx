@@ -6,9 +6,9 @@ import type { PvSystem } from '@sonnensoll/core/system';
 import { toDisplayPercent } from '@sonnensoll/core/verdict';
 
 import { ExcuseDialog } from '@/components/alerts/ExcuseDialog';
-import { Footnote } from '@/components/history/Footnote';
 import { AppButton } from '@/components/styled/AppButton';
 import { AppText } from '@/components/styled/AppText';
+import { Footnote } from '@/components/styled/Footnote';
 import { LIVE_REGION_PROPS } from '@/components/styled/liveRegion';
 import { Column, Fill, Row } from '@/components/styled/primitives';
 import { useFormatter } from '@/hooks/useFormatter';

@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Footnote } from '@/components/history/Footnote';
-import { ValueRow } from '@/components/history/ValueRow';
+import { Footnote } from '@/components/styled/Footnote';
 import { Column } from '@/components/styled/primitives';
+import { ValueRow } from '@/components/styled/ValueRow';
 import { useFlowPalette } from '@/hooks/useFlowPalette';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { FlowDay } from '@/selectors/flowDay';

@@ -1,8 +1,8 @@
 import type { FC } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ValueRow } from '@/components/history/ValueRow';
 import { Fill, Row } from '@/components/styled/primitives';
+import { ValueRow } from '@/components/styled/ValueRow';
 import type { LabelledValue } from '@/utils/historyRows';
 
 export interface EnergyRowProps extends LabelledValue {

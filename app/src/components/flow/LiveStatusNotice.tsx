@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Footnote } from '@/components/history/Footnote';
 import { ProblemNotice } from '@/components/inverter/ProblemNotice';
+import { Footnote } from '@/components/styled/Footnote';
 import type { ConnectionStatus } from '@/types/inverterState';
 import { isInverterProblem } from '@/types/inverterState';
 

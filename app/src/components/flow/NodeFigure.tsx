@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { ValueRow } from '@/components/history/ValueRow';
 import { AppText } from '@/components/styled/AppText';
+import { ValueRow } from '@/components/styled/ValueRow';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { ColorName } from '@/theme/palettes';
 

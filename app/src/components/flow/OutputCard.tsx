@@ -7,7 +7,7 @@ import { sumBy } from '@sonnensoll/core/math';
 
 import { divideValue } from '@/api/inverters/nullableMath';
 import { Legend } from '@/components/charts/Legend';
-import { Footnote } from '@/components/history/Footnote';
+import { Footnote } from '@/components/styled/Footnote';
 import { TitledCard } from '@/components/styled/TitledCard';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useFormatter } from '@/hooks/useFormatter';

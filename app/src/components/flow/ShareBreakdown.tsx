@@ -1,9 +1,9 @@
 import type { FC } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { ValueRow } from '@/components/history/ValueRow';
 import { AppText } from '@/components/styled/AppText';
 import { Row } from '@/components/styled/primitives';
+import { ValueRow } from '@/components/styled/ValueRow';
 
 import type { EnergyRowProps } from './EnergyRow';
 import { EnergyRow } from './EnergyRow';

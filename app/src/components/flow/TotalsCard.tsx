@@ -2,8 +2,8 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
 
-import { Footnote } from '@/components/history/Footnote';
 import { AppText } from '@/components/styled/AppText';
+import { Footnote } from '@/components/styled/Footnote';
 import { TitledCard } from '@/components/styled/TitledCard';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useFlowPalette } from '@/hooks/useFlowPalette';

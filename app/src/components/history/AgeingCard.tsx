@@ -6,6 +6,7 @@ import { MIN_AGEING_MONTHS } from '@sonnensoll/core/history';
 
 import { RangeBar } from '@/components/charts/RangeBar';
 import { AppText } from '@/components/styled/AppText';
+import { Footnote } from '@/components/styled/Footnote';
 import { NoticeCard } from '@/components/styled/NoticeCard';
 import { TitledCard } from '@/components/styled/TitledCard';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -16,7 +17,6 @@ import {
 } from '@/utils/historyTexts';
 
 import { AgeingChart } from './AgeingChart';
-import { Footnote } from './Footnote';
 import { Headline } from './Headline';
 
 export interface AgeingCardProps {

@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import type { AnnualBalance } from '@sonnensoll/core/history';
 
 import { TitledCard } from '@/components/styled/TitledCard';
+import { ValueRow } from '@/components/styled/ValueRow';
 import { useFormatter } from '@/hooks/useFormatter';
 import { listBalanceRows } from '@/utils/historyRows';
-
-import { ValueRow } from './ValueRow';
 
 export interface BalanceCardProps {
   balance: AnnualBalance;

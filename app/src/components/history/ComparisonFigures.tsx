@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 import type { YearComparison } from '@sonnensoll/core/history';
 
 import { RangeBar } from '@/components/charts/RangeBar';
+import { Footnote } from '@/components/styled/Footnote';
+import { ValueRow } from '@/components/styled/ValueRow';
 import { useCo2Formatter } from '@/hooks/useCo2Formatter';
 import { useFormatter } from '@/hooks/useFormatter';
 import { addPlusSign, joinSystemNames } from '@/utils/historyTexts';
-
-import { Footnote } from './Footnote';
-import { ValueRow } from './ValueRow';
 
 export interface ComparisonFiguresProps {
   comparison: YearComparison;

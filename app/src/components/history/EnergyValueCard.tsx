@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import type { YearFigures } from '@sonnensoll/core/history';
 import type { PvSystem } from '@sonnensoll/core/system';
 
+import { Footnote } from '@/components/styled/Footnote';
 import { TitledCard } from '@/components/styled/TitledCard';
+import { ValueRow } from '@/components/styled/ValueRow';
 import { useFormatter } from '@/hooks/useFormatter';
 import { listEnergyValueRows } from '@/utils/historyRows';
 import { describeFeedInBasis } from '@/utils/historyTexts';
 
 import { EditSystemButton } from './EditSystemButton';
-import { Footnote } from './Footnote';
-import { ValueRow } from './ValueRow';
 
 export interface EnergyValueCardProps {
   figures: YearFigures;

@@ -9,13 +9,13 @@ import type { BarPair } from '@/components/charts/ComparisonBars';
 import { ComparisonBars } from '@/components/charts/ComparisonBars';
 import type { LegendProps } from '@/components/charts/Legend';
 import { Legend } from '@/components/charts/Legend';
+import { Footnote } from '@/components/styled/Footnote';
 import { TitledCard } from '@/components/styled/TitledCard';
+import { ValueRow } from '@/components/styled/ValueRow';
 import { useCo2Formatter } from '@/hooks/useCo2Formatter';
 import { useFormatter } from '@/hooks/useFormatter';
 
-import { Footnote } from './Footnote';
 import { Headline } from './Headline';
-import { ValueRow } from './ValueRow';
 
 export interface LifetimeCardProps {
   lifetime: Lifetime;

@@ -8,14 +8,13 @@ import { toDisplayPercent } from '@sonnensoll/core/verdict';
 
 import { Icon } from '@/components/icons/Icon';
 import { AppText } from '@/components/styled/AppText';
+import { Footnote } from '@/components/styled/Footnote';
 import { Fill, Row } from '@/components/styled/primitives';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { MonthResult } from '@/selectors/portfolio';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/dimensions';
 import { TONE_COLORS, VERDICT_STYLES } from '@/theme/tones';
-
-import { Footnote } from './Footnote';
 
 export interface MonthRowProps {
   result: MonthResult;

@@ -6,12 +6,12 @@ import type { PvSystem } from '@sonnensoll/core/system';
 
 import { RangeBar } from '@/components/charts/RangeBar';
 import { AppText } from '@/components/styled/AppText';
+import { Footnote } from '@/components/styled/Footnote';
 import { TitledCard } from '@/components/styled/TitledCard';
 import { useFormatter } from '@/hooks/useFormatter';
 import { joinSystemNames } from '@/utils/historyTexts';
 
 import { EditSystemButton } from './EditSystemButton';
-import { Footnote } from './Footnote';
 
 export interface PaybackCardProps {
   payback: Payback | undefined;

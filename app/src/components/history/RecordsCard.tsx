@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { Records } from '@sonnensoll/core/history';
 
 import { TitledCard } from '@/components/styled/TitledCard';
+import { ValueRow } from '@/components/styled/ValueRow';
 import { useFormatter } from '@/hooks/useFormatter';
-
-import { ValueRow } from './ValueRow';
 
 export interface RecordsCardProps {
   records: Records;

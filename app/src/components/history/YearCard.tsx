@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { removeFloatError } from '@sonnensoll/core/history';
 import { sumValues } from '@sonnensoll/core/math';
 
+import { YearStepper } from '@/components/forms/YearStepper';
 import { Card, Column } from '@/components/styled/primitives';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { MonthResult } from '@/selectors/portfolio';
 
 import { Headline } from './Headline';
 import { MonthlyBars } from './MonthlyBars';
-import { YearStepper } from './YearStepper';
 
 export interface YearCardProps {
   year: number;

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { DateRange } from '@sonnensoll/core/calendar';
 
+import { ChoiceRow } from '@/components/forms/ChoiceRow';
 import type { IconName } from '@/components/icons/iconPaths';
-import { ChoiceRow } from '@/components/settings/ChoiceRow';
 import { AppButton } from '@/components/styled/AppButton';
 import { ListRow } from '@/components/styled/ListRow';
 import { ListSection } from '@/components/styled/ListSection';

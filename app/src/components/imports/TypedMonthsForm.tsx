@@ -10,7 +10,7 @@ import { getMonthRange, getYear, listMonths } from '@sonnensoll/core/calendar';
 import type { PvSystem } from '@sonnensoll/core/system';
 import { checkTypedMonth, getMaxMonthKwh } from '@sonnensoll/core/yieldFiles';
 
-import { YearStepper } from '@/components/history/YearStepper';
+import { YearStepper } from '@/components/forms/YearStepper';
 import { Screen } from '@/components/layout/Screen';
 import { ConfirmDialog } from '@/components/modals/ConfirmDialog';
 import { DiscardGuard } from '@/components/modals/DiscardGuard';

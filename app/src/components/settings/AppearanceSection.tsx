@@ -1,12 +1,11 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ChoiceRow } from '@/components/forms/ChoiceRow';
 import { ListSection } from '@/components/styled/ListSection';
 import { useStoreDispatch } from '@/hooks/useStoreDispatch';
 import { useStoreSelector } from '@/hooks/useStoreSelector';
 import { preferencesChanged, preferencesSchema } from '@/slices/preferences';
-
-import { ChoiceRow } from './ChoiceRow';
 
 export const AppearanceSection: FC = () => {
   const { t } = useTranslation();

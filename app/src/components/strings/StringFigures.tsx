@@ -1,8 +1,8 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ValueRow } from '@/components/history/ValueRow';
 import { AppText } from '@/components/styled/AppText';
+import { ValueRow } from '@/components/styled/ValueRow';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { StringReading } from '@/selectors/stringReadings';

@@ -5,12 +5,12 @@ import { Divider } from 'react-native-paper';
 
 import type { PvSystem } from '@sonnensoll/core/system';
 
-import { Footnote } from '@/components/history/Footnote';
 import { InverterRow } from '@/components/inverter/InverterRow';
 import { CenteredState } from '@/components/layout/CenteredState';
 import { Columns } from '@/components/layout/Columns';
 import { AppButton } from '@/components/styled/AppButton';
 import { AppText } from '@/components/styled/AppText';
+import { Footnote } from '@/components/styled/Footnote';
 import { Card } from '@/components/styled/primitives';
 import { TitledCard } from '@/components/styled/TitledCard';
 import { useHasLargeText } from '@/hooks/useHasLargeText';

@@ -2,8 +2,6 @@ import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MonitoringSection } from '@/components/alerts/MonitoringSection';
-import { PurchasePriceRow } from '@/components/history/PurchasePriceRow';
-import { SelfUseShareRow } from '@/components/history/SelfUseShareRow';
 import { ImportExportRows } from '@/components/imports/ImportExportRows';
 import { InverterRow } from '@/components/inverter/InverterRow';
 import { Columns } from '@/components/layout/Columns';
@@ -12,6 +10,8 @@ import { TariffRow } from '@/components/settings/TariffRow';
 import { ListRow } from '@/components/styled/ListRow';
 import { ListSection } from '@/components/styled/ListSection';
 import { DeleteSystemButton } from '@/components/systems/DeleteSystemButton';
+import { PurchasePriceRow } from '@/components/systems/PurchasePriceRow';
+import { SelfUseShareRow } from '@/components/systems/SelfUseShareRow';
 import { SystemSetupSection } from '@/components/systems/SystemSetupSection';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useMeterReadings } from '@/hooks/useMeterReadings';

@@ -1,6 +1,6 @@
 import type { FC, PropsWithChildren } from 'react';
 
-import { AppText } from '@/components/styled/AppText';
+import { AppText } from './AppText';
 
 export const Footnote: FC<PropsWithChildren> = ({ children }) => (
   <AppText variant="bodySmall" color="onSurfaceVariant">

@@ -2,9 +2,8 @@ import type { FC } from 'react';
 
 import type { IconName } from '@/components/icons/iconPaths';
 import { AppText } from '@/components/styled/AppText';
+import { IconDisc } from '@/components/styled/IconDisc';
 import { Column } from '@/components/styled/primitives';
-
-import { IconDisc } from './IconDisc';
 
 export interface StepIntroProps {
   icon: IconName;

@@ -2,9 +2,10 @@ import type { FC } from 'react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RadioList } from '@/components/forms/RadioList';
 import { BaseDialog } from '@/components/modals/BaseDialog';
 import { Stepper } from '@/components/styled/Stepper';
+
+import { RadioList } from './RadioList';
 
 export interface YearStepperProps {
   year: number;

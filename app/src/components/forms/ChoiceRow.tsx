@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useState } from 'react';
 
-import type { RadioListProps } from '@/components/forms/RadioList';
-import { RadioList } from '@/components/forms/RadioList';
 import type { IconName } from '@/components/icons/iconPaths';
 import { BaseDialog } from '@/components/modals/BaseDialog';
 import { ListRow } from '@/components/styled/ListRow';
+
+import type { RadioListProps } from './RadioList';
+import { RadioList } from './RadioList';
 
 export interface ChoiceRowProps<
   Value extends string,

@@ -1,7 +1,8 @@
 import type { FC } from 'react';
 
-import { NoticeCard } from '@/components/styled/NoticeCard';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+
+import { NoticeCard } from './NoticeCard';
 
 export interface ErrorNoticeProps {
   errorText: string | undefined;

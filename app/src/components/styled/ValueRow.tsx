@@ -1,11 +1,11 @@
 import type { FC } from 'react';
 
-import { AppText } from '@/components/styled/AppText';
-import { Fill, Row } from '@/components/styled/primitives';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { LabelledValue } from '@/utils/historyRows';
 
+import { AppText } from './AppText';
 import { Footnote } from './Footnote';
+import { Fill, Row } from './primitives';
 
 export const ValueRow: FC<LabelledValue> = ({
   label,
