@@ -1,5 +1,5 @@
 import { useTheme } from 'react-native-paper';
 
-import type { AppTheme } from '@/theme/themes';
+import type { SonnensollTheme } from '@/theme/themes';
 
-export const useAppTheme = (): AppTheme => useTheme<AppTheme>();
+export const useAppTheme = (): SonnensollTheme => useTheme<SonnensollTheme>();

@@ -5,7 +5,7 @@ import { FONT_FAMILIES } from './fonts';
 import type { Palette } from './palettes';
 import { DARK_PALETTE, LIGHT_PALETTE } from './palettes';
 
-export type AppTheme = MD3Theme & { colors: Palette };
+export type SonnensollTheme = MD3Theme & { colors: Palette };
 
 const getFontFamily = (variant: string): string => {
   if (/^(display|headline)/.test(variant)) {
@@ -28,7 +28,7 @@ const fonts = Object.fromEntries(
   ]),
 ) as MD3Theme['fonts'];
 
-const createTheme = (base: MD3Theme, palette: Palette): AppTheme => ({
+const createTheme = (base: MD3Theme, palette: Palette): SonnensollTheme => ({
   ...base,
   fonts,
   colors: {

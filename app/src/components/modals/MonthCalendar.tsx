@@ -15,7 +15,7 @@ import type { DateRange, IsoDate } from '@sonnensoll/core/calendar';
 import { getYear } from '@sonnensoll/core/calendar';
 
 import { useAppTheme } from '@/hooks/useAppTheme';
-import type { AppTheme } from '@/theme/themes';
+import type { SonnensollTheme } from '@/theme/themes';
 import { de as germanTexts } from '@/translations/de';
 
 registerTranslation('de', {
@@ -40,7 +40,7 @@ const UNSCALED_HEIGHT = 436;
 const toLocalMidnight = (date: IsoDate): Date => moment(date).toDate();
 
 /** `Calendar` draws days in `bodySmall`, and the month translucent in `onSurfaceVariant`. */
-const createCalendarTheme = (theme: AppTheme): AppTheme => ({
+const createCalendarTheme = (theme: SonnensollTheme): SonnensollTheme => ({
   ...theme,
   fonts: { ...theme.fonts, bodySmall: theme.fonts.bodyMedium },
   colors: { ...theme.colors, onSurfaceVariant: theme.colors.onSurface },

@@ -6,9 +6,9 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import { useAppTheme } from '@/hooks/useAppTheme';
 import type { ColorName } from '@/theme/palettes';
-import type { AppTheme } from '@/theme/themes';
+import type { SonnensollTheme } from '@/theme/themes';
 
-type Variant = Exclude<`${keyof AppTheme['fonts']}`, 'default'>;
+type Variant = Exclude<`${keyof SonnensollTheme['fonts']}`, 'default'>;
 
 export interface AppTextProps extends TextProps {
   variant?: Variant;
@@ -23,7 +23,7 @@ const MAX_HEADLINE_SCALE = 1.5;
 // A screen has hundreds of texts, and Paper's Text rebuilds its style for each.
 const getStyles = weakMapMemoize(
   (
-    theme: AppTheme,
+    theme: SonnensollTheme,
     variant: Variant,
     color: ColorName,
     textAlign: TextStyle['textAlign'],

@@ -44,7 +44,7 @@ export const RootNavigator: FC = () => {
   const hasSystems = useStoreSelector(state => state.systems.list.length > 0);
   useRefreshTriggers();
 
-  const navigationTheme = useMemo(
+  const containerTheme = useMemo(
     (): Theme => ({
       ...DefaultTheme,
       dark,
@@ -55,7 +55,7 @@ export const RootNavigator: FC = () => {
 
   return (
     <NavigationContainer
-      theme={navigationTheme}
+      theme={containerTheme}
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator
