@@ -3,8 +3,8 @@ import { getYear } from '@sonnensoll/core/calendar';
 import {
   describeAgeing,
   describeAgeingRequirement,
-  joinSystemNames,
 } from '@/utils/historyTexts';
+import { joinSystemNames } from '@/utils/joinSystemNames';
 
 import type { Markup } from './html';
 import { html } from './html';

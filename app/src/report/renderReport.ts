@@ -1,6 +1,6 @@
 import { i18n } from '@/translations/i18n';
 import { getFormatter } from '@/utils/getFormatter';
-import { joinSystemNames } from '@/utils/historyTexts';
+import { joinSystemNames } from '@/utils/joinSystemNames';
 
 import type { ReportData } from './collectReportData';
 import { html } from './html';

@@ -7,6 +7,8 @@ import type { IsoDate, IsoMonth } from '@sonnensoll/core/calendar';
 import { GERMAN_TIME_ZONE, getUtcOffsetMs } from '@sonnensoll/core/calendar';
 
 const NO_BREAK_SPACE = '\u00a0';
+/** Shown instead of a figure that is not known. */
+export const UNKNOWN_VALUE = '–';
 
 export interface Formatter {
   formatNumber: (

@@ -9,11 +9,9 @@ import { getSelfUseShare } from '@sonnensoll/core/history';
 import type { PvSystem } from '@sonnensoll/core/system';
 
 import type { Formatter } from './getFormatter';
+import { joinSystemNames } from './joinSystemNames';
 
 // Wording that the History tab and the PDF report share.
-
-export const joinSystemNames = (systems: readonly PvSystem[]): string =>
-  systems.map(({ name }) => name).join(', ');
 
 /** Puts a plus sign before a formatted number that is above zero. */
 export const addPlusSign = (text: string): string =>

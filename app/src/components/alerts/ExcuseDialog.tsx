@@ -22,7 +22,7 @@ import type { ExcuseReason } from '@/storage/series/excusedDays';
 import { setExcuseReason } from '@/tasks/alerts/setExcuseReason';
 import { i18n } from '@/translations/i18n';
 import { dateFieldSchema } from '@/utils/fieldSchemas';
-import { joinSystemNames } from '@/utils/historyTexts';
+import { joinSystemNames } from '@/utils/joinSystemNames';
 import { trySave } from '@/utils/toast';
 
 export interface ExcuseDialogProps {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { BackupMetadata } from '@sonnensoll/core/account';
 
 import { AppText } from '@/components/styled/AppText';
+import { Footnote } from '@/components/styled/Footnote';
 import { IconDisc } from '@/components/styled/IconDisc';
 import { LIVE_REGION_PROPS } from '@/components/styled/liveRegion';
 import { Card, Fill, Row } from '@/components/styled/primitives';
@@ -33,9 +34,7 @@ export const BackupStatusCard: FC<BackupStatusCardProps> = ({
             {t(`backup.status.${status}.title`)}
           </AppText>
           {lastBackupText !== undefined && (
-            <AppText variant="bodySmall" color="onSurfaceVariant">
-              {lastBackupText}
-            </AppText>
+            <Footnote>{lastBackupText}</Footnote>
           )}
         </Fill>
       </Row>

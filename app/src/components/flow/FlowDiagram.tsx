@@ -12,8 +12,9 @@ import { useFlowPalette } from '@/hooks/useFlowPalette';
 import { useFormatter } from '@/hooks/useFormatter';
 import { SPACING } from '@/theme/dimensions';
 import { DARK_FLOW_PALETTE } from '@/theme/flowPalettes';
+import { UNKNOWN_VALUE } from '@/utils/getFormatter';
 
-import { describeFlow, UNKNOWN_VALUE } from './describeFlow';
+import { describeFlow } from './describeFlow';
 import { FlowScene } from './FlowScene';
 import { NodeFigures } from './NodeFigures';
 import { SkyFigure } from './SkyFigure';

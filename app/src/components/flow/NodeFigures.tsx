@@ -7,13 +7,10 @@ import type { FlowState } from '@sonnensoll/core/flow';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { SPACING } from '@/theme/dimensions';
+import { UNKNOWN_VALUE } from '@/utils/getFormatter';
 
 import type { Transfer } from './describeFlow';
-import {
-  listBatteryTransfers,
-  listGridTransfers,
-  UNKNOWN_VALUE,
-} from './describeFlow';
+import { listBatteryTransfers, listGridTransfers } from './describeFlow';
 import type { NodeFigureProps } from './NodeFigure';
 import { NodeFigure } from './NodeFigure';
 

@@ -2,17 +2,14 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isSiteAssumed } from '@sonnensoll/core/flow';
-import type { PvSystem } from '@sonnensoll/core/system';
 
 import { NoticeCard } from '@/components/styled/NoticeCard';
 import type { FlowScope } from '@/selectors/flowScope';
+import { joinSystemNames } from '@/utils/joinSystemNames';
 
 export interface ScopeNotesProps {
   scope: FlowScope;
 }
-
-const joinNames = (systems: PvSystem[]): string =>
-  systems.map(({ name }) => name).join(', ');
 
 /** Says which systems the figures cover, and what was assumed about them. */
 export const ScopeNotes = memo<ScopeNotesProps>(
@@ -26,7 +23,7 @@ export const ScopeNotes = memo<ScopeNotesProps>(
             ? 'flow.scope.assumedSite'
             : 'flow.scope.sharedMeter',
           {
-            names: joinNames(site.map(member => member.system)),
+            names: joinSystemNames(site.map(member => member.system)),
           },
         ),
       );
@@ -38,11 +35,15 @@ export const ScopeNotes = memo<ScopeNotesProps>(
     }
     if (unmeasuredSystems.length > 0) {
       notes.push(
-        t('flow.scope.unmeasured', { names: joinNames(unmeasuredSystems) }),
+        t('flow.scope.unmeasured', {
+          names: joinSystemNames(unmeasuredSystems),
+        }),
       );
     }
     if (omittedSystems.length > 0) {
-      notes.push(t('flow.scope.omitted', { names: joinNames(omittedSystems) }));
+      notes.push(
+        t('flow.scope.omitted', { names: joinSystemNames(omittedSystems) }),
+      );
     }
     return (
       notes.length > 0 && (

@@ -5,8 +5,7 @@ import Svg, { Circle, G } from 'react-native-svg';
 import { AppText } from '@/components/styled/AppText';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useFormatter } from '@/hooks/useFormatter';
-
-import { UNKNOWN_VALUE } from './describeFlow';
+import { UNKNOWN_VALUE } from '@/utils/getFormatter';
 
 const SIZE = 84;
 const STROKE_WIDTH = 9;

@@ -5,8 +5,6 @@ import { MIN_FLOW_W } from '@sonnensoll/core/flow';
 
 import type { Formatter } from '@/utils/getFormatter';
 
-export const UNKNOWN_VALUE = '–';
-
 type Direction = 'import' | 'export' | 'charge' | 'discharge';
 
 export interface Transfer {

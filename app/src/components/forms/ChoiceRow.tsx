@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 import { useState } from 'react';
 
 import type { IconName } from '@/components/icons/iconPaths';
-import { BaseDialog } from '@/components/modals/BaseDialog';
+import { ChoiceDialog } from '@/components/modals/ChoiceDialog';
 import { ListRow } from '@/components/styled/ListRow';
 
 import type { RadioListProps } from './RadioList';
-import { RadioList } from './RadioList';
 
 export interface ChoiceRowProps<
   Value extends string,
@@ -23,12 +22,6 @@ export const ChoiceRow = <Value extends string>({
   onChange,
 }: ChoiceRowProps<Value>): ReactElement => {
   const [isOpen, setIsOpen] = useState(false);
-
-  const chooseOption = (chosen: Value): void => {
-    setIsOpen(false);
-    onChange(chosen);
-  };
-
   return (
     <>
       <ListRow
@@ -38,14 +31,13 @@ export const ChoiceRow = <Value extends string>({
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <BaseDialog title={label} onDismiss={() => setIsOpen(false)}>
-          <RadioList
-            label={label}
-            options={options}
-            value={value}
-            onChange={chooseOption}
-          />
-        </BaseDialog>
+        <ChoiceDialog
+          label={label}
+          options={options}
+          value={value}
+          onChange={onChange}
+          onDismiss={() => setIsOpen(false)}
+        />
       )}
     </>
   );

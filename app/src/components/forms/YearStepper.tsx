@@ -2,10 +2,8 @@ import type { FC } from 'react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BaseDialog } from '@/components/modals/BaseDialog';
+import { ChoiceDialog } from '@/components/modals/ChoiceDialog';
 import { Stepper } from '@/components/styled/Stepper';
-
-import { RadioList } from './RadioList';
 
 export interface YearStepperProps {
   year: number;
@@ -26,12 +24,6 @@ export const YearStepper: FC<YearStepperProps> = ({
   const { t } = useTranslation();
   const [isListOpen, setIsListOpen] = useState(false);
   const label = t('history.chooseYear');
-
-  const selectYear = (yearText: string): void => {
-    setIsListOpen(false);
-    onChange(Number(yearText));
-  };
-
   return (
     <>
       <Stepper
@@ -48,17 +40,16 @@ export const YearStepper: FC<YearStepperProps> = ({
         onStep={offset => onChange(year + offset)}
       />
       {isListOpen && (
-        <BaseDialog title={label} onDismiss={() => setIsListOpen(false)}>
-          <RadioList
-            label={label}
-            options={selectableYears
-              .map(String)
-              .reverse()
-              .map(value => ({ value, label: value }))}
-            value={String(year)}
-            onChange={selectYear}
-          />
-        </BaseDialog>
+        <ChoiceDialog
+          label={label}
+          options={selectableYears
+            .map(String)
+            .reverse()
+            .map(value => ({ value, label: value }))}
+          value={String(year)}
+          onChange={yearText => onChange(Number(yearText))}
+          onDismiss={() => setIsListOpen(false)}
+        />
       )}
     </>
   );

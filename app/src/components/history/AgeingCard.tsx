@@ -13,8 +13,8 @@ import { useFormatter } from '@/hooks/useFormatter';
 import {
   describeAgeing,
   describeAgeingRequirement,
-  joinSystemNames,
 } from '@/utils/historyTexts';
+import { joinSystemNames } from '@/utils/joinSystemNames';
 
 import { AgeingChart } from './AgeingChart';
 import { Headline } from './Headline';

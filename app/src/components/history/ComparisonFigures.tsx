@@ -8,7 +8,8 @@ import { Footnote } from '@/components/styled/Footnote';
 import { ValueRow } from '@/components/styled/ValueRow';
 import { useCo2Formatter } from '@/hooks/useCo2Formatter';
 import { useFormatter } from '@/hooks/useFormatter';
-import { addPlusSign, joinSystemNames } from '@/utils/historyTexts';
+import { addPlusSign } from '@/utils/historyTexts';
+import { joinSystemNames } from '@/utils/joinSystemNames';
 
 export interface ComparisonFiguresProps {
   comparison: YearComparison;

@@ -9,7 +9,7 @@ import { AppText } from '@/components/styled/AppText';
 import { Footnote } from '@/components/styled/Footnote';
 import { TitledCard } from '@/components/styled/TitledCard';
 import { useFormatter } from '@/hooks/useFormatter';
-import { joinSystemNames } from '@/utils/historyTexts';
+import { joinSystemNames } from '@/utils/joinSystemNames';
 
 import { EditSystemButton } from './EditSystemButton';
 

@@ -6,6 +6,7 @@ import type { Records } from '@sonnensoll/core/history';
 import { TitledCard } from '@/components/styled/TitledCard';
 import { ValueRow } from '@/components/styled/ValueRow';
 import { useFormatter } from '@/hooks/useFormatter';
+import { UNKNOWN_VALUE } from '@/utils/getFormatter';
 
 export interface RecordsCardProps {
   records: Records;
@@ -28,7 +29,7 @@ export const RecordsCard: FC<RecordsCardProps> = ({ records }) => {
           key={kind}
           isTotal
           label={t(`history.records.${kind}`)}
-          value={records[kind] ? formatKwh(records[kind].kwh) : '–'}
+          value={records[kind] ? formatKwh(records[kind].kwh) : UNKNOWN_VALUE}
           caption={periodNames[kind] ?? t(`history.records.missing.${kind}`)}
         />
       ))}

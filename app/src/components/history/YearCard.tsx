@@ -8,6 +8,7 @@ import { YearStepper } from '@/components/forms/YearStepper';
 import { Card, Column } from '@/components/styled/primitives';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { MonthResult } from '@/selectors/portfolio';
+import { UNKNOWN_VALUE } from '@/utils/getFormatter';
 
 import { Headline } from './Headline';
 import { MonthlyBars } from './MonthlyBars';
@@ -31,7 +32,7 @@ export const YearCard: FC<YearCardProps> = ({
   const totalsKwh = months.flatMap(({ totalKwh }) => totalKwh ?? []);
   const headline =
     totalsKwh.length === 0
-      ? { value: '–', caption: t('history.year.noYield') }
+      ? { value: UNKNOWN_VALUE, caption: t('history.year.noYield') }
       : {
           value: formatKwh(removeFloatError(sumValues(totalsKwh))),
           caption: months.every(({ isComplete }) => isComplete)

@@ -6,7 +6,7 @@ import { createHouseModel } from '@sonnensoll/core/roofs';
 import type { PvSystem } from '@sonnensoll/core/system';
 
 import { Columns } from '@/components/layout/Columns';
-import { AppText } from '@/components/styled/AppText';
+import { Footnote } from '@/components/styled/Footnote';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useToday } from '@/hooks/useToday';
 
@@ -58,9 +58,7 @@ export const HouseAndSun: FC<HouseAndSunProps> = ({ system }) => {
             onMinuteChange={setMinuteOfDay}
           />
           <SunFigures location={system} date={date} timestampMs={timestampMs} />
-          <AppText variant="bodySmall" color="onSurfaceVariant">
-            {notes.filter(Boolean).join(' ')}
-          </AppText>
+          <Footnote>{notes.filter(Boolean).join(' ')}</Footnote>
         </>
       }
     />

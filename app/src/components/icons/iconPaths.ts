@@ -7,7 +7,6 @@ const CLOUD =
   'M7 18.5a4.3 4.3 0 0 1-.6-8.55A6 6 0 0 1 18 11a3.8 3.8 0 0 1-.5 7.5z';
 const MAGNIFIER = `${drawCircle(10.5, 10.5, 6.5)}M15.5 15.5l5 5`;
 const PAGE = 'M6 3h8l5 5v13H6zM14 3v5h5';
-const PENCIL = 'M4 20l1-4.5L16.5 4 20 7.5 8.5 19zM14 6.5l3.5 3.5';
 const TRAY = 'M4.5 15v5h15v-5';
 
 /** Outlines on a 24-point grid. Paper and its date picker also ask for these by name. */
@@ -29,7 +28,6 @@ export const ICON_PATHS = {
   'chevron-down': 'M6 9l6 6 6-6',
   'chevron-left': 'M15 6l-6 6 6 6',
   'chevron-right': 'M9 6l6 6-6 6',
-  'chevron-up': 'M6 15l6-6 6 6',
   'clock-outline': `${RING}M12 7v5l3.5 2`,
   close: 'M6 6l12 12M18 6 6 18',
   cloud: CLOUD,
@@ -61,8 +59,7 @@ export const ICON_PATHS = {
   meter: 'M4.5 3.5h15v17h-15zM7.5 7h9v4.5h-9zM10.5 7v4.5M13.5 7v4.5M9 16.5h6',
   moon: 'M20 14.5A8.5 8.5 0 1 1 9.5 4 7.5 7.5 0 0 0 20 14.5z',
   pause: 'M8.5 5v14M15.5 5v14',
-  pencil: PENCIL,
-  'pencil-outline': PENCIL,
+  pencil: 'M4 20l1-4.5L16.5 4 20 7.5 8.5 19zM14 6.5l3.5 3.5',
   play: 'M7.5 4.5v15L19.5 12z',
   plus: 'M12 5v14M5 12h14',
   position: `${drawCircle(12, 12, 6.5)}${drawCircle(12, 12, 1.8)}M12 2.5v3M12 18.5v3M2.5 12h3M18.5 12h3`,

@@ -16,9 +16,9 @@ import { useToday } from '@/hooks/useToday';
 import { getRunningYield } from '@/selectors/inverterHours';
 import { isInverterSystem } from '@/selectors/inverterState';
 import { selectNowMs } from '@/selectors/state';
+import { UNKNOWN_VALUE } from '@/utils/getFormatter';
 
 const MAX_POWER_AGE_MS = 10 * MS_PER_MINUTE;
-const UNKNOWN_VALUE = '–';
 
 export interface InverterFiguresProps {
   /** Systems with manual entry count as not included. */

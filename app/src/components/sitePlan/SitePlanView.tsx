@@ -10,6 +10,7 @@ import { findRoofAt } from '@sonnensoll/core/roofs';
 
 import { AppIconButton } from '@/components/styled/AppIconButton';
 import { AppText } from '@/components/styled/AppText';
+import { Footnote } from '@/components/styled/Footnote';
 import { Fill, Row } from '@/components/styled/primitives';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
@@ -123,9 +124,9 @@ export const SitePlanView: FC<SitePlanViewProps> = ({
         <Fill>
           <AppText>{t('wizard.roofs.plan.hint')}</AppText>
           {image && (
-            <AppText variant="bodySmall" color="onSurfaceVariant">
+            <Footnote>
               {t('wizard.roofs.plan.credit', { credit: image.credit })}
-            </AppText>
+            </Footnote>
           )}
         </Fill>
         {activeBuilding && (

@@ -6,14 +6,13 @@ import { ValueRow } from '@/components/styled/ValueRow';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { StringReading } from '@/selectors/stringReadings';
+import { UNKNOWN_VALUE } from '@/utils/getFormatter';
 
 import { StringColumns } from './StringColumns';
 
 export interface StringFiguresProps {
   reading: StringReading;
 }
-
-const UNKNOWN_VALUE = '–';
 
 /** A string's name, power and voltage: in columns, or stacked for large text. */
 export const StringFigures: FC<StringFiguresProps> = ({

@@ -14,7 +14,7 @@ import { useStoreSelector } from '@/hooks/useStoreSelector';
 import { useSystem } from '@/hooks/useSystem';
 import { selectVisibleSystems } from '@/selectors/state';
 import type { ScreenProps } from '@/types/navigation';
-import { joinSystemNames } from '@/utils/historyTexts';
+import { joinSystemNames } from '@/utils/joinSystemNames';
 
 export const AlertsScreen: FC<ScreenProps<'Alerts'>> = ({ route }) => {
   const { t } = useTranslation();

@@ -16,7 +16,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useIsUnlocked } from '@/hooks/useIsUnlocked';
 import { usePortfolio } from '@/hooks/usePortfolio';
 import type { ScreenProps } from '@/types/navigation';
-import { joinSystemNames } from '@/utils/historyTexts';
+import { joinSystemNames } from '@/utils/joinSystemNames';
 
 export const MonthDetailsScreen: FC<ScreenProps<'MonthDetails'>> = ({
   navigation,
