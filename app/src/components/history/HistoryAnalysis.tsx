@@ -5,7 +5,7 @@ import { BelowFold } from '@/components/layout/BelowFold';
 import { Columns } from '@/components/layout/Columns';
 import { Deferred } from '@/components/layout/Deferred';
 import { LoadingState } from '@/components/layout/LoadingState';
-import { OverviewFootnote } from '@/components/overview/OverviewFootnote';
+import { ResultsFootnote } from '@/components/layout/ResultsFootnote';
 import { useAllTimeFigures } from '@/hooks/useAllTimeFigures';
 import { useHistoryScope } from '@/hooks/useHistoryScope';
 import type { MonthResult } from '@/selectors/portfolio';
@@ -59,7 +59,7 @@ export const HistoryAnalysis: FC<HistoryAnalysisProps> = ({
           ) : (
             <LoadingState message={t('history.loading')} />
           )}
-          <OverviewFootnote />
+          <ResultsFootnote />
         </BelowFold>
       </Deferred>
     </>

@@ -4,8 +4,8 @@ import { useMemo, useState } from 'react';
 import { getYear } from '@sonnensoll/core/calendar';
 
 import { Columns } from '@/components/layout/Columns';
-import { NoYieldState } from '@/components/overview/NoYieldState';
 import { PaywallCard } from '@/components/paywall/PaywallCard';
+import { NoYieldState } from '@/components/systems/NoYieldState';
 import { useIsUnlocked } from '@/hooks/useIsUnlocked';
 import { usePortfolio } from '@/hooks/usePortfolio';
 import { useToday } from '@/hooks/useToday';

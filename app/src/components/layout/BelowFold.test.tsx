@@ -35,13 +35,13 @@ const renderAndLeave = async (offsetBelowWindow: number) => {
 test('cards inside the window stay when the screen is left', async () => {
   await renderAndLeave(-1);
 
-  expect(JSON.stringify(screen.toJSON())).toContain('Card');
+  expect(screen.queryByText('Card')).not.toBeNull();
 });
 
 test('cards below the window are hidden when the screen is left', async () => {
   await renderAndLeave(1);
 
-  expect(JSON.stringify(screen.toJSON())).not.toContain('Card');
+  expect(screen.queryByText('Card')).toBeNull();
 });
 
 test('hidden cards return with the focus', async () => {
@@ -49,5 +49,5 @@ test('hidden cards return with the focus', async () => {
 
   await setFocus(true);
 
-  expect(JSON.stringify(screen.toJSON())).toContain('Card');
+  expect(screen.queryByText('Card')).not.toBeNull();
 });

@@ -1,7 +1,7 @@
 import type { FC, PropsWithChildren, ReactNode } from 'react';
-import { Activity, Component, createRef, startTransition } from 'react';
+import { Component, createRef, startTransition } from 'react';
 import type { View } from 'react-native';
-import { Dimensions } from 'react-native';
+import { Dimensions, StyleSheet } from 'react-native';
 
 import { useIsFocused } from '@react-navigation/native';
 
@@ -38,10 +38,8 @@ class Section extends Component<SectionProps, { isHidden: boolean }> {
 
   override render(): ReactNode {
     return (
-      <Column ref={this.viewRef}>
-        <Activity mode={this.state.isHidden ? 'hidden' : 'visible'}>
-          {this.props.children}
-        </Activity>
+      <Column ref={this.viewRef} style={this.state.isHidden && styles.hidden}>
+        {this.props.children}
       </Column>
     );
   }
@@ -54,3 +52,5 @@ class Section extends Component<SectionProps, { isHidden: boolean }> {
 export const BelowFold: FC<PropsWithChildren> = ({ children }) => (
   <Section isFocused={useIsFocused()}>{children}</Section>
 );
+
+const styles = StyleSheet.create({ hidden: { display: 'none' } });

@@ -8,15 +8,15 @@ import { DailyOverview } from '@/components/daily/DailyOverview';
 import { BelowFold } from '@/components/layout/BelowFold';
 import { Columns } from '@/components/layout/Columns';
 import { Deferred } from '@/components/layout/Deferred';
+import { ResultsFootnote } from '@/components/layout/ResultsFootnote';
 import { AddReadingButton } from '@/components/meter/AddReadingButton';
 import { PaywallCard } from '@/components/paywall/PaywallCard';
+import { NoYieldState } from '@/components/systems/NoYieldState';
 import { useIsUnlocked } from '@/hooks/useIsUnlocked';
 import { usePortfolio } from '@/hooks/usePortfolio';
 import { findDefaultMonth } from '@/selectors/portfolio';
 
 import { MonthCard } from './MonthCard';
-import { NoYieldState } from './NoYieldState';
-import { OverviewFootnote } from './OverviewFootnote';
 import { VerdictFigures } from './VerdictFigures';
 import { WaterfallCard } from './WaterfallCard';
 
@@ -71,7 +71,7 @@ export const MonthOverview: FC = () => {
           </>
         }
       />
-      <OverviewFootnote />
+      <ResultsFootnote />
     </>
   );
 };

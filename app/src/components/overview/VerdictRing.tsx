@@ -19,6 +19,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useToday';
 import type { MonthResult } from '@/selectors/portfolio';
 import { VERDICT_STYLES } from '@/theme/tones';
+import { joinSystemNames } from '@/utils/joinSystemNames';
 
 export interface VerdictRingProps extends Pick<MonthResult, 'omittedSystems'> {
   verdict: Verdict;
@@ -110,7 +111,7 @@ export const VerdictRing: FC<VerdictRingProps> = ({
           tone="info"
           icon="info"
           message={t('overview.omitted', {
-            names: omittedSystems.map(({ system }) => system.name).join(', '),
+            names: joinSystemNames(omittedSystems.map(({ system }) => system)),
           })}
         />
       )}

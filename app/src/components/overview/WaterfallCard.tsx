@@ -7,7 +7,7 @@ import type { Verdict, WaterfallStep } from '@sonnensoll/core/verdict';
 import { listWaterfallSteps } from '@sonnensoll/core/verdict';
 
 import { RangeBar } from '@/components/charts/RangeBar';
-import { AppText } from '@/components/styled/AppText';
+import { Footnote } from '@/components/styled/Footnote';
 import { TitledCard } from '@/components/styled/TitledCard';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { ColorName } from '@/theme/palettes';
@@ -63,13 +63,13 @@ export const WaterfallCard: FC<WaterfallCardProps> = ({ verdict }) => {
           endShare={Math.max(startKwh, endKwh) / axisKwh}
         />
       ))}
-      <AppText variant="bodySmall" color="onSurfaceVariant">
+      <Footnote>
         {t('overview.waterfall.countedDays', {
           dayCount: verdict.countedDayCount,
         })}
         {verdict.meanDistanceKm > 0 &&
           ` ${t('overview.waterfall.distance', { distance: formatQuantity(verdict.meanDistanceKm, 'km') })}`}
-      </AppText>
+      </Footnote>
     </TitledCard>
   );
 };

@@ -56,7 +56,7 @@ export const Stepper = memo<StepperProps>(
         ) : (
           <AppText
             role="heading"
-            aria-live="polite"
+            accessibilityLiveRegion="polite"
             variant="titleLarge"
             align="center"
           >

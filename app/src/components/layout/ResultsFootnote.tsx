@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/styled/AppText';
 import { useLastUpdatedText } from '@/hooks/useLastUpdatedText';
 
-export const OverviewFootnote = memo(() => {
+export const ResultsFootnote = memo(() => {
   const { t } = useTranslation();
   const lastUpdatedText = useLastUpdatedText();
   return (
