@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 
 import { getYearRange, listMonths } from '@sonnensoll/core/calendar';
 
@@ -15,9 +15,11 @@ const START_DELAY_MS = 300;
 /**
  * Keeps the results of `year` and its neighbours computed, one month per task.
  * It reads the runtime's data, because that of a hidden screen is delayed.
+ * Returns true from the moment that the first year is complete.
  */
-export const useYearPrefetch = (year: number): void => {
+export const useYearPrefetch = (year: number): boolean => {
   const { store, series } = useRuntime();
+  const [hasFirstYear, setHasFirstYear] = useState(false);
   useEffect(() => {
     const months = [year, year - 1, year + 1]
       .map(getYearRange)
@@ -37,6 +39,9 @@ export const useYearPrefetch = (year: number): void => {
       if (month && portfolio !== completedPortfolio) {
         portfolio.getMonthResult(month);
         scheduleMonth(index + 1, 0);
+        if (month === `${year}-12`) {
+          startTransition(() => setHasFirstYear(true));
+        }
       } else {
         completedPortfolio = portfolio;
       }
@@ -64,4 +69,5 @@ export const useYearPrefetch = (year: number): void => {
       unsubscribers.forEach(unsubscribe => unsubscribe());
     };
   }, [store, series, year]);
+  return hasFirstYear;
 };

@@ -58,7 +58,10 @@ const createImportSource = weakMapMemoize(
             .flatMap(([, periods]) => periods)
             .filter(({ from, to }) => from !== to),
         ),
-      getRecordedDay: date => findImported({ from: date, to: date }),
+      getRecordedDay:
+        imports.length > 0
+          ? date => findImported({ from: date, to: date })
+          : undefined,
       findImported,
     };
   },

@@ -33,6 +33,10 @@ export class Series<Value> {
   ) {}
 
   get(date: IsoDate): Value | undefined {
+    // Most of a system's series are empty, and each is asked for every day.
+    if (this.periods.length === 0) {
+      return undefined;
+    }
     const period = getChunkPeriod(this.definition, date);
     const row = this.loadChunk(period)[date.slice(period.length)];
     return row === undefined ? undefined : this.definition.decode(row, date);

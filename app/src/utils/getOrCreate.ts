@@ -3,10 +3,8 @@ export const getOrCreate = <Key, Value>(
   key: Key,
   createValue: () => NoInfer<Value>,
 ): Value => {
-  let value = map.get(key);
-  if (value === undefined) {
-    value = createValue();
-    map.set(key, value);
+  if (!map.has(key)) {
+    map.set(key, createValue());
   }
-  return value;
+  return map.get(key) as Value;
 };

@@ -32,6 +32,8 @@ export interface BarPair {
 export interface ComparisonBarsProps {
   pairs: BarPair[];
   selectedKey?: string;
+  /** Keeps the bars in position when the length of the axis labels changes. */
+  minAxisWidth?: number;
   onSelect: (key: string) => void;
 }
 
@@ -47,6 +49,7 @@ const MAX_BAR_WIDTH = 22;
 export const ComparisonBars: FC<ComparisonBarsProps> = ({
   pairs,
   selectedKey,
+  minAxisWidth = 0,
   onSelect,
 }) => {
   const { colors } = useAppTheme();
@@ -63,8 +66,9 @@ export const ComparisonBars: FC<ComparisonBarsProps> = ({
   );
   const getHeight = (kwh: number): number =>
     (PLOT_HEIGHT * kwh) / Math.max(...ticks);
-  const axisWidth = estimateLabelWidth(
-    ticks.map(tick => formatNumber(tick, 1)),
+  const axisWidth = Math.max(
+    minAxisWidth,
+    estimateLabelWidth(ticks.map(tick => formatNumber(tick, 1))),
   );
   const slotWidth = (width - axisWidth) / pairs.length;
   const hasExpectation = pairs.some(pair => pair.expectedKwh !== undefined);

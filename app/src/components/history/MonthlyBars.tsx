@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getUncomparedKwh } from '@sonnensoll/core/history';
 
+import { estimateLabelWidth } from '@/components/charts/AxisLabel';
 import type { BarPair } from '@/components/charts/ComparisonBars';
 import { ComparisonBars } from '@/components/charts/ComparisonBars';
 import type { LegendProps } from '@/components/charts/Legend';
@@ -15,6 +16,8 @@ import type { MonthResult } from '@/selectors/portfolio';
 export interface MonthlyBarsProps {
   months: MonthResult[];
 }
+
+const MIN_AXIS_WIDTH = estimateLabelWidth(['1.000']);
 
 export const MonthlyBars: FC<MonthlyBarsProps> = ({ months }) => {
   const { t } = useTranslation();
@@ -71,6 +74,7 @@ export const MonthlyBars: FC<MonthlyBarsProps> = ({ months }) => {
     <>
       <ComparisonBars
         pairs={pairs}
+        minAxisWidth={MIN_AXIS_WIDTH}
         onSelect={month => navigation.navigate('MonthDetails', { month })}
       />
       <Legend entries={legend} />

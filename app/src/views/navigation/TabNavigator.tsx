@@ -20,7 +20,7 @@ const Tab = createBottomTabNavigator<TabParams>();
 /** One tab after the other, so that no commit delays a touch for long. */
 const PRELOAD_DELAYS_MS: Record<TabName, number> = {
   Overview: 0,
-  History: 500,
+  History: 200,
   Systems: 2000,
   Settings: 2500,
   Flow: 3000,

@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { AccountRow } from '@/components/account/AccountRow';
 import { NotificationsRow } from '@/components/alerts/NotificationsRow';
 import { BackupRow } from '@/components/backup/BackupRow';
+import { BelowFold } from '@/components/layout/BelowFold';
 import { Columns } from '@/components/layout/Columns';
+import { Deferred } from '@/components/layout/Deferred';
 import { Screen } from '@/components/layout/Screen';
 import { AppearanceSection } from '@/components/settings/AppearanceSection';
 import { Co2FactorRow } from '@/components/settings/Co2FactorRow';
@@ -34,7 +36,13 @@ export const SettingsTab: FC = () => {
             <AppearanceSection />
           </>
         }
-        end={<InformationSection />}
+        end={
+          <Deferred>
+            <BelowFold>
+              <InformationSection />
+            </BelowFold>
+          </Deferred>
+        }
       />
     </Screen>
   );
