@@ -22,7 +22,10 @@ const createView = ({ isFocused }: { isFocused: boolean }) => {
       getSnapshot: () => value,
       subscribe: listener => addListener('change', listener),
     },
-    { isFocused: () => isFocused, addListener },
+    {
+      isFocused: () => isFocused,
+      subscribeToFocus: listener => addListener('focus', listener),
+    },
   );
   const notifiedValues: number[] = [];
   const unsubscribe = view.subscribe(() =>

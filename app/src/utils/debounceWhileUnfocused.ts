@@ -5,7 +5,7 @@ export interface ExternalSource<Snapshot> {
 
 export interface FocusSource {
   isFocused: () => boolean;
-  addListener: (eventName: 'focus', listener: () => void) => () => void;
+  subscribeToFocus: (listener: () => void) => () => void;
 }
 
 export const CATCH_UP_DELAY_MS = 800;
@@ -46,7 +46,7 @@ export const debounceWhileUnfocused = <Snapshot>(
       if (listeners.size === 1) {
         unsubscribers = [
           source.subscribe(handleChange),
-          screen.addListener('focus', catchUp),
+          screen.subscribeToFocus(catchUp),
         ];
         catchUp();
       }

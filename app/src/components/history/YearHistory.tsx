@@ -1,10 +1,9 @@
 import type { FC } from 'react';
 import { useMemo, useState } from 'react';
 
-import { useIsFocused } from '@react-navigation/native';
-
 import { getYear } from '@sonnensoll/core/calendar';
 
+import { MountOnFocus } from '@/components/layout/MountOnFocus';
 import { NoYieldState } from '@/components/systems/NoYieldState';
 import { usePortfolio } from '@/hooks/usePortfolio';
 import { useToday } from '@/hooks/useToday';
@@ -17,7 +16,6 @@ import { YearResults } from './YearResults';
 export const YearHistory: FC = () => {
   const portfolio = usePortfolio();
   const today = useToday();
-  const isFocused = useIsFocused();
   const [chosenYear, setChosenYear] = useState<number>();
 
   const selectableYears = useMemo(
@@ -34,13 +32,13 @@ export const YearHistory: FC = () => {
 
   // Computing a whole year in one render would delay a touch on the visible tab.
   return (
-    (isFocused || isPrefetched) && (
+    <MountOnFocus isPreloaded={isPrefetched}>
       <YearResults
         portfolio={portfolio}
         year={year}
         selectableYears={selectableYears}
         onChangeYear={setChosenYear}
       />
-    )
+    </MountOnFocus>
   );
 };

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { computeAnnualBalance } from '@sonnensoll/core/history';
 
+import { BelowFold } from '@/components/layout/BelowFold';
 import { NoticeCard } from '@/components/styled/NoticeCard';
 import type { HistoryScope } from '@/selectors/historyYears';
 import { getYearFigures } from '@/selectors/historyYears';
@@ -38,8 +39,10 @@ export const YearSummary = memo<YearSummaryProps>(({ scope, year, months }) => {
         />
       )}
       <KeyFigures figures={figures} balance={balance} />
-      {balance && <BalanceCard balance={balance} />}
-      <EnergyValueCard figures={figures} systems={scope.systems} />
+      <BelowFold>
+        {balance && <BalanceCard balance={balance} />}
+        <EnergyValueCard figures={figures} systems={scope.systems} />
+      </BelowFold>
     </>
   );
 });

@@ -6,7 +6,10 @@ import { act, render, screen } from '@testing-library/react-native';
 
 import { BelowFold } from './BelowFold';
 
-jest.mock('@react-navigation/native', () => ({ useIsFocused: jest.fn() }));
+jest.mock('@react-navigation/native', () => ({
+  ...jest.requireActual<object>('@react-navigation/native'),
+  useIsFocused: jest.fn(),
+}));
 jest.useFakeTimers();
 
 const createElement = (isFocused: boolean) => {

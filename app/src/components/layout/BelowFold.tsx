@@ -1,8 +1,9 @@
 import type { FC, PropsWithChildren, ReactNode } from 'react';
-import { Component, createRef, startTransition } from 'react';
+import { Component, createRef, startTransition, useContext } from 'react';
 import type { View } from 'react-native';
 import { Dimensions, StyleSheet } from 'react-native';
 
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 
 import { Column } from '@/components/styled/primitives';
@@ -10,6 +11,7 @@ import { runAfterFrame } from '@/utils/runAfterFrame';
 
 interface SectionProps extends PropsWithChildren {
   isFocused: boolean;
+  tabBarHeight: number;
 }
 
 // A class, because no hook reads the layout before a commit detaches the screen.
@@ -22,7 +24,7 @@ class Section extends Component<SectionProps, { isHidden: boolean }> {
       previous.isFocused &&
       !this.props.isFocused &&
       (this.viewRef.current?.getBoundingClientRect().top ?? 0) >
-        Dimensions.get('window').height
+        Dimensions.get('window').height - this.props.tabBarHeight
     );
   }
 
@@ -47,10 +49,15 @@ class Section extends Component<SectionProps, { isHidden: boolean }> {
 
 /**
  * A column of cards at the end of a long screen. If the screen is left
- * while the column is below the window, it returns one frame after the screen.
+ * while the column is out of sight, it returns one frame after the screen.
  */
 export const BelowFold: FC<PropsWithChildren> = ({ children }) => (
-  <Section isFocused={useIsFocused()}>{children}</Section>
+  <Section
+    isFocused={useIsFocused()}
+    tabBarHeight={useContext(TabBarLayoutContext)?.height ?? 0}
+  >
+    {children}
+  </Section>
 );
 
 const styles = StyleSheet.create({ hidden: { display: 'none' } });

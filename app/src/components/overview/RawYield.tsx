@@ -38,7 +38,7 @@ export const RawYield: FC<RawYieldProps> = ({
   }
   return (
     <>
-      <Column $gap={0}>
+      <Column $gap={0} accessible testID="raw-yield">
         <AppText
           variant="displayMedium"
           align="center"

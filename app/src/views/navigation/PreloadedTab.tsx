@@ -1,7 +1,7 @@
 import type { FC, PropsWithChildren } from 'react';
 import { startTransition, useEffect, useState } from 'react';
 
-import { useIsFocused } from '@react-navigation/native';
+import { MountOnFocus } from '@/components/layout/MountOnFocus';
 
 export interface PreloadedTabProps extends PropsWithChildren {
   delayMs: number;
@@ -12,19 +12,15 @@ export interface PreloadedTabProps extends PropsWithChildren {
  * Unlike `navigation.preload`, it renders in a transition, which touches interrupt.
  */
 export const PreloadedTab: FC<PreloadedTabProps> = ({ delayMs, children }) => {
-  const isFocused = useIsFocused();
-  const [isMounted, setIsMounted] = useState(isFocused);
-  if (isFocused && !isMounted) {
-    setIsMounted(true);
-  }
+  const [isPreloaded, setIsPreloaded] = useState(false);
 
   useEffect(() => {
     const timer = setTimeout(
-      () => startTransition(() => setIsMounted(true)),
+      () => startTransition(() => setIsPreloaded(true)),
       delayMs,
     );
     return () => clearTimeout(timer);
   }, [delayMs]);
 
-  return isMounted && children;
+  return <MountOnFocus isPreloaded={isPreloaded}>{children}</MountOnFocus>;
 };

@@ -5,26 +5,33 @@ import { Provider as StoreProvider } from 'react-redux';
 import { ScreenSeriesContext } from '@/api/ScreenSeriesContext';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
+import type { FocusSource } from '@/utils/debounceWhileUnfocused';
 import { debounceWhileUnfocused } from '@/utils/debounceWhileUnfocused';
+import { runAfterFrame } from '@/utils/runAfterFrame';
 
 /** Hidden screens stay mounted. They render a change later than the visible one. */
 export const ScreenDataProvider: FC<PropsWithChildren> = ({ children }) => {
   const navigation = useStackNavigation();
   const { store, series } = useRuntime();
-  const screenSeries = useMemo(
-    () => debounceWhileUnfocused(series, navigation),
-    [series, navigation],
-  );
-  const screenStore = useMemo(() => {
+  const { screenSeries, screenStore } = useMemo(() => {
+    const screen: FocusSource = {
+      isFocused: navigation.isFocused,
+      // A stack's transition starts first, and covers the render of the new data.
+      subscribeToFocus: listener =>
+        navigation.addListener('focus', () => runAfterFrame(listener)),
+    };
     const { getSnapshot, subscribe } = debounceWhileUnfocused(
       {
         getSnapshot: () => store.getState(),
         subscribe: listener => store.subscribe(listener),
       },
-      navigation,
+      screen,
     );
-    return { ...store, getState: getSnapshot, subscribe };
-  }, [store, navigation]);
+    return {
+      screenSeries: debounceWhileUnfocused(series, screen),
+      screenStore: { ...store, getState: getSnapshot, subscribe },
+    };
+  }, [store, series, navigation]);
 
   return (
     <StoreProvider store={screenStore}>
