@@ -17,4 +17,6 @@ const createProject = platform => ({
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
   testTimeout: 120_000,
+  // One per platform. The default leaves one of two cores idle.
+  maxWorkers: 2,
 };

@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 
 import fastifyStatic from '@fastify/static';
@@ -19,6 +20,8 @@ export const exportWebBuild = async ({
     'web',
     '--output-dir',
     OUTPUT_DIRECTORY,
+    // The default leaves one of two cores idle.
+    `--max-workers=${availableParallelism()}`,
     ...(isMinified ? [] : ['--no-minify']),
   ]);
 };
