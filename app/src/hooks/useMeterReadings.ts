@@ -1,8 +1,18 @@
+import { useSyncExternalStore } from 'react';
+
 import type { MeterReading } from '@sonnensoll/core/meter';
 
 import { listMeterReadings } from '@/selectors/meterSource';
 
-import { useSeriesReader } from './useSeriesReader';
+import { useRuntime } from './useRuntime';
 
-export const useMeterReadings = (systemId: string): readonly MeterReading[] =>
-  listMeterReadings(useSeriesReader(), systemId);
+/**
+ * Follows writes on a hidden screen too. FlashList throws if a row is removed
+ * between its return to the screen and its layout event.
+ */
+export const useMeterReadings = (systemId: string): readonly MeterReading[] => {
+  const { series } = useRuntime();
+  return useSyncExternalStore(series.subscribe, () =>
+    listMeterReadings(series.getSnapshot(), systemId),
+  );
+};
