@@ -35,6 +35,8 @@ export const test = baseTest.extend<
         problems.push(message.text());
       }
     });
+    // Playwright turns interception on with the first listener, which can lose to a click.
+    page.on('filechooser', () => undefined);
     if (opensApp) {
       await page.goto(stack.appUrl);
     }
